@@ -1,0 +1,30 @@
+from starlette.datastructures import Headers
+from starlette.exceptions import HTTPException
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+MAX_BODY_BYTES = 4 * 1024 * 1024
+
+
+class BodyLimitMiddleware:
+    """Refuses an oversized body with the API's error body; Starlette's limit sends plain text."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self._app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        received_bytes = 0
+
+        async def receive_within_limit() -> Message:
+            nonlocal received_bytes
+            _check_body_size(int(Headers(scope=scope).get("content-length", 0)))
+            message = await receive()
+            received_bytes += len(message.get("body", b""))
+            _check_body_size(received_bytes)
+            return message
+
+        await self._app(scope, receive_within_limit if scope["type"] == "http" else receive, send)
+
+
+def _check_body_size(byte_count: int) -> None:
+    if byte_count > MAX_BODY_BYTES:
+        raise HTTPException(413, f"The request body exceeds {MAX_BODY_BYTES} bytes.")

@@ -1,0 +1,1 @@
+"""Coach notifications and their delivery."""

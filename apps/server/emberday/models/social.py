@@ -1,0 +1,1 @@
+"""Friendships, challenges and reports."""

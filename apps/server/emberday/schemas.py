@@ -1,0 +1,46 @@
+"""The base model and the field types that every API schema shares."""
+
+from datetime import UTC, date, datetime
+from typing import Annotated
+from zoneinfo import available_timezones
+
+from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
+from pydantic.alias_generators import to_camel
+
+
+class ApiModel(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+def limit_text(min_length: int, max_length: int) -> StringConstraints:
+    """Limit text by code points and exclude U+0000. Pydantic rejects unpaired surrogates."""
+    return StringConstraints(
+        strip_whitespace=True, min_length=min_length, max_length=max_length, pattern=r"^[^\x00]*$"
+    )
+
+
+# The excluded names are files in the system's zoneinfo directory that no device can resolve.
+_TIMEZONES = available_timezones() - {"Factory", "localtime"}
+
+
+def _check_timezone(timezone: str) -> str:
+    if timezone not in _TIMEZONES:
+        raise ValueError(f"{timezone!r} is not an IANA time zone")
+    return timezone
+
+
+Title = Annotated[str, limit_text(1, 80)]
+Note = Annotated[str, limit_text(0, 500)]
+Timezone = Annotated[str, limit_text(1, 64), AfterValidator(_check_timezone)]
+CalendarDate = Annotated[date, Field(ge=date(2000, 1, 1), le=date(2100, 12, 31))]
+TimeOfDay = Annotated[str, StringConstraints(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
+Weekday = Annotated[int, Field(ge=1, le=7)]
+# The bounds keep time zone conversion from overflowing `datetime`.
+Timestamp = Annotated[
+    AwareDatetime, Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(9999, 1, 1, tzinfo=UTC))
+]

@@ -1,0 +1,48 @@
+import pytest
+from alembic.autogenerate import compare_metadata
+from alembic.migration import MigrationContext
+
+from emberday.body_limit import MAX_BODY_BYTES
+from emberday.models.base import Base
+
+
+async def test_migrations_produce_the_models(engine):
+    async with engine.connect() as connection:
+        differences = await connection.run_sync(
+            lambda connection: compare_metadata(
+                MigrationContext.configure(connection), Base.metadata
+            )
+        )
+
+    assert differences == []
+
+
+async def test_health_needs_no_token(client):
+    assert (await client.get("/health")).status_code == 200
+
+
+@pytest.mark.parametrize(
+    ("page", "title"), [("terms", "Terms of use"), ("privacy", "Privacy policy")]
+)
+async def test_legal_page_needs_no_token(client, page, title):
+    assert f"<h1>{title}</h1>" in (await client.get(f"/legal/{page}")).text
+
+
+async def test_unknown_route_has_the_error_body(client):
+    assert (await client.get("/unknown")).json() == {"code": "not_found", "message": "Not Found"}
+
+
+async def test_oversized_body_is_refused(account):
+    response = await account.request("POST", "/sync/push", content=b" " * (MAX_BODY_BYTES + 1))
+
+    assert (response.status_code, response.json()["code"]) == (413, "request_too_large")
+
+
+async def test_oversized_chunked_body_is_refused(account):
+    async def generate_chunks():
+        yield b" " * MAX_BODY_BYTES
+        yield b" "
+
+    response = await account.request("POST", "/sync/push", content=generate_chunks())
+
+    assert response.status_code == 413
