@@ -2,9 +2,11 @@ from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.clock import AdjustableClock
+from dev.coach import SwitchableEngine, create_coach_router
 from dev.jobs import create_jobs_router
 from dev.verifiers import DevIdentityVerifier, DevReceiptVerifier
 from emberday.app import create_app
+from emberday.coach.settings import CoachSettings, create_coach_engine
 from emberday.database import SessionFactory
 from emberday.schemas import ApiModel, Timestamp
 from emberday.services import Services
@@ -17,12 +19,14 @@ class ClockRequest(ApiModel):
 
 
 def create_dev_app(session_factory: SessionFactory, clock: AdjustableClock) -> FastAPI:
+    coach_engine = SwitchableEngine(create_coach_engine(CoachSettings.load_or_exit()))
     app = create_app(
         Services(
             session_factory=session_factory,
             clock=clock,
             identity_verifier=DevIdentityVerifier(),
             receipt_verifier=DevReceiptVerifier(),
+            coach_engine=coach_engine,
         )
     )
     app.add_middleware(
@@ -33,6 +37,7 @@ def create_dev_app(session_factory: SessionFactory, clock: AdjustableClock) -> F
     )
     app.include_router(_create_clock_router(clock), prefix="/dev")
     app.include_router(create_jobs_router(session_factory, clock), prefix="/dev")
+    app.include_router(create_coach_router(coach_engine), prefix="/dev")
     return app
 
 

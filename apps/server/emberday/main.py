@@ -8,12 +8,13 @@ from emberday.accounts.identity import OidcVerifier
 from emberday.app import create_app
 from emberday.billing.receipts import UnavailableReceiptVerifier
 from emberday.clock import SystemClock
+from emberday.coach.settings import CoachSettings, create_coach_engine
 from emberday.database import create_database_engine, create_session_factory
 from emberday.services import Services
 from emberday.settings import DatabaseSettings, OidcSettings
 
 
-class ServerSettings(DatabaseSettings, OidcSettings):
+class ServerSettings(DatabaseSettings, OidcSettings, CoachSettings):
     """Every setting that an API process reads."""
 
 
@@ -26,5 +27,6 @@ def create_production_app() -> FastAPI:
             clock=SystemClock(),
             identity_verifier=OidcVerifier(settings.oidc_issuer, settings.oidc_audiences),
             receipt_verifier=UnavailableReceiptVerifier(),
+            coach_engine=create_coach_engine(settings),
         )
     )

@@ -3,6 +3,7 @@ from dataclasses import dataclass
 from emberday.accounts.identity import IdentityVerifier
 from emberday.billing.receipts import ReceiptVerifier
 from emberday.clock import Clock
+from emberday.coach.engine import DEADLINE_SECONDS, CoachEngine
 from emberday.database import SessionFactory
 
 
@@ -14,3 +15,5 @@ class Services:
     clock: Clock
     identity_verifier: IdentityVerifier
     receipt_verifier: ReceiptVerifier
+    coach_engine: CoachEngine
+    coach_deadline_seconds: float = DEADLINE_SECONDS

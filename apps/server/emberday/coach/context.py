@@ -1,0 +1,91 @@
+"""What an engine knows about one user. It holds no friend data, notes or capsule bodies."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+from datetime import date, datetime, timedelta
+from functools import cached_property
+from typing import NamedTuple
+from uuid import UUID
+
+from emberday.accounts.schemas import CoachPersonality
+from emberday.habits.schemas import GoalRow, RoutineRow, TaskRow
+from emberday.progress.history import CompletionRate, HabitHistory, calculate_rate
+from emberday.progress.schedule import RoutineDay
+from emberday.progress.schemas import StreakValue
+
+CONTEXT_DAY_COUNT = 14
+
+
+class ChatTurn(NamedTuple):
+    role: str
+    text: str
+
+
+def get_context_start_date(today: date) -> date:
+    return today - timedelta(days=CONTEXT_DAY_COUNT)
+
+
+@dataclass(frozen=True)
+class CoachContext:
+    personality: CoachPersonality
+    local_now: datetime
+    history: HabitHistory
+    goals: list[GoalRow]
+    # The local time, as HH:MM, at which a task is usually completed, by task id.
+    usual_times: dict[UUID, str]
+    recent_turns: list[ChatTurn]
+
+    @property
+    def today(self) -> date:
+        return self.history.today
+
+    @cached_property
+    def routines(self) -> dict[UUID, RoutineRow]:
+        """The undeleted routines by id, in display order."""
+        routines = sorted(self.history.routines, key=lambda routine: routine.sort_order)
+        return {routine.id: routine for routine in routines if routine.deleted_at is None}
+
+    @cached_property
+    def tasks(self) -> dict[UUID, TaskRow]:
+        """The undeleted tasks by id, in display order."""
+        tasks = [
+            task
+            for task in self.history.tasks
+            if task.deleted_at is None and task.routine_id in self.routines
+        ]
+        tasks.sort(key=lambda task: (self.routines[task.routine_id].sort_order, task.sort_order))
+        return {task.id: task for task in tasks}
+
+    @cached_property
+    def streaks(self) -> dict[UUID, StreakValue]:
+        return self.history.calculate_streaks()
+
+    @cached_property
+    def past_days(self) -> list[RoutineDay]:
+        """Every routine's outcomes up to yesterday. Today is omitted because it is still open."""
+        start_date, end_date = get_context_start_date(self.today), self.today - timedelta(days=1)
+        return [
+            day
+            for routine in self.history.routines
+            for day in self.history.list_days(routine, start_date, end_date)
+        ]
+
+    def get_routine_day(self, routine: RoutineRow, day: date) -> RoutineDay:
+        return self.history.list_days(routine, day, day)[0]
+
+    def list_undone_tasks(self, day: date) -> list[TaskRow]:
+        """Return the tasks that are due and not done on `day`, except in paused routines."""
+        routine_days = [self.get_routine_day(routine, day) for routine in self.routines.values()]
+        undone_ids = {
+            task.id
+            for routine_day in routine_days
+            if routine_day.outcome != "paused"
+            for task in routine_day.undone_tasks
+        }
+        return [task for task in self.tasks.values() if task.id in undone_ids]
+
+    def is_done(self, task_id: UUID, day: date) -> bool:
+        return self.history.statuses.get((task_id, day)) == "done"
+
+    def calculate_task_rate(self, tasks: Iterable[TaskRow]) -> CompletionRate:
+        return calculate_rate(self.past_days, {task.id for task in tasks})

@@ -1,0 +1,11 @@
+import re
+
+# Inline syntax anywhere, and the markers that open a list or underline a heading at the start.
+_SYNTAX_PATTERN = re.compile(r"[\\`*_\[\]<>~|&#]|^[-+=]")
+_LIST_NUMBER_PATTERN = re.compile(r"^(\d+)([.)])")
+
+
+def escape_markdown(text: str) -> str:
+    """Return `text` as one line that a markdown renderer shows literally."""
+    escaped = _SYNTAX_PATTERN.sub(r"\\\g<0>", " ".join(text.split()))
+    return _LIST_NUMBER_PATTERN.sub(r"\1\\\2", escaped)
