@@ -25,6 +25,7 @@ class ErrorCode(StrEnum):
     TOO_MANY_ATTEMPTS = auto()
     SCHEDULE_NOT_SHARED = auto()
     CHALLENGE_FULL = auto()
+    CHALLENGE_STARTED = auto()
     CHALLENGE_ENDED = auto()
 
     FREE_LIMIT_REACHED = auto()
