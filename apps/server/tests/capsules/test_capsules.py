@@ -1,0 +1,154 @@
+from datetime import UTC, datetime, timedelta
+from uuid import uuid4
+
+import pytest
+
+from dev.operations import build_deletion, build_edit, build_operation
+from emberday.capsules.schemas import MAX_BODY_LENGTH
+from tests.support.account import NOW
+
+BODY = "Dear future me, keep going."
+TOMORROW = NOW + timedelta(days=1)
+
+
+def build_capsule(**fields):
+    defaults = {"body": BODY, "openOn": TOMORROW.date(), "createdAt": NOW}
+    return build_operation("timeCapsules", uuid4(), NOW, **defaults | fields)
+
+
+async def open_capsule(account, capsule):
+    return await account.post(f"/time-capsules/{capsule['rowId']}/open")
+
+
+@pytest.fixture
+async def capsule(account):
+    capsule = build_capsule()
+    await account.push(capsule)
+    return capsule
+
+
+async def test_pull_omits_a_sealed_body(account, capsule):
+    [row] = await account.pull_rows("timeCapsules")
+
+    assert BODY not in str(row)
+
+
+async def test_pull_omits_the_body_of_a_due_capsule_until_it_is_opened(account, capsule, clock):
+    clock.set_now(TOMORROW)
+
+    [row] = await account.pull_rows("timeCapsules")
+
+    assert (row["opened"], row["body"]) == (False, None)
+
+
+async def test_no_push_result_holds_a_sealed_body(account):
+    capsule = build_capsule()
+
+    results = await account.push(
+        capsule,
+        capsule | {"changedFields": []},
+        capsule | {"op": "unknown"},
+        build_deletion(capsule, NOW),
+    )
+
+    assert [result["status"] for result in results] == ["applied", "stale", "rejected", "applied"]
+    assert BODY not in str(results)
+
+
+async def test_opening_before_the_date_is_refused(account, capsule):
+    response = await open_capsule(account, capsule)
+
+    assert (response.status_code, response.json()["code"]) == (409, "capsule_sealed")
+    assert BODY not in response.text
+
+
+async def test_opening_on_the_date_returns_the_body(account, capsule, clock):
+    clock.set_now(TOMORROW)
+
+    row = (await open_capsule(account, capsule)).json()
+
+    assert (row["opened"], row["body"]) == (True, BODY)
+
+
+async def test_opening_again_returns_the_body(account, capsule, clock):
+    clock.set_now(TOMORROW)
+    await open_capsule(account, capsule)
+
+    assert (await open_capsule(account, capsule)).json()["body"] == BODY
+
+
+async def test_opened_body_reaches_other_devices(account, capsule, clock):
+    cursor = (await account.pull())["cursor"]
+    clock.set_now(TOMORROW)
+
+    await open_capsule(account, capsule)
+
+    [row] = (await account.pull(cursor))["changes"]["timeCapsules"]
+    assert row["body"] == BODY
+
+
+@pytest.mark.parametrize(
+    ("timezone", "expected_status"), [("Asia/Tokyo", 200), ("America/Los_Angeles", 409)]
+)
+async def test_open_date_is_in_the_profile_time_zone(
+    account, capsule, clock, timezone, expected_status
+):
+    await account.update_profile(timezone=timezone)
+    clock.set_now(datetime(2027, 1, 22, 15, tzinfo=UTC))
+
+    assert (await open_capsule(account, capsule)).status_code == expected_status
+
+
+async def test_capsule_of_another_user_is_not_found(other_account, capsule, clock):
+    clock.set_now(TOMORROW)
+
+    assert (await open_capsule(other_account, capsule)).status_code == 404
+
+
+async def test_deleted_capsule_is_not_found(account, capsule, clock):
+    await account.push(build_deletion(capsule, NOW, body=None))
+    clock.set_now(TOMORROW)
+
+    assert (await open_capsule(account, capsule)).status_code == 404
+
+
+async def test_restored_capsule_keeps_its_body(account, capsule, clock):
+    deletion = build_deletion(capsule, NOW, body=None)
+    await account.push(deletion, deletion | {"op": "upsert"})
+    clock.set_now(TOMORROW)
+
+    assert (await open_capsule(account, capsule)).json()["body"] == BODY
+
+
+async def test_edit_cannot_advance_the_open_date(account, capsule):
+    await account.push(build_edit(capsule, NOW, openOn=NOW.date()))
+
+    assert (await open_capsule(account, capsule)).status_code == 409
+
+
+async def test_edit_cannot_change_the_body(account, capsule, clock):
+    await account.push(build_edit(capsule, NOW, body="Rewritten"))
+    clock.set_now(TOMORROW)
+
+    assert (await open_capsule(account, capsule)).json()["body"] == BODY
+
+
+async def test_capsule_that_syncs_after_its_open_date_is_kept(account, clock):
+    clock.set_now(NOW + timedelta(days=5))
+
+    [result] = await account.push(build_capsule())
+
+    assert result["status"] == "applied"
+
+
+async def test_open_date_before_creation_is_rejected(account):
+    [result] = await account.push(build_capsule(openOn=NOW.date() - timedelta(days=1)))
+
+    assert result["error"]["code"] == "invalid_date"
+
+
+@pytest.mark.parametrize("body_length", [0, MAX_BODY_LENGTH + 1])
+async def test_body_outside_the_length_limit_is_rejected(account, body_length):
+    [result] = await account.push(build_capsule(body="a" * body_length))
+
+    assert result["error"]["code"] == "invalid_operation"
