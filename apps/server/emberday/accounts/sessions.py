@@ -12,16 +12,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from emberday.billing.plan import is_pro
 from emberday.errors import ErrorCode, UnauthorizedError
 from emberday.models.accounts import AuthSession, Profile
+from emberday.models.base import get_table
 
 SESSION_LIFETIME = timedelta(days=90)
 # `last_used_at` is written at most this often, so that most requests only read the session.
 LAST_USE_RESOLUTION = timedelta(hours=1)
 
-_SELECT_SESSION = (
-    select(AuthSession.user_id, AuthSession.last_used_at, Profile.timezone, Profile.pro_until)
-    .join(Profile, Profile.user_id == AuthSession.user_id)
-    .where(AuthSession.token_hash == bindparam("token_hash"))
-)
+_SESSIONS, _PROFILES = get_table(AuthSession).columns, get_table(Profile).columns
+_SELECT_SESSION = select(
+    _SESSIONS.user_id, _SESSIONS.last_used_at, _PROFILES.timezone, _PROFILES.pro_until
+).where(_SESSIONS.token_hash == bindparam("token_hash"), _PROFILES.user_id == _SESSIONS.user_id)
 
 
 @dataclass(frozen=True)
@@ -40,7 +40,8 @@ def create_session_token(session: AsyncSession, user_id: UUID, now: datetime) ->
 
 async def authenticate_token(session: AsyncSession, token: str, now: datetime) -> Caller:
     token_hash = hash_token(token)
-    row = (await session.execute(_SELECT_SESSION, {"token_hash": token_hash})).one_or_none()
+    connection = await session.connection()
+    row = (await connection.execute(_SELECT_SESSION, {"token_hash": token_hash})).one_or_none()
     if row is None or now - row.last_used_at > SESSION_LIFETIME:
         raise UnauthorizedError(ErrorCode.UNAUTHORIZED, "The session token is unknown or expired.")
     if now - row.last_used_at > LAST_USE_RESOLUTION:

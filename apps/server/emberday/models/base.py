@@ -3,7 +3,7 @@ from typing import Annotated
 from uuid import UUID
 
 from pydantic import JsonValue
-from sqlalchemy import DateTime, ForeignKey, ForeignKeyConstraint, Index, MetaData, Text
+from sqlalchemy import DateTime, ForeignKey, ForeignKeyConstraint, Index, MetaData, Table, Text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
@@ -43,6 +43,11 @@ class SyncedModel(Base):
     deleted_at: Mapped[datetime | None]
     field_updated_at: Mapped[JsonObject]
     synced_at: Mapped[datetime]
+
+
+def get_table(model: type[Base]) -> Table:
+    """Return the Core table, whose statements skip the ORM's result processing."""
+    return model.metadata.tables[model.__tablename__]
 
 
 def create_sync_index() -> Index:

@@ -11,11 +11,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from emberday.clock import get_week_start
 from emberday.habits.schemas import RoutineRow, TaskRow
-from emberday.models.habits import Completion
 from emberday.progress.schedule import RoutineDay, walk_routine_days
 from emberday.progress.schemas import StreakCheckpoint, StreakValue
 from emberday.progress.streak import calculate_streak, get_walk_start_date, is_checkpoint_valid
-from emberday.sync.tables import ROUTINES, STREAKS, TASKS
+from emberday.sync.tables import COMPLETIONS, ROUTINES, STREAKS, TASKS
 
 _RANGES = (
     func.unnest(
@@ -24,12 +23,16 @@ _RANGES = (
     .table_valued("user_id", "start_date")
     .render_derived()
 )
-_SELECT_STATUSES = select(
-    Completion.user_id, Completion.task_id, Completion.date, Completion.status
-).where(
-    Completion.user_id == _RANGES.c.user_id,
-    Completion.date >= _RANGES.c.start_date,
-    Completion.deleted_at.is_(None),
+_COMPLETION = COMPLETIONS.columns
+_STATUS_GROUP = (_COMPLETION.user_id, _COMPLETION.task_id, _COMPLETION.status)
+_SELECT_STATUSES = (
+    select(*_STATUS_GROUP, func.array_agg(_COMPLETION.date))
+    .where(
+        _COMPLETION.user_id == _RANGES.c.user_id,
+        _COMPLETION.date >= _RANGES.c.start_date,
+        _COMPLETION.deleted_at.is_(None),
+    )
+    .group_by(*_STATUS_GROUP)
 )
 
 
@@ -60,6 +63,10 @@ class HabitHistory:
     tasks: list[TaskRow]
     checkpoints: dict[UUID, StreakCheckpoint] = field(default_factory=dict)
     statuses: dict[tuple[UUID, date], str] = field(default_factory=dict)
+
+    def add_statuses(self, task_id: UUID, status: str, dates: Iterable[date]) -> None:
+        for due_date in dates:
+            self.statuses[task_id, due_date] = status
 
     def list_routine_tasks(self, routine: RoutineRow) -> list[TaskRow]:
         """Return the tasks that are or were in `routine`."""
@@ -135,5 +142,5 @@ async def load_statuses(
         for history in histories.values()
     ]
     parameters = {"user_ids": list(histories), "start_dates": start_dates}
-    for user_id, task_id, due_date, status in await session.execute(_SELECT_STATUSES, parameters):
-        histories[user_id].statuses[task_id, due_date] = status
+    for user_id, task_id, status, dates in await session.execute(_SELECT_STATUSES, parameters):
+        histories[user_id].add_statuses(task_id, status, dates)

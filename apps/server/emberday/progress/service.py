@@ -1,23 +1,18 @@
 """Updates XP, streaks and achievements from the rows that a push changed."""
 
-from datetime import UTC, date
-from uuid import UUID
+from datetime import UTC
 
 from emberday.clock import get_week_start
 from emberday.habits.schemas import CompletionRow
 from emberday.progress.achievements import record_achievement_progress
-from emberday.progress.history import HabitHistory, load_statuses
-from emberday.progress.schedule import get_routine_id_on
-from emberday.progress.schemas import StreakRow
+from emberday.progress.stored_streaks import update_streaks
 from emberday.progress.xp import calculate_level
 from emberday.sync.tables import (
     COMPLETIONS,
     EXPERIMENTS,
     FOCUS_SESSIONS,
     GOALS,
-    ROUTINES,
     STREAKS,
-    TASKS,
     TIME_CAPSULES,
 )
 from emberday.sync.user_rows import UserRows
@@ -26,7 +21,7 @@ from emberday.sync.user_rows import UserRows
 async def update_progress(rows: UserRows) -> None:
     """Call after `rows.flush()`, because the streak walk reads the stored completions."""
     _update_totals(rows)
-    await _update_streaks(rows)
+    await update_streaks(rows)
     _update_achievements(rows)
 
 
@@ -57,46 +52,6 @@ def _update_totals(rows: UserRows) -> None:
         weekly_xp_start_date=week_start,
         completion_count=completion_count,
     )
-
-
-async def _update_streaks(rows: UserRows) -> None:
-    changed_dates = _find_changed_routines(rows)
-    if not changed_dates:
-        return
-    routines = await rows.load(ROUTINES, changed_dates)
-    tasks = await TASKS.fetch_rows(rows.session, rows.user_id)
-    checkpoints = {
-        row.id: row.checkpoint
-        for row in await rows.load(STREAKS, changed_dates)
-        if row.checkpoint and row.checkpoint.date < changed_dates[row.id]
-    }
-    history = HabitHistory(rows.today, routines, tasks)
-    history.keep_valid_checkpoints(checkpoints)
-    await load_statuses(rows.session, {rows.user_id: history})
-    for routine in routines:
-        streak, checkpoint = history.walk_streak(routine)
-        stored = rows.get(STREAKS, routine.id)
-        row = StreakRow(
-            **dict(streak),
-            id=routine.id,
-            routine_id=routine.id,
-            checkpoint=checkpoint,
-            updated_at=stored.updated_at if stored else rows.now,
-        )
-        if row != stored:
-            rows.put(STREAKS, row)
-
-
-def _find_changed_routines(rows: UserRows) -> dict[UUID, date]:
-    """Map each affected routine's id to its earliest changed completion date, or to `date.max`."""
-    changed_dates = {change.current.id: date.max for change in rows.list_changes(ROUTINES)}
-    for previous, current in rows.list_changes(TASKS):
-        routine_ids = current.get_routine_ids() | (previous or current).get_routine_ids()
-        changed_dates.update(dict.fromkeys(routine_ids, date.max))
-    for _, completion in rows.list_changes(COMPLETIONS):
-        routine_id = get_routine_id_on(rows.require(TASKS, completion.task_id), completion.date)
-        changed_dates[routine_id] = min(completion.date, changed_dates.get(routine_id, date.max))
-    return changed_dates
 
 
 def _update_achievements(rows: UserRows) -> None:

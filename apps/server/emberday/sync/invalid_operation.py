@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from pydantic import ValidationError, ValidatorFunctionWrapHandler
 
 from emberday.error_handlers import describe_validation_errors
-from emberday.sync.operations import OperationIdentifier, OperationTarget
+from emberday.sync.operations import Operation, OperationIdentifier, OperationTarget
 
 
 @dataclass(frozen=True)
@@ -13,6 +13,13 @@ class InvalidOperation:
     id: str
     target: OperationTarget | None
     message: str
+
+
+PushedOperation = Operation | InvalidOperation
+
+
+def get_target(operation: PushedOperation) -> OperationTarget | None:
+    return operation.target if isinstance(operation, InvalidOperation) else operation
 
 
 def capture_invalid_operation(value: object, validate: ValidatorFunctionWrapHandler) -> object:

@@ -24,8 +24,8 @@ def merge_operation(
 
     changed_fields = set(values)
     if operation.changed_fields is not None:
-        fields = table.row_type.model_fields
-        changed_fields = {name for name in values if fields[name].alias in operation.changed_fields}
+        aliases = table.alias_by_field
+        changed_fields = {name for name in values if aliases[name] in operation.changed_fields}
 
     if stored:
         return _update_row(stored, {name: values[name] for name in changed_fields}, updated_at)

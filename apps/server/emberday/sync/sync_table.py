@@ -1,16 +1,37 @@
-from collections.abc import Mapping
 from datetime import datetime
+from types import GenericAlias
 from typing import Any, Generic, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Executable, any_, bindparam, select
-from sqlalchemy.dialects.postgresql import insert
+from pydantic import TypeAdapter
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Label,
+    Table,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    column,
+    func,
+    select,
+)
+from sqlalchemy.dialects.postgresql import JSONB, Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from emberday.models.base import SyncedModel
+from emberday.models.base import SyncedModel, get_table
 from emberday.sync.base import SyncedRow, TableName
 
 RowT = TypeVar("RowT", bound=SyncedRow)
+
+# The subquery hides the array's length from PostgreSQL, which otherwise plans every execution anew.
+_IDS = select(bindparam("ids", type_=ARRAY(Uuid))).scalar_subquery().cast(ARRAY(Uuid))
+
+
+def match_any_id(id_column: ColumnElement[UUID]) -> ColumnElement[bool]:
+    """Match the rows whose `id_column` is in the statement's `ids` parameter."""
+    return id_column == any_(_IDS)
 
 
 class SyncTable(Generic[RowT]):
@@ -23,32 +44,35 @@ class SyncTable(Generic[RowT]):
         row_type: type[RowT],
         *computed_columns: ColumnElement[Any],
     ) -> None:
-        table = model.metadata.tables[model.__tablename__]
+        table = get_table(model)
         self.name = name
         self.row_type = row_type
         self.columns = table.columns
+        self.alias_by_field = {name: field.alias for name, field in row_type.model_fields.items()}
         self.select_all = select(table, *computed_columns).where(
             table.c.user_id == bindparam("user_id")
         )
-        self.select_by_ids = self.select_all.where(table.c.id == any_(bindparam("ids")))
+        self.select_by_ids = select(self.aggregate_json(match_any_id(table.c.id)))
+        self.upsert = _build_upsert(table)
         self._select_by_users = select(table).where(table.c.user_id == any_(bindparam("user_ids")))
-        insert_row = insert(table)
-        self.upsert = insert_row.on_conflict_do_update(
-            constraint=table.primary_key,
-            set_={
-                column.name: insert_row.excluded[column.name]
-                for column in table.columns
-                if not column.primary_key
-            },
-        )
         self._stored_fields = [field for field in row_type.model_fields if field in table.columns]
+        self._row_list_adapter: TypeAdapter[list[RowT]] = TypeAdapter(GenericAlias(list, row_type))
+
+    def aggregate_json(self, condition: ColumnElement[bool]) -> Label[str]:
+        """Select the user's matching rows as one JSON value, so a statement can read many tables."""
+        rows = self.select_all.where(condition).subquery()
+        return select(func.json_agg(rows.table_valued()).cast(Text)).label(self.name)
+
+    def parse_json(self, rows_json: str) -> list[RowT]:
+        return self._row_list_adapter.validate_json(rows_json)
 
     async def fetch_rows(
         self, session: AsyncSession, user_id: UUID, *conditions: ColumnElement[bool]
     ) -> list[RowT]:
         """Return the user's rows that meet `conditions`, deleted ones included."""
         statement = self.select_all.where(*conditions) if conditions else self.select_all
-        return await self.execute_select(session, statement, {"user_id": user_id})
+        result = await session.execute(statement, {"user_id": user_id})
+        return [self.row_type.model_validate(row._asdict()) for row in result]
 
     async def fetch_rows_by_user(
         self, session: AsyncSession, user_ids: list[UUID]
@@ -58,12 +82,20 @@ class SyncTable(Generic[RowT]):
             rows_by_user[row.user_id].append(self.row_type.model_validate(row._asdict()))
         return rows_by_user
 
-    async def execute_select(
-        self, session: AsyncSession, statement: Executable, parameters: Mapping[str, object]
-    ) -> list[RowT]:
-        result = await session.execute(statement, parameters)
-        return [self.row_type.model_validate(row._asdict()) for row in result]
-
     def get_column_values(self, row: RowT, user_id: UUID, synced_at: datetime) -> dict[str, Any]:
         values = {field: getattr(row, field) for field in self._stored_fields}
         return {**values, "user_id": user_id, "synced_at": synced_at}
+
+
+def _build_upsert(table: Table) -> Insert:
+    """Upsert any number of rows from the one parameter `rows`, a list of column values."""
+    rows = (
+        func.jsonb_to_recordset(bindparam("rows", type_=JSONB))
+        .table_valued(*(column(stored.name, stored.type) for stored in table.columns))
+        .render_derived(with_types=True)
+    )
+    statement = insert(table).from_select(table.columns.keys(), select(rows))
+    return statement.on_conflict_do_update(
+        constraint=table.primary_key,
+        set_={value.name: value for value in statement.excluded if not value.primary_key},
+    )

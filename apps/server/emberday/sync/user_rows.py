@@ -7,14 +7,15 @@ from datetime import date, datetime, timedelta
 from typing import Any, Generic, NamedTuple
 from uuid import UUID
 
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import Executable, Row
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from emberday.accounts.schemas import ProfileRow
 from emberday.clock import get_local_date
 from emberday.errors import ErrorCode, NotFoundError
 from emberday.sync.base import TableName
 from emberday.sync.sync_table import RowT, SyncTable
-from emberday.sync.tables import PROFILES, SYNC_TABLES
+from emberday.sync.tables import PROFILES, SYNC_TABLES, TABLE_BY_NAME
 
 _LOCK_PROFILE = PROFILES.select_all.with_for_update()
 _SYNCED_AT_STEP = timedelta(microseconds=1)
@@ -29,16 +30,22 @@ class UserRows:
     """A unit of work over one user's synced rows, valid while their profile row is locked."""
 
     def __init__(
-        self, session: AsyncSession, profile: ProfileRow, last_synced_at: datetime, now: datetime
+        self,
+        session: AsyncSession,
+        connection: AsyncConnection,
+        profile: ProfileRow,
+        last_synced_at: datetime,
+        now: datetime,
     ) -> None:
         self.session = session
         self.user_id = profile.id
         self.now = now
+        self._connection = connection
         self._last_synced_at = last_synced_at
         self._rows: defaultdict[TableName, dict[UUID, Any]] = defaultdict(dict)
         self._previous_rows: defaultdict[TableName, dict[UUID, Any]] = defaultdict(dict)
         self._unflushed_rows: defaultdict[TableName, dict[UUID, Any]] = defaultdict(dict)
-        self.add_loaded(PROFILES, [profile])
+        self._rows[PROFILES.name][profile.id] = profile
 
     @property
     def profile(self) -> ProfileRow:
@@ -52,15 +59,20 @@ class UserRows:
         """Fetch the rows that are not loaded yet, and return those of `row_ids` that exist."""
         rows = self._rows[table.name]
         if missing_ids := [row_id for row_id in row_ids if row_id not in rows]:
-            parameters = {"user_id": self.user_id, "ids": missing_ids, "now": self.now}
-            self.add_loaded(
-                table, await table.execute_select(self.session, table.select_by_ids, parameters)
-            )
+            await self.load_tables(table.select_by_ids, ids=missing_ids)
         return [rows[row_id] for row_id in row_ids if row_id in rows]
 
-    def add_loaded(self, table: SyncTable[RowT], rows: Iterable[RowT]) -> None:
-        for row in rows:
-            self._rows[table.name].setdefault(row.id, row)
+    async def load_tables(
+        self, statement: Executable, **parameters: object
+    ) -> Row[*tuple[Any, ...]]:
+        """Run a SELECT of `SyncTable.aggregate_json` columns, and keep the rows not loaded yet."""
+        parameters = {"user_id": self.user_id, "now": self.now, **parameters}
+        result = (await self._connection.execute(statement, parameters)).one()
+        for name, rows_json in zip(result._fields, result, strict=True):
+            if rows_json and name in TABLE_BY_NAME:
+                for row in TABLE_BY_NAME[name].parse_json(rows_json):
+                    self._rows[name].setdefault(row.id, row)
+        return result
 
     def get(self, table: SyncTable[RowT], row_id: UUID) -> RowT | None:
         return self._rows[table.name].get(row_id)
@@ -105,7 +117,7 @@ class UserRows:
         values = [
             table.get_column_values(row, self.user_id, self._advance_synced_at()) for row in rows
         ]
-        await self.session.execute(table.upsert, values)
+        await self._connection.execute(table.upsert, {"rows": values})
 
     def _advance_synced_at(self) -> datetime:
         self._last_synced_at = max(self.now, self._last_synced_at + _SYNCED_AT_STEP)
@@ -120,10 +132,12 @@ async def edit_user_rows(
 
     To edit several users in one transaction, lock them in ascending order of `user_id`.
     """
-    result = await session.execute(_LOCK_PROFILE, {"user_id": user_id, "now": now})
+    connection = await session.connection()
+    result = await connection.execute(_LOCK_PROFILE, {"user_id": user_id, "now": now})
     stored = result.one_or_none()
     if stored is None:
         raise NotFoundError(ErrorCode.NOT_FOUND, f"User {user_id} does not exist.")
-    rows = UserRows(session, ProfileRow.model_validate(stored._asdict()), stored.synced_at, now)
+    profile = ProfileRow.model_validate(stored._asdict())
+    rows = UserRows(session, connection, profile, stored.synced_at, now)
     yield rows
     await rows.save_changes()
