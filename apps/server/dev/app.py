@@ -37,7 +37,7 @@ def create_dev_app(session_factory: SessionFactory, clock: AdjustableClock) -> F
     )
     app.include_router(_create_clock_router(clock), prefix="/dev")
     app.include_router(create_jobs_router(session_factory, clock), prefix="/dev")
-    app.include_router(create_coach_router(coach_engine), prefix="/dev")
+    app.include_router(create_coach_router(app, coach_engine), prefix="/dev")
     return app
 
 

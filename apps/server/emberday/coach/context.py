@@ -10,7 +10,7 @@ from uuid import UUID
 from emberday.accounts.schemas import CoachPersonality
 from emberday.habits.schemas import GoalRow, RoutineRow, TaskRow
 from emberday.progress.history import CompletionRate, HabitHistory, calculate_rate
-from emberday.progress.schedule import RoutineDay
+from emberday.progress.schedule import RoutineDay, get_routine_id_on, get_schedule_on
 from emberday.progress.schemas import StreakValue
 
 CONTEXT_DAY_COUNT = 14
@@ -70,6 +70,9 @@ class CoachContext:
             for day in self.history.list_days(routine, start_date, end_date)
         ]
 
+    def list_past_days_on(self, weekdays: list[int]) -> list[RoutineDay]:
+        return [day for day in self.past_days if day.date.isoweekday() in weekdays]
+
     def get_routine_day(self, routine: RoutineRow, day: date) -> RoutineDay:
         return self.history.list_days(routine, day, day)[0]
 
@@ -86,6 +89,13 @@ class CoachContext:
 
     def is_done(self, task_id: UUID, day: date) -> bool:
         return self.history.statuses.get((task_id, day)) == "done"
+
+    def is_scheduled(self, task: TaskRow, day: date) -> bool:
+        """A task that starts tomorrow counts today, because completing it starts it."""
+        routine_id = get_routine_id_on(task, day)
+        routine = next(routine for routine in self.history.routines if routine.id == routine_id)
+        has_started = task.start_date <= day or day == self.today
+        return has_started and day.isoweekday() in get_schedule_on(routine, day).weekdays
 
     def calculate_task_rate(self, tasks: Iterable[TaskRow]) -> CompletionRate:
         return calculate_rate(self.past_days, {task.id for task in tasks})

@@ -1,5 +1,5 @@
 import asyncio
-from collections.abc import AsyncIterator
+from collections.abc import AsyncGenerator, AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Protocol
 
@@ -19,7 +19,7 @@ class CoachEngineError(Exception):
 
 
 class CoachEngine(Protocol):
-    def stream_reply(self, context: CoachContext, text: str) -> AsyncIterator[ReplyPart]:
+    def stream_reply(self, context: CoachContext, text: str) -> AsyncGenerator[ReplyPart]:
         """Yield the reply to the user's `text`. The caller validates the actions."""
 
     async def word_report(self, draft: str, personality: CoachPersonality) -> str:
@@ -33,4 +33,4 @@ async def enforce_deadline(deadline_seconds: float) -> AsyncIterator[None]:
         async with asyncio.timeout(deadline_seconds):
             yield
     except TimeoutError:
-        raise CoachEngineError(f"The engine did not answer in {deadline_seconds} s.") from None
+        raise CoachEngineError("The engine missed its deadline.") from None

@@ -9,3 +9,12 @@ def escape_markdown(text: str) -> str:
     """Return `text` as one line that a markdown renderer shows literally."""
     escaped = _SYNTAX_PATTERN.sub(r"\\\g<0>", " ".join(text.split()))
     return _LIST_NUMBER_PATTERN.sub(r"\1\\\2", escaped)
+
+
+def format_bold(text: str) -> str:
+    return f"**{escape_markdown(text)}**"
+
+
+def join_items(items: list[str], conjunction: str = "and") -> str:
+    *leading_items, last_item = items
+    return f"{', '.join(leading_items)} {conjunction} {last_item}" if leading_items else last_item

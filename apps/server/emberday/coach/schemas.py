@@ -4,9 +4,12 @@ from uuid import UUID
 
 from pydantic import Field
 
+from emberday.errors import ErrorCode
 from emberday.habits.schemas import DisplayGroup, RestDayCount, RoutineKind, Weekdays
-from emberday.schemas import ApiModel, CalendarDate, TimeOfDay, Title
+from emberday.schemas import ApiModel, CalendarDate, TimeOfDay, Title, limit_text
 from emberday.sync.base import RowPayload, SyncedRow
+
+ChangedTaskField = Literal["title", "routineId", "reminderTime"]
 
 
 class NewRoutine(ApiModel):
@@ -33,7 +36,7 @@ class CreateTaskAction(TaskAction):
 
 class UpdateTaskAction(TaskAction):
     type: Literal["update_task"] = "update_task"
-    changed_fields: list[Literal["title", "routineId", "reminderTime"]]
+    changed_fields: list[ChangedTaskField]
 
 
 class CompleteTaskAction(ApiModel):
@@ -59,3 +62,33 @@ class ChatMessageRow(ChatMessagePayload, SyncedRow):
     action: CoachAction | None = None
     notification_kind: Literal["milestone", "streak_reset"] | None = None
     created_at: datetime
+
+
+class CoachMessageRequest(ApiModel):
+    id: UUID
+    text: Annotated[str, limit_text(1, 2_000)]
+
+
+class CoachAllowance(ApiModel):
+    limit: int
+    remaining_message_count: int
+    resets_at: datetime
+
+
+class CoachDeltaEvent(ApiModel):
+    """The data of a `delta` event: the next fragment of the reply's markdown."""
+
+    text: str
+
+
+class CoachDoneEvent(ApiModel):
+    """The data of a `done` event: the stored user message, then the stored replies."""
+
+    messages: list[ChatMessageRow]
+    remaining_message_count: int
+
+
+class CoachFailureEvent(ApiModel):
+    """The data of a `failure` event. Nothing was stored or counted."""
+
+    code: ErrorCode

@@ -1,9 +1,10 @@
-from datetime import datetime
+from datetime import date, datetime
+from uuid import UUID
 
-from sqlalchemy import Index
-from sqlalchemy.orm import Mapped
+from sqlalchemy import ARRAY, Index, Uuid
+from sqlalchemy.orm import Mapped, mapped_column
 
-from emberday.models.base import JsonObject, SyncedModel, create_sync_index
+from emberday.models.base import Base, JsonObject, SyncedModel, UserId, create_sync_index
 
 
 class ChatMessage(SyncedModel):
@@ -16,3 +17,15 @@ class ChatMessage(SyncedModel):
     action_state: Mapped[str | None]
     notification_kind: Mapped[str | None]
     created_at: Mapped[datetime]
+
+
+class CoachUsage(Base):
+    """The messages counted on a user's latest chat date. Write it under the profile lock."""
+
+    __tablename__ = "coach_usages"
+
+    user_id: Mapped[UserId] = mapped_column(primary_key=True)
+    local_date: Mapped[date]
+    resets_at: Mapped[datetime]
+    # One entry per attempt. Attempts at the same message have the same id and count once.
+    charge_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
