@@ -62,3 +62,12 @@ def format_weekdays(weekdays: list[int]) -> str:
         if sorted(weekdays) == group_weekdays:
             return f"{group_name}s"
     return join_items([f"{WEEKDAY_NAMES[weekday]}s" for weekday in sorted(weekdays)])
+
+
+def _has_same_schedule(routine: RoutineRow, expected: NewRoutine) -> bool:
+    return (
+        routine.kind == expected.kind
+        and sorted(routine.weekdays) == expected.weekdays
+        and routine.rest_days_per_week == expected.rest_days_per_week
+        and expected.display_group in (None, routine.display_group)
+    )

@@ -11,7 +11,7 @@ class ToolCall:
 
 
 def assemble_tool_calls(fragments: list[ChoiceDeltaToolCall]) -> list[ToolCall]:
-    """Join streamed fragments. A new id starts a call, because Ollama may repeat or omit `index`."""
+    """Join streamed fragments. A new id starts a call: Ollama may repeat or omit `index`."""
     calls = []
     latest_call_by_index: dict[int | None, ToolCall] = {}
     for fragment in fragments:

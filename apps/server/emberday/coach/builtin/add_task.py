@@ -1,0 +1,125 @@
+"""Parses a request for a new task."""
+
+from dataclasses import replace
+from uuid import uuid4
+
+from emberday.coach.builtin import vocabulary
+from emberday.coach.builtin.clarification import resolve_task
+from emberday.coach.builtin.matching import match_tasks
+from emberday.coach.builtin.proposals import (
+    describe_destination,
+    get_typical_time,
+    propose_schedule,
+)
+from emberday.coach.builtin.replies import Reply, render_reply
+from emberday.coach.builtin.schedules import Schedule, extract_schedule
+from emberday.coach.builtin.statements import is_past_form
+from emberday.coach.builtin.times import TYPICAL_TIMES
+from emberday.coach.builtin.titles import MAX_TITLE_LENGTH, format_title
+from emberday.coach.builtin.words import Words, trim_request
+from emberday.coach.context import CoachContext
+from emberday.coach.markdown import format_bold
+from emberday.coach.routines import Recurrence
+from emberday.coach.schemas import CreateTaskAction
+from emberday.habits.schemas import DisplayGroup
+
+MORNING_END_TIME = "11:00"
+NIGHT_START_TIME = "20:00"
+
+
+def answer_add_command(context: CoachContext, words: Words) -> Reply | None:
+    verb, request = words.extract(f"^(?:{vocabulary.REMIND_VERB}|{vocabulary.ADD_VERB})")
+    if verb is None:
+        return None
+    schedule, title_words = _parse_request(context, request)
+    if words.starts_with(vocabulary.REMIND_VERB):
+        if title_words.starts_with(vocabulary.QUESTION_OPENING):
+            return None
+        if not schedule.has_routine and match_tasks(context, title_words):
+            return resolve_task(
+                context, title_words, lambda task: propose_schedule(context, task, schedule)
+            )
+    return _answer_request(context, request)
+
+
+def answer_implicit_add(context: CoachContext, words: Words) -> Reply | None:
+    """Read an activity with a recurrence, such as "gym three times a week", as a new task."""
+    request = trim_request(words)
+    schedule, title_words = _parse_request(context, request)
+    is_sentence = (
+        title_words.starts_with(vocabulary.QUESTION_OPENING)
+        or title_words.contains(vocabulary.SENTENCE_MARKER)
+        or any(is_past_form(value) for value in title_words[:1].values)
+    )
+    if is_sentence or not title_words or not schedule.has_routine:
+        return None
+    tasks = match_tasks(context, title_words)
+    if len(tasks) == 1:
+        return propose_schedule(context, tasks[0], schedule)
+    return _answer_request(context, request)
+
+
+def _parse_request(context: CoachContext, request: Words) -> tuple[Schedule, Words]:
+    if request.contains("^put .* routine"):
+        request = request[1:]
+    before, quotation, after = request.partition('["“] .+ ["”]')
+    if quotation:
+        schedule, _ = extract_schedule(context, before + after)
+        return schedule, request[len(before) : len(request) - len(after)]
+    schedule, remainder = extract_schedule(context, request)
+    title_words = remainder.remove_prefix(vocabulary.TITLE_PREFIX)
+    return schedule, title_words.remove_suffix(f"{vocabulary.CLOSING}|{vocabulary.TITLE_SUFFIX}")
+
+
+def _answer_request(context: CoachContext, request: Words) -> Reply:
+    unsupported, remainder = request.extract(vocabulary.UNSUPPORTED_RECURRENCE)
+    if unsupported:
+        return render_reply(context, "add.ask_recurrence").expect_answer(
+            lambda answer: _answer_recurrence(context, remainder, answer)
+        )
+    schedule, title_words = _parse_request(context, request)
+    title = format_title(title_words.source)
+    if not title:
+        return render_reply(context, "add.ask_title").expect_answer(
+            lambda answer: _answer_request(context, request + answer)
+        )
+    if len(title) > MAX_TITLE_LENGTH:
+        return render_reply(context, "clarify.long_title", max_length=MAX_TITLE_LENGTH)
+    if schedule.time and not schedule.time.is_valid:
+        return render_reply(context, "clarify.invalid_time")
+    if not schedule.has_routine:
+        schedule = replace(schedule, recurrence=Recurrence(_infer_day_part(schedule, title_words)))
+    return _propose_task(context, title, schedule)
+
+
+def _answer_recurrence(context: CoachContext, request: Words, answer: Words) -> Reply | None:
+    schedule, _ = extract_schedule(context, answer)
+    return _answer_request(context, request + answer) if schedule.has_routine else None
+
+
+def _infer_day_part(schedule: Schedule, title_words: Words) -> DisplayGroup:
+    if match := title_words.search("|".join(vocabulary.DAY_PARTS)):
+        return vocabulary.DAY_PARTS[match[0]]
+    if schedule.time is None:
+        return "daily"
+    time = schedule.time.resolve_near(TYPICAL_TIMES["daily"])
+    if time < MORNING_END_TIME:
+        return "morning"
+    return "night" if time >= NIGHT_START_TIME else "daily"
+
+
+def _propose_task(context: CoachContext, title: str, schedule: Schedule) -> Reply:
+    choice = schedule.resolve_routine(context, title)
+    for task in context.tasks.values():
+        if task.routine_id == choice.routine_id and task.title.casefold() == title.casefold():
+            return propose_schedule(context, task, schedule)
+    typical_time = get_typical_time(choice.new_routine or context.routines[choice.routine_id])
+    action = CreateTaskAction(
+        task_id=uuid4(),
+        title=title,
+        reminder_time=schedule.time.resolve_near(typical_time) if schedule.time else None,
+        **choice._asdict(),
+    )
+    destination = describe_destination(context, action)
+    reply = render_reply(context, "add.proposal", task=format_bold(title), destination=destination)
+    return reply.add_actions(action)

@@ -1,0 +1,146 @@
+"""Advice on weak points, weekdays, single tasks and low motivation."""
+
+from functools import partial
+
+from emberday.coach.actions import COMPLETABLE_DAY_COUNT
+from emberday.coach.builtin import statistics, topics, vocabulary
+from emberday.coach.builtin.clarification import resolve_task
+from emberday.coach.builtin.matching import match_tasks
+from emberday.coach.builtin.replies import (
+    Reply,
+    format_count,
+    join_paragraphs,
+    join_sentences,
+    render_reply,
+)
+from emberday.coach.builtin.reports import describe_top_streak, report_little_data
+from emberday.coach.builtin.schedules import extract_weekdays
+from emberday.coach.builtin.statements import Statement, parse_statements
+from emberday.coach.builtin.steps import suggest_improvement, suggest_next_task
+from emberday.coach.builtin.words import Words
+from emberday.coach.context import CoachContext
+from emberday.coach.routines import format_weekdays
+from emberday.habits.schemas import ALL_WEEKDAYS, TaskRow
+from emberday.progress.history import calculate_rate
+
+
+def advise_on_misses(context: CoachContext) -> Reply:
+    if not statistics.has_enough_data(context.past_days):
+        return report_little_data(context)
+    task = statistics.find_most_missed_task(context, context.past_days)
+    if task is None:
+        return join_paragraphs(render_reply(context, "missed.none"), suggest_next_task(context))
+    rate = context.calculate_task_rate([task])
+    summary = render_reply(context, "missed.task", task=task, rate=rate)
+    return _advise_on_task(context, task, summary)
+
+
+def report_strongest_task(context: CoachContext) -> Reply:
+    ranking = statistics.rank_tasks(context, context.past_days)
+    done_ranking = [(task, rate) for task, rate in ranking if rate.done_count]
+    if not done_ranking or not statistics.has_enough_data(context.past_days):
+        return report_little_data(context)
+    task, rate = done_ranking[-1]
+    summary = render_reply(context, "task.strongest", task=task, rate=rate)
+    return join_paragraphs(summary, suggest_next_task(context))
+
+
+def encourage_user(context: CoachContext) -> Reply:
+    opening = render_reply(context, "discouraged.opening")
+    if not context.tasks:
+        return join_paragraphs(opening, render_reply(context, "discouraged.first_task"))
+    done_count = calculate_rate(context.past_days).done_count + statistics.count_done_today(context)
+    evidence = render_reply(context, "discouraged.evidence", tasks=format_count(done_count, "task"))
+    summary = join_sentences(
+        opening, evidence if done_count else None, describe_top_streak(context)
+    )
+    undone_tasks = context.list_undone_tasks(context.today)
+    if not undone_tasks:
+        return join_paragraphs(summary, render_reply(context, "step.rest"))
+    task = max(undone_tasks, key=lambda task: context.calculate_task_rate([task]).done_count)
+    return join_paragraphs(summary, render_reply(context, "discouraged.step", task=task))
+
+
+def answer_weekday_question(context: CoachContext, words: Words) -> Reply | None:
+    weekdays = extract_weekdays(words)[0].weekdays
+    if not weekdays and not words.contains(topics.WORST_DAY):
+        return None
+    if not context.tasks:
+        return render_reply(context, "general.no_tasks")
+    if not statistics.has_enough_data(context.past_days):
+        return report_little_data(context)
+    return _advise_on_weekdays(context, weekdays or [_find_worst_weekday(context)])
+
+
+def answer_task_statement(context: CoachContext, words: Words) -> Reply | None:
+    """Reply to a question, a negation or a plan about a task. It never proposes a completion."""
+    for statement in parse_statements(words, context.today):
+        if statement.mood != "done" and match_tasks(context, statement.name):
+            return resolve_task(context, statement.name, partial(_discuss_task, context, statement))
+    return None
+
+
+def _discuss_task(context: CoachContext, statement: Statement, task: TaskRow) -> Reply:
+    day = statement.day or context.today
+    is_recent = (context.today - day).days < COMPLETABLE_DAY_COUNT
+    if statement.words.contains(vocabulary.STRUGGLE) or not is_recent:
+        rate = context.calculate_task_rate([task])
+        key = "task.rate" if rate.due_count >= statistics.MIN_PATTERN_DAY_COUNT else "task.new"
+        return _advise_on_task(context, task, render_reply(context, key, task=task, rate=rate))
+    if statement.words.contains("tomorrow"):
+        key = "task.plan"
+    elif status := context.history.statuses.get((task.id, day)):
+        key = f"task.{status}"
+    elif task not in context.list_undone_tasks(day):
+        key = "task.not_due"
+    elif statement.mood == "negation":
+        key = "task.not_yet" if day == context.today else "task.lapse"
+    else:
+        key = "task.plan" if statement.mood == "plan" and day == context.today else "task.undone"
+    return render_reply(context, key, task=task, day=day)
+
+
+def _advise_on_task(context: CoachContext, task: TaskRow, summary: Reply) -> Reply:
+    missed_weekdays = [
+        day.date.isoweekday()
+        for day in context.past_days
+        if day.outcome == "missed" and task in day.undone_tasks
+    ]
+    is_daily = len(context.routines[task.routine_id].weekdays) > 1
+    if is_daily and len(missed_weekdays) > 1 and len(set(missed_weekdays)) == 1:
+        weekdays = format_weekdays(missed_weekdays[:1])
+        summary = join_sentences(
+            summary, render_reply(context, "missed.weekday", weekdays=weekdays)
+        )
+    return join_paragraphs(summary, suggest_improvement(context, task))
+
+
+def _find_worst_weekday(context: CoachContext) -> int:
+    percents = {
+        weekday: percent
+        for weekday in ALL_WEEKDAYS
+        if (percent := calculate_rate(context.list_past_days_on([weekday])).percent) is not None
+    }
+    return min(percents, key=lambda weekday: percents[weekday])
+
+
+def _advise_on_weekdays(context: CoachContext, weekdays: list[int]) -> Reply:
+    name = format_weekdays(weekdays)
+    days = context.list_past_days_on(weekdays)
+    percent = calculate_rate(days).percent
+    if percent is None:
+        summary = render_reply(context, "weekday.no_data", weekdays=name)
+        return join_paragraphs(summary, suggest_next_task(context))
+    summary = render_reply(context, "weekday.rate", weekdays=name, percent=percent)
+    other_weekdays = [weekday for weekday in ALL_WEEKDAYS if weekday not in weekdays]
+    other_percent = calculate_rate(context.list_past_days_on(other_weekdays)).percent
+    if other_percent is not None:
+        comparison = render_reply(context, "weekday.comparison", percent=other_percent)
+        summary = join_sentences(summary, comparison)
+    task = statistics.find_most_missed_task(context, days)
+    if task is None:
+        praise = render_reply(context, "weekday.no_misses")
+        return join_paragraphs(join_sentences(summary, praise), suggest_next_task(context))
+    rate = calculate_rate(days, {task.id})
+    weakness = render_reply(context, "weekday.task", task=task, rate=rate, weekdays=name)
+    return join_paragraphs(join_sentences(summary, weakness), suggest_improvement(context, task))

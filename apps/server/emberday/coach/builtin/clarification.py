@@ -1,0 +1,52 @@
+"""Asks which task is meant, and reads the answer."""
+
+from collections.abc import Callable
+
+from emberday.coach.builtin.matching import list_similar_tasks, match_routines, match_tasks
+from emberday.coach.builtin.replies import MAX_LISTED_TASK_COUNT, Reply, render_reply
+from emberday.coach.builtin.vocabulary import CANDIDATE_INDEXES, CLOSING
+from emberday.coach.builtin.words import Words
+from emberday.coach.context import CoachContext
+from emberday.coach.markdown import escape_markdown, format_bold, join_items
+from emberday.habits.schemas import TaskRow
+
+TaskHandler = Callable[[TaskRow], Reply]
+
+
+def resolve_task(context: CoachContext, words: Words, handle_task: TaskHandler) -> Reply:
+    """Call `handle_task` with the task that `words` name, now or once the user has chosen one."""
+    tasks = match_tasks(context, words)
+    if len(tasks) == 1:
+        return handle_task(tasks[0])
+    if not context.tasks:
+        return render_reply(context, "general.no_tasks")
+    candidates = (tasks or list_similar_tasks(context, words))[:MAX_LISTED_TASK_COUNT]
+
+    def handle_answer(answer: Words) -> Reply | None:
+        chosen_tasks = _choose_tasks(context, answer, candidates)
+        return handle_task(chosen_tasks[0]) if len(chosen_tasks) == 1 else None
+
+    if candidates:
+        labels = [_label_candidate(context, task, candidates) for task in candidates]
+        question = render_reply(context, "clarify.candidates", tasks=join_items(labels, "or"))
+    else:
+        question = render_reply(context, "clarify.no_match", tasks=list(context.tasks.values()))
+    return question.expect_answer(handle_answer)
+
+
+def _label_candidate(context: CoachContext, task: TaskRow, candidates: list[TaskRow]) -> str:
+    if sum(candidate.title == task.title for candidate in candidates) == 1:
+        return format_bold(task.title)
+    return f"{format_bold(task.title)} in {escape_markdown(context.routines[task.routine_id].name)}"
+
+
+def _choose_tasks(context: CoachContext, answer: Words, candidates: list[TaskRow]) -> list[TaskRow]:
+    index = CANDIDATE_INDEXES.get(answer.remove("the|that|one").remove_suffix(CLOSING).text)
+    if answer.starts_with("yes") and len(candidates) == 1:
+        return candidates
+    if index is not None:
+        return candidates[index:][:1]
+    named_tasks = match_tasks(context, answer)
+    routine_ids = {routine.id for routine in match_routines(context, answer)}
+    chosen = [task for task in candidates if task in named_tasks or task.routine_id in routine_ids]
+    return chosen or named_tasks

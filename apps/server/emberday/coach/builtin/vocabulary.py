@@ -1,0 +1,125 @@
+"""The phrases that the parsers look for, in lower case and with contractions expanded."""
+
+import re
+
+from emberday.habits.schemas import DisplayGroup
+
+
+def split_phrases(table: str) -> list[str]:
+    return [" ".join(phrase.split()) for phrase in table.split(",")]
+
+
+def join_phrases(table: str) -> str:
+    """Return a pattern that matches any phrase of a comma-separated `table`, longest first."""
+    phrases = sorted(split_phrases(table), key=len, reverse=True)
+    return f"(?:{'|'.join(map(re.escape, phrases))})"
+
+
+PUNCTUATION = r"[,.;:!?–—-]"
+OPENING = join_phrases("""
+    hi, hello, hey, hiya, yo, there, good morning, good evening, good afternoon, coach, ok, okay,
+    so, well, oh, um, also, and, actually, please, kindly, can you, could you, would you, will you,
+    can we, could we, can i, could i, i would like you to, i want you to, i need you to, let us,
+    go ahead and, is it possible to, would you mind, you can, maybe, just, now, yes, yeah, thanks
+""")
+CLOSING = join_phrases("""
+    please, thanks, thank you, cheers, for me, coach, instead, from now on, too, as well,
+    starting today, starting tomorrow, to my list, to my tasks, to my habits, as a task, as a habit
+""")
+WISH = join_phrases("""
+    i want to, i would like to, i would love to, i need to, i have to, i should, i must, i will,
+    i am going to, i plan to, want to, need to, help me, help me to, i want, i would like, i need,
+    i would rather, i would prefer to, i prefer to
+""")
+
+ADD_VERB = join_phrases("""
+    add, adding, create, new, set up, schedule, track, start tracking, include, make a task,
+    make a new, make a habit, make me a, start a habit, start a new, build a habit
+""")
+REMIND_VERB = join_phrases("""
+    remind me, set a reminder, add a reminder, create a reminder, set reminder, add reminder,
+    a reminder, nudge me, ping me, notify me, set an alarm
+""")
+# What may stand between the verb and the title.
+TITLE_PREFIX = join_phrases("""
+    a, an, another, new, task, habit, todo, reminder, to, for, of, about, called, named, me, in,
+    start, start doing, begin, try to, remember to, get into the habit of
+""")
+TITLE_SUFFIX = join_phrases("task, habit, and, with a reminder, and remind me, to my routine")
+# Words that make a message a remark about a schedule, not a request for a task.
+SENTENCE_MARKER = join_phrases("""
+    i, me, we, you, he, she, they, it, is, are, was, were, not, never, always, did, done, help,
+    with, about, struggle, struggling, tips, advice, hate, love, suck, hard, tough, skip, miss,
+    happy, ugh, stats, progress, streak, anything, show
+""")
+RENAME_VERB = join_phrases("rename, retitle, change the name of, change the title of")
+MOVE_VERB = join_phrases("move, moving, shift, reschedule, retime, bump")
+# These verbs also begin titles, as in "change the sheets".
+EDIT_VERB = join_phrases("change, update, edit, set, put, switch, push, swap, make, adjust, bring")
+DESTINATION_FILLER = join_phrases(
+    "to, into, in, for, at, on, until, a, the, my, and, only, routine"
+)
+RELATIVE_TIME = join_phrases("earlier, later, an hour, half an hour, by, tomorrow")
+SCHEDULE_WORD = join_phrases("reminder, time, routine, earlier, later, tomorrow")
+REMOVE_VERB = join_phrases("remove, delete, clear, cancel, turn off, disable, stop, get rid of")
+REMINDER = join_phrases("reminder, reminders, alarm, notification, notifications, reminding me")
+COMPLETE_VERB = join_phrases("mark, tick, check off, cross off, complete, log, finish")
+
+LIST_SEPARATOR = join_phrases("and, or, then, plus, as well as, &, +")
+CONTRAST_SEPARATOR = join_phrases("but, so, because, though, although, except, apart from")
+DONE_MARKER = join_phrases("""
+    did, done, finished, completed, ticked, checked off, crossed off, nailed, smashed, crushed,
+    knocked out, wrapped up, managed, sorted, is complete, back from, ✅, ✓, ✔
+""")
+# Past forms that report a task only when its name follows.
+LIGHT_PAST_VERB = join_phrases(
+    "went, had, took, got, wrote, been for, i read, just read, have read"
+)
+NEGATION = join_phrases("""
+    not, no, never, neither, nor, without, forgot, forgotten, missed, skipped, failed,
+    almost, nearly, barely, hardly, half, partly, wish, meant to, supposed to, instead of, zero
+""")
+CONDITION = join_phrases("if, once, when, until, unless, after i, later, tomorrow, next")
+PLAN_MARKER = join_phrases("""
+    will, going to, about to, plan to, planning to, planned to, want to, wanted to, need to,
+    have to, had to, got to, hope to, should, would, could, might, may, must, later, tomorrow, soon,
+    if, once, when, until, tried, try to, trying to, off to
+""")
+QUESTION_OPENING = join_phrases("""
+    did i, have i, had i, do i, am i, was i, is, are, was, has, does, how, what, when, why, which,
+    where, who, should i, did you, have you
+""")
+STRUGGLE = join_phrases("""
+    help, struggle, struggling, keep missing, keep forgetting, keep skipping, always forget,
+    always miss, miss, hard, difficult, trouble, hate, boring, tips, advice, improve, better,
+    stick to, consistent, how, why, when, what time, how often
+""")
+EVERYTHING = join_phrases("everything, all, it all, them all, all my tasks, all my habits")
+TODAY = join_phrases("today, tonight, this morning, this afternoon, this evening")
+YESTERDAY = join_phrases("""
+    yesterday, last night, yesterday morning, yesterday afternoon, yesterday evening
+""")
+UNSUPPORTED_RECURRENCE = join_phrases("""
+    today, tonight, tomorrow, next week, every other day, every other week, every other, monthly,
+    every month, once a month, twice a month, every year, every hour, twice a day, fortnightly
+""")
+
+DAY_PARTS: dict[str, DisplayGroup] = {
+    "morning": "morning",
+    "afternoon": "daily",
+    "day": "daily",
+    "evening": "night",
+    "night": "night",
+    "bedtime": "night",
+}
+DAY_PART_PHRASES: dict[str, DisplayGroup] = {
+    "when i wake up": "morning",
+    "first thing": "morning",
+    "before bed": "night",
+    "nightly": "night",
+    "daily": "daily",
+}
+_NUMBER_NAMES = "one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve"
+HOURS = {name: number for number, name in enumerate(split_phrases(_NUMBER_NAMES), 1)}
+COUNTS = HOURS | {"once": 1, "twice": 2, "thrice": 3}
+CANDIDATE_INDEXES = {"first": 0, "second": 1, "third": 2, "last": -1}
