@@ -1,3 +1,7 @@
+import gc
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
 from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 
@@ -55,6 +59,7 @@ def define_api() -> FastAPI:
         version="1.0.0",
         docs_url=None,
         redoc_url=None,
+        lifespan=_freeze_startup_objects,
         generate_unique_id_function=lambda route: to_camel(route.name),
         responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
     )
@@ -63,3 +68,10 @@ def define_api() -> FastAPI:
     for router in _ROUTERS:
         app.include_router(router)
     return app
+
+
+@asynccontextmanager
+async def _freeze_startup_objects(_: FastAPI) -> AsyncIterator[None]:
+    """Exclude modules and schemas from garbage collection, which stalls requests to scan them."""
+    gc.freeze()
+    yield

@@ -13,6 +13,8 @@ class ApiModel(BaseModel):
         alias_generator=to_camel,
         validate_by_name=True,
         serialize_by_alias=True,
+        # Input holds user text, which must not reach logs through exceptions.
+        hide_input_in_errors=True,
         json_schema_serialization_defaults_required=True,
     )
 

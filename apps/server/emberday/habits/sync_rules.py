@@ -1,20 +1,35 @@
-"""What a push does to routines and completions beyond the field merge."""
+"""What a push does to routines, tasks and completions beyond the field merge."""
 
 from datetime import timedelta
+from typing import TypeVar
 from uuid import uuid5
 
 from emberday.clock import get_local_date
 from emberday.errors import ErrorCode, InvalidInputError
-from emberday.habits.schemas import ALL_WEEKDAYS, CompletionRow, RoutineRow
+from emberday.habits.schemas import ALL_WEEKDAYS, CompletionRow, RoutineRow, TaskRow
 from emberday.progress.xp import calculate_completion_xp
 from emberday.sync.merge import merge_operation
-from emberday.sync.operations import CompletionOperation, RoutineOperation
+from emberday.sync.operations import CompletionOperation, RoutineOperation, TaskOperation
+from emberday.sync.sync_table import SyncTable
 from emberday.sync.tables import COMPLETIONS, ROUTINES, SUBTASKS
 from emberday.sync.user_rows import UserRows
 
+ScheduledRowT = TypeVar("ScheduledRowT", RoutineRow, TaskRow)
+
+
+def merge_scheduled_row(
+    rows: UserRows, table: SyncTable[ScheduledRowT], operation: RoutineOperation | TaskOperation
+) -> ScheduledRowT | None:
+    """A second delete keeps `end_date`, because a later one would make past dates due again."""
+    stored = rows.get(table, operation.row_id)
+    merged = merge_operation(rows, table, operation)
+    if merged and stored and stored.deleted_at and operation.op == "delete":
+        return merged.model_copy(update={"end_date": stored.end_date})
+    return merged
+
 
 def merge_routine(rows: UserRows, operation: RoutineOperation) -> RoutineRow | None:
-    routine = merge_operation(rows, ROUTINES, operation)
+    routine = merge_scheduled_row(rows, ROUTINES, operation)
     if routine is None:
         return None
     if routine.kind != "weekly":

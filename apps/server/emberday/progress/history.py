@@ -64,10 +64,6 @@ class HabitHistory:
     checkpoints: dict[UUID, StreakCheckpoint] = field(default_factory=dict)
     statuses: dict[tuple[UUID, date], str] = field(default_factory=dict)
 
-    def add_statuses(self, task_id: UUID, status: str, dates: Iterable[date]) -> None:
-        for due_date in dates:
-            self.statuses[task_id, due_date] = status
-
     def list_routine_tasks(self, routine: RoutineRow) -> list[TaskRow]:
         """Return the tasks that are or were in `routine`."""
         return [task for task in self.tasks if routine.id in task.get_routine_ids()]
@@ -143,4 +139,4 @@ async def load_statuses(
     ]
     parameters = {"user_ids": list(histories), "start_dates": start_dates}
     for user_id, task_id, status, dates in await session.execute(_SELECT_STATUSES, parameters):
-        histories[user_id].add_statuses(task_id, status, dates)
+        histories[user_id].statuses |= {(task_id, due_date): status for due_date in dates}

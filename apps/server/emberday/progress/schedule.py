@@ -88,9 +88,13 @@ def walk_routine_days(
     while date <= end_date:
         if date.isoweekday() == 1:
             used_rest_day_count = 0
-        scheduled_tasks = list_scheduled_tasks(routine, tasks, date)
-        done_tasks = [task for task in scheduled_tasks if statuses.get((task.id, date)) == "done"]
-        undone_tasks = [task for task in scheduled_tasks if (task.id, date) not in statuses]
+        done_tasks, undone_tasks = [], []
+        for task in list_scheduled_tasks(routine, tasks, date):
+            status = statuses.get((task.id, date))
+            if status == "done":
+                done_tasks.append(task)
+            elif status is None:
+                undone_tasks.append(task)
 
         outcome: DayOutcome
         if not undone_tasks:

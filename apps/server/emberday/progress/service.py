@@ -5,7 +5,7 @@ from datetime import UTC
 from emberday.clock import get_week_start
 from emberday.habits.schemas import CompletionRow
 from emberday.progress.achievements import record_achievement_progress
-from emberday.progress.stored_streaks import update_streaks
+from emberday.progress.stored_streaks import RecentStatuses, update_streaks
 from emberday.progress.xp import calculate_level
 from emberday.sync.tables import (
     COMPLETIONS,
@@ -18,10 +18,9 @@ from emberday.sync.tables import (
 from emberday.sync.user_rows import UserRows
 
 
-async def update_progress(rows: UserRows) -> None:
-    """Call after `rows.flush()`, because the streak walk reads the stored completions."""
+async def update_progress(rows: UserRows, recent_statuses: RecentStatuses) -> None:
     _update_totals(rows)
-    await update_streaks(rows)
+    await update_streaks(rows, recent_statuses)
     _update_achievements(rows)
 
 

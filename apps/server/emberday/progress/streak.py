@@ -6,6 +6,7 @@ from datetime import date, timedelta
 
 from pydantic_core import to_json
 
+from emberday.clock import get_week_start
 from emberday.habits.schemas import RoutineRow, TaskRow
 from emberday.progress.schedule import (
     CompletionStatuses,
@@ -18,6 +19,7 @@ from emberday.progress.schemas import StreakCheckpoint, StreakValue
 
 # A pause may start this far back, so ordinary edits leave a checkpoint valid.
 MIN_CHECKPOINT_AGE = timedelta(days=15)
+_WEEK = timedelta(weeks=1)
 
 
 def calculate_streak(
@@ -28,24 +30,28 @@ def calculate_streak(
     checkpoint: StreakCheckpoint | None = None,
 ) -> tuple[StreakValue, StreakCheckpoint]:
     """Walk from a valid `checkpoint`, and return the streak and the next checkpoint."""
-    start_date = get_walk_start_date(tasks, today, checkpoint)
-    days = list(
-        walk_routine_days(
-            routine, tasks, statuses, start_date=start_date, end_date=today, today=today
+
+    def walk_dates(streak: StreakValue, start_date: date, end_date: date) -> StreakValue:
+        days = walk_routine_days(
+            routine, tasks, statuses, start_date=start_date, end_date=end_date, today=today
         )
-    )
+        return advance_streak(streak, days)
+
     checkpoint_date = get_checkpoint_date(today)
     if checkpoint is None or checkpoint.date != checkpoint_date:
+        streak = checkpoint.streak if checkpoint else StreakValue()
+        active_weeks = set(map(get_week_start, {due_date for _, due_date in statuses}))
+        week_start = get_week_start(get_walk_start_date(tasks, today, checkpoint))
+        while week_start < checkpoint_date:
+            # A week without a completion cannot change a streak of 0.
+            if streak.current or week_start in active_weeks:
+                streak = walk_dates(streak, week_start, week_start + timedelta(days=6))
+            week_start += _WEEK
+        schedule_hash = _hash_schedule(routine, tasks, checkpoint_date)
         checkpoint = StreakCheckpoint(
-            date=checkpoint_date,
-            schedule_hash=_hash_schedule(routine, tasks, checkpoint_date),
-            streak=advance_streak(
-                checkpoint.streak if checkpoint else StreakValue(),
-                (day for day in days if day.date <= checkpoint_date),
-            ),
+            date=checkpoint_date, schedule_hash=schedule_hash, streak=streak
         )
-    recent_days = (day for day in days if day.date > checkpoint_date)
-    return advance_streak(checkpoint.streak, recent_days), checkpoint
+    return walk_dates(checkpoint.streak, checkpoint_date + timedelta(days=1), today), checkpoint
 
 
 def advance_streak(streak: StreakValue, days: Iterable[RoutineDay]) -> StreakValue:

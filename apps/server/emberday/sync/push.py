@@ -10,7 +10,7 @@ from emberday.challenges.progress import update_challenge_progress
 from emberday.errors import ApiError, ErrorBody, ErrorCode
 from emberday.progress.service import update_progress
 from emberday.sync.invalid_operation import InvalidOperation, PushedOperation, get_target
-from emberday.sync.loading import load_operation_rows
+from emberday.sync.loading import load_push_inputs
 from emberday.sync.rules import resolve_operation
 from emberday.sync.schemas import OperationResult
 from emberday.sync.tables import TABLE_BY_NAME
@@ -21,11 +21,12 @@ async def apply_operations(
     session: AsyncSession, user_id: UUID, operations: Sequence[PushedOperation], now: datetime
 ) -> list[OperationResult]:
     async with edit_user_rows(session, user_id, now) as rows:
-        await load_operation_rows(rows, operations)
+        inputs = await load_push_inputs(rows, operations)
         results = [_apply_operation(rows, operation) for operation in operations]
-        await rows.flush()
-        await update_progress(rows)
-        await update_challenge_progress(rows)
+        await update_progress(rows, inputs.recent_statuses)
+        if inputs.is_challenge_member:
+            await rows.flush()
+            await update_challenge_progress(rows)
 
     for operation, result in zip(operations, results, strict=True):
         if target := get_target(operation):

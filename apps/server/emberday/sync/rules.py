@@ -3,11 +3,11 @@
 from emberday.capsules.sync_rules import merge_time_capsule
 from emberday.errors import ErrorCode, ForbiddenError, InvalidInputError
 from emberday.experiments.sync_rules import merge_experiment_log
-from emberday.habits.sync_rules import merge_completion, merge_routine
+from emberday.habits.sync_rules import merge_completion, merge_routine, merge_scheduled_row
 from emberday.sync.base import SyncedRow, TableName
 from emberday.sync.merge import merge_operation
 from emberday.sync.operations import Operation
-from emberday.sync.tables import TABLE_BY_NAME
+from emberday.sync.tables import TABLE_BY_NAME, TASKS
 from emberday.sync.user_rows import UserRows
 
 _SERVER_CREATED_TABLES: set[TableName] = {"profiles", "chatMessages"}
@@ -20,6 +20,8 @@ def resolve_operation(rows: UserRows, operation: Operation) -> SyncedRow | None:
     match operation.table:
         case "routines":
             return merge_routine(rows, operation)
+        case "tasks":
+            return merge_scheduled_row(rows, TASKS, operation)
         case "completions":
             return merge_completion(rows, operation)
         case "experimentLogs":

@@ -7,7 +7,7 @@ from datetime import date, datetime, timedelta
 from typing import Any, Generic, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Executable, Row
+from sqlalchemy import Executable, Row, Text, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from emberday.accounts.schemas import ProfileRow
@@ -17,7 +17,11 @@ from emberday.sync.base import TableName
 from emberday.sync.sync_table import RowT, SyncTable
 from emberday.sync.tables import PROFILES, SYNC_TABLES, TABLE_BY_NAME
 
-_LOCK_PROFILE = PROFILES.select_all.with_for_update()
+_LOCKED_PROFILE = PROFILES.select_all.with_for_update().subquery()
+_LOCK_PROFILE = select(
+    func.to_json(_LOCKED_PROFILE.table_valued()).cast(Text).label("profile_json"),
+    _LOCKED_PROFILE.c.synced_at,
+)
 _SYNCED_AT_STEP = timedelta(microseconds=1)
 
 
@@ -137,7 +141,7 @@ async def edit_user_rows(
     stored = result.one_or_none()
     if stored is None:
         raise NotFoundError(ErrorCode.NOT_FOUND, f"User {user_id} does not exist.")
-    profile = ProfileRow.model_validate(stored._asdict())
+    profile = ProfileRow.model_validate_json(stored.profile_json)
     rows = UserRows(session, connection, profile, stored.synced_at, now)
     yield rows
     await rows.save_changes()
