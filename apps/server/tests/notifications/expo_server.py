@@ -1,4 +1,4 @@
-"""A local mock of Expo's push API, written from its documentation."""
+"""A local mock of Expo's push API."""
 
 import json
 from contextlib import contextmanager

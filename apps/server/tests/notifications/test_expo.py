@@ -1,11 +1,12 @@
 from datetime import timedelta
 
+import httpx
 import pytest
 from sqlalchemy import select
 
 from dev.operations import build_completion, build_goal
 from emberday.models.accounts import AuthSession
-from emberday.notifications.expo import ExpoSettings, open_expo_sender
+from emberday.notifications.expo import ExpoPushSender, ExpoSettings, open_expo_sender
 from emberday.notifications.sender import PushMessage
 from emberday.worker.jobs import Worker
 from tests.notifications.expo_server import NO_RESPONSE, run_expo_server
@@ -103,6 +104,15 @@ async def test_only_429_and_5xx_are_retried(
 
     assert await send_to_tokens(sender, "phone") == [expected_status]
     assert len(expo.bodies_by_path["/push/send"]) == expected_request_count
+
+
+async def test_connection_failure_defers_the_message():
+    def refuse_connection(_request):
+        raise httpx.ConnectError("Connection refused")
+
+    transport = httpx.MockTransport(refuse_connection)
+    async with httpx.AsyncClient(transport=transport, base_url="http://localhost") as client:
+        assert await send_to_tokens(ExpoPushSender(client), "phone") == ["deferred"]
 
 
 @pytest.mark.parametrize(
