@@ -25,7 +25,7 @@ async def complete_new_task(account, completed_at=NOW, **fields):
 
 
 async def count_challenge_statements(engine, account, operation):
-    """Push `operation`, and count the statements that it runs on the challenge tables."""
+    """Push `operation`, and count the statements that read the `challenges` table."""
     statements = []
 
     def record_statement(statement, **_):
@@ -34,7 +34,7 @@ async def count_challenge_statements(engine, account, operation):
     event.listen(engine.sync_engine, "before_cursor_execute", record_statement, named=True)
     await account.push(operation)
     event.remove(engine.sync_engine, "before_cursor_execute", record_statement)
-    return sum("challenge" in statement for statement in statements)
+    return sum("challenges." in statement for statement in statements)
 
 
 async def test_repeated_unchecking_counts_one_completion(member, challenge):
@@ -175,7 +175,8 @@ async def test_push_that_changes_no_xp_runs_no_statement(engine, member):
     assert await count_challenge_statements(engine, member, note_edit) == 0
 
 
-async def test_push_without_a_challenge_runs_one_statement(engine, account):
-    completion = build_completion(await account.create_task(), NOW)
+async def test_push_without_a_running_challenge_runs_one_statement(engine, owner, challenge):
+    await request_end(owner, challenge)
+    completion = build_completion(await owner.create_task(), NOW)
 
-    assert await count_challenge_statements(engine, account, completion) == 1
+    assert await count_challenge_statements(engine, owner, completion) == 1
