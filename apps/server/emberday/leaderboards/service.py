@@ -48,7 +48,6 @@ async def fetch_friends_leaderboard(
 
 
 def _is_globally_ranked(viewer_id: UUID, now: datetime) -> ColumnElement[bool]:
-    """Use only what `ix_profiles_global_leaderboard` covers, so that a count can be index-only."""
     return and_(
         IS_ON_GLOBAL_LEADERBOARD,
         Profile.weekly_xp_start_date == get_week_start(now.date()),

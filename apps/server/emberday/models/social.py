@@ -12,11 +12,12 @@ from emberday.models.base import Base, UserId, reference_own_row
 IS_ON_GLOBAL_LEADERBOARD = and_(
     Profile.show_on_global_leaderboard, Profile.deletion_requested_at.is_(None)
 )
+# Not a covering index: every push rewrites a profile, so an index-only count of higher scores
+# would visit most table pages anyway, and in random order.
 Index(
     "ix_profiles_global_leaderboard",
     Profile.weekly_xp_start_date,
     Profile.weekly_xp,
-    Profile.user_id,
     postgresql_where=IS_ON_GLOBAL_LEADERBOARD,
 )
 
