@@ -62,13 +62,12 @@ class CoachContext:
 
     @cached_property
     def past_days(self) -> list[RoutineDay]:
-        """Every routine's outcomes up to yesterday. Today is omitted because it is still open."""
+        return [day for routine in self.history.routines for day in self.list_past_days(routine)]
+
+    def list_past_days(self, routine: RoutineRow) -> list[RoutineDay]:
+        """Return the outcomes up to yesterday. Today is omitted because it is still open."""
         start_date, end_date = get_context_start_date(self.today), self.today - timedelta(days=1)
-        return [
-            day
-            for routine in self.history.routines
-            for day in self.history.list_days(routine, start_date, end_date)
-        ]
+        return self.history.list_days(routine, start_date, end_date)
 
     def list_past_days_on(self, weekdays: list[int]) -> list[RoutineDay]:
         return [day for day in self.past_days if day.date.isoweekday() in weekdays]

@@ -18,3 +18,7 @@ def format_bold(text: str) -> str:
 def join_items(items: list[str], conjunction: str = "and") -> str:
     *leading_items, last_item = items
     return f"{', '.join(leading_items)} {conjunction} {last_item}" if leading_items else last_item
+
+
+def format_count(count: int, noun: str) -> str:
+    return f"{count} {noun}" if count == 1 else f"{count} {noun}s"

@@ -14,7 +14,7 @@ from emberday.coach.builtin.proposals import (
 from emberday.coach.builtin.replies import Reply, render_reply
 from emberday.coach.builtin.schedules import Schedule, extract_schedule
 from emberday.coach.builtin.statements import is_past_form
-from emberday.coach.builtin.times import TYPICAL_TIMES
+from emberday.coach.builtin.times import TYPICAL_TIMES, extract_time
 from emberday.coach.builtin.titles import MAX_TITLE_LENGTH, format_title
 from emberday.coach.builtin.words import Words, trim_request
 from emberday.coach.context import CoachContext
@@ -26,13 +26,22 @@ from emberday.habits.schemas import DisplayGroup
 MORNING_END_TIME = "11:00"
 NIGHT_START_TIME = "20:00"
 
+# "Put" also begins titles, as in "put the bins out".
+_PUT_VERB = "put(?= .* my .*(?:routine|list))"
+_COMMAND_VERB = (
+    f"^(?:(?P<remind>{vocabulary.REMIND_VERB})|{vocabulary.ADD_VERB}"
+    f"|(?P<only_if_new>{vocabulary.START_VERB}|{_PUT_VERB}))"
+)
+
 
 def answer_add_command(context: CoachContext, words: Words) -> Reply | None:
-    verb, request = words.extract(f"^(?:{vocabulary.REMIND_VERB}|{vocabulary.ADD_VERB})")
+    verb, request = words.extract(_COMMAND_VERB)
     if verb is None:
         return None
     schedule, title_words = _parse_request(context, request)
-    if words.starts_with(vocabulary.REMIND_VERB):
+    if verb["only_if_new"] and match_tasks(context, title_words):
+        return None
+    if verb["remind"]:
         if title_words.starts_with(vocabulary.QUESTION_OPENING):
             return None
         if not schedule.has_routine and match_tasks(context, title_words):
@@ -43,7 +52,7 @@ def answer_add_command(context: CoachContext, words: Words) -> Reply | None:
 
 
 def answer_implicit_add(context: CoachContext, words: Words) -> Reply | None:
-    """Read an activity with a recurrence, such as "gym three times a week", as a new task."""
+    """Read an activity with a schedule, such as "gym three times a week", as a new task."""
     request = trim_request(words)
     schedule, title_words = _parse_request(context, request)
     is_sentence = (
@@ -51,7 +60,7 @@ def answer_implicit_add(context: CoachContext, words: Words) -> Reply | None:
         or title_words.contains(vocabulary.SENTENCE_MARKER)
         or any(is_past_form(value) for value in title_words[:1].values)
     )
-    if is_sentence or not title_words or not schedule.has_routine:
+    if is_sentence or not title_words or not schedule.is_stated:
         return None
     tasks = match_tasks(context, title_words)
     if len(tasks) == 1:
@@ -60,8 +69,6 @@ def answer_implicit_add(context: CoachContext, words: Words) -> Reply | None:
 
 
 def _parse_request(context: CoachContext, request: Words) -> tuple[Schedule, Words]:
-    if request.contains("^put .* routine"):
-        request = request[1:]
     before, quotation, after = request.partition('["“] .+ ["”]')
     if quotation:
         schedule, _ = extract_schedule(context, before + after)
@@ -87,6 +94,8 @@ def _answer_request(context: CoachContext, request: Words) -> Reply:
         return render_reply(context, "clarify.long_title", max_length=MAX_TITLE_LENGTH)
     if schedule.time and not schedule.time.is_valid:
         return render_reply(context, "clarify.invalid_time")
+    if schedule.time and extract_time(title_words)[0]:
+        return render_reply(context, "add.several_times")
     if not schedule.has_routine:
         schedule = replace(schedule, recurrence=Recurrence(_infer_day_part(schedule, title_words)))
     return _propose_task(context, title, schedule)
@@ -98,8 +107,8 @@ def _answer_recurrence(context: CoachContext, request: Words, answer: Words) -> 
 
 
 def _infer_day_part(schedule: Schedule, title_words: Words) -> DisplayGroup:
-    if match := title_words.search("|".join(vocabulary.DAY_PARTS)):
-        return vocabulary.DAY_PARTS[match[0]]
+    if match := title_words.search("|".join(vocabulary.TITLE_DAY_PARTS)):
+        return vocabulary.TITLE_DAY_PARTS[match[0]]
     if schedule.time is None:
         return "daily"
     time = schedule.time.resolve_near(TYPICAL_TIMES["daily"])

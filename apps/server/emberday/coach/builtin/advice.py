@@ -5,10 +5,10 @@ from functools import partial
 from emberday.coach.actions import COMPLETABLE_DAY_COUNT
 from emberday.coach.builtin import statistics, topics, vocabulary
 from emberday.coach.builtin.clarification import resolve_task
-from emberday.coach.builtin.matching import match_tasks
+from emberday.coach.builtin.matching import match_routines, match_tasks
 from emberday.coach.builtin.replies import (
     Reply,
-    format_count,
+    format_time,
     join_paragraphs,
     join_sentences,
     render_reply,
@@ -19,8 +19,9 @@ from emberday.coach.builtin.statements import Statement, parse_statements
 from emberday.coach.builtin.steps import suggest_improvement, suggest_next_task
 from emberday.coach.builtin.words import Words
 from emberday.coach.context import CoachContext
+from emberday.coach.markdown import format_count
 from emberday.coach.routines import format_weekdays
-from emberday.habits.schemas import ALL_WEEKDAYS, TaskRow
+from emberday.habits.schemas import ALL_WEEKDAYS, RoutineRow, TaskRow
 from emberday.progress.history import calculate_rate
 
 
@@ -72,6 +73,13 @@ def answer_weekday_question(context: CoachContext, words: Words) -> Reply | None
     return _advise_on_weekdays(context, weekdays or [_find_worst_weekday(context)])
 
 
+def answer_routine_question(context: CoachContext, words: Words) -> Reply | None:
+    for statement in parse_statements(words, context.today):
+        if routines := match_routines(context, statement.name):
+            return _advise_on_routine(context, routines[0])
+    return None
+
+
 def answer_task_statement(context: CoachContext, words: Words) -> Reply | None:
     """Reply to a question, a negation or a plan about a task. It never proposes a completion."""
     for statement in parse_statements(words, context.today):
@@ -84,9 +92,7 @@ def _discuss_task(context: CoachContext, statement: Statement, task: TaskRow) ->
     day = statement.day or context.today
     is_recent = (context.today - day).days < COMPLETABLE_DAY_COUNT
     if statement.words.contains(vocabulary.STRUGGLE) or not is_recent:
-        rate = context.calculate_task_rate([task])
-        key = "task.rate" if rate.due_count >= statistics.MIN_PATTERN_DAY_COUNT else "task.new"
-        return _advise_on_task(context, task, render_reply(context, key, task=task, rate=rate))
+        return _review_task(context, task)
     if statement.words.contains("tomorrow"):
         key = "task.plan"
     elif status := context.history.statuses.get((task.id, day)):
@@ -98,6 +104,16 @@ def _discuss_task(context: CoachContext, statement: Statement, task: TaskRow) ->
     else:
         key = "task.plan" if statement.mood == "plan" and day == context.today else "task.undone"
     return render_reply(context, key, task=task, day=day)
+
+
+def _review_task(context: CoachContext, task: TaskRow) -> Reply:
+    rate = context.calculate_task_rate([task])
+    key = "task.rate" if rate.due_count >= statistics.MIN_PATTERN_DAY_COUNT else "task.new"
+    summary = render_reply(context, key, task=task, rate=rate)
+    if key == "task.rate" and rate.percent == 100 and task.id in context.usual_times:
+        time = format_time(context.usual_times[task.id])
+        return join_sentences(summary, render_reply(context, "task.perfect", time=time))
+    return _advise_on_task(context, task, summary)
 
 
 def _advise_on_task(context: CoachContext, task: TaskRow, summary: Reply) -> Reply:
@@ -113,6 +129,21 @@ def _advise_on_task(context: CoachContext, task: TaskRow, summary: Reply) -> Rep
             summary, render_reply(context, "missed.weekday", weekdays=weekdays)
         )
     return join_paragraphs(summary, suggest_improvement(context, task))
+
+
+def _advise_on_routine(context: CoachContext, routine: RoutineRow) -> Reply:
+    days = context.list_past_days(routine)
+    rate = calculate_rate(days)
+    if rate.due_count < statistics.MIN_PATTERN_DAY_COUNT:
+        return report_little_data(context)
+    summary = render_reply(context, "routine.rate", routine=routine, percent=rate.percent)
+    task = statistics.find_most_missed_task(context, days)
+    if task is None:
+        return join_sentences(summary, render_reply(context, "routine.no_misses"))
+    weakness = render_reply(
+        context, "routine.weakest", task=task, rate=calculate_rate(days, {task.id})
+    )
+    return _advise_on_task(context, task, join_sentences(summary, weakness))
 
 
 def _find_worst_weekday(context: CoachContext) -> int:

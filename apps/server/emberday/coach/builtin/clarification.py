@@ -4,7 +4,14 @@ from collections.abc import Callable
 
 from emberday.coach.builtin.matching import list_similar_tasks, match_routines, match_tasks
 from emberday.coach.builtin.replies import MAX_LISTED_TASK_COUNT, Reply, render_reply
-from emberday.coach.builtin.vocabulary import CANDIDATE_INDEXES, CLOSING
+from emberday.coach.builtin.vocabulary import (
+    CANDIDATE_INDEXES,
+    CLOSING,
+    NEGATION,
+    PLAN_MARKER,
+    PRONOUN,
+    QUESTION_OPENING,
+)
 from emberday.coach.builtin.words import Words
 from emberday.coach.context import CoachContext
 from emberday.coach.markdown import escape_markdown, format_bold, join_items
@@ -15,7 +22,7 @@ TaskHandler = Callable[[TaskRow], Reply]
 
 def resolve_task(context: CoachContext, words: Words, handle_task: TaskHandler) -> Reply:
     """Call `handle_task` with the task that `words` name, now or once the user has chosen one."""
-    tasks = match_tasks(context, words)
+    tasks = match_tasks(context, words) or _resolve_pronoun(context, words)
     if len(tasks) == 1:
         return handle_task(tasks[0])
     if not context.tasks:
@@ -34,6 +41,16 @@ def resolve_task(context: CoachContext, words: Words, handle_task: TaskHandler) 
     return question.expect_answer(handle_answer)
 
 
+def _resolve_pronoun(context: CoachContext, words: Words) -> list[TaskRow]:
+    """Read "it" as the tasks that the coach's last message names."""
+    if not context.recent_turns or not words.contains(
+        f"^(?:(?:i|just|have) )*{PRONOUN}(?: as| to)?$"
+    ):
+        return []
+    last_text = context.recent_turns[-1].text
+    return [task for task in context.tasks.values() if format_bold(task.title) in last_text]
+
+
 def _label_candidate(context: CoachContext, task: TaskRow, candidates: list[TaskRow]) -> str:
     if sum(candidate.title == task.title for candidate in candidates) == 1:
         return format_bold(task.title)
@@ -41,6 +58,8 @@ def _label_candidate(context: CoachContext, task: TaskRow, candidates: list[Task
 
 
 def _choose_tasks(context: CoachContext, answer: Words, candidates: list[TaskRow]) -> list[TaskRow]:
+    if answer.contains(rf"{NEGATION}|{PLAN_MARKER}|^{QUESTION_OPENING}|\?"):
+        return []
     index = CANDIDATE_INDEXES.get(answer.remove("the|that|one").remove_suffix(CLOSING).text)
     if answer.starts_with("yes") and len(candidates) == 1:
         return candidates

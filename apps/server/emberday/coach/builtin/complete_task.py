@@ -9,14 +9,14 @@ from emberday.coach.builtin.clarification import resolve_task
 from emberday.coach.builtin.matching import list_similar_tasks, match_routines, match_tasks
 from emberday.coach.builtin.replies import (
     Reply,
-    format_count,
     join_paragraphs,
     join_sentences,
     render_reply,
 )
-from emberday.coach.builtin.statements import Statement, parse_statements
+from emberday.coach.builtin.statements import Statement, is_past_form, parse_statements
 from emberday.coach.builtin.words import Words
 from emberday.coach.context import CoachContext
+from emberday.coach.markdown import format_count
 from emberday.coach.schemas import CompleteTaskAction
 from emberday.habits.schemas import TaskRow
 
@@ -48,10 +48,15 @@ def answer_unclear_completion(context: CoachContext, words: Words) -> Reply | No
     """Ask which task is meant by a report that matches several, or none."""
     for statement in parse_statements(words, context.today):
         marker = f"{vocabulary.DONE_MARKER}|{vocabulary.COMPLETE_VERB}"
-        is_report = statement.words.contains(marker) or list_similar_tasks(context, statement.name)
+        verbs = Words(tuple(word for word in statement.words.items if _may_be_past(word.value)))
+        is_report = statement.words.contains(marker) or list_similar_tasks(context, verbs)
         if statement.mood == "done" and is_report:
             return _ask_for_task(context, statement)
     return None
+
+
+def _may_be_past(word: str) -> bool:
+    return word == "read" or is_past_form(word)
 
 
 def _ask_for_task(context: CoachContext, statement: Statement) -> Reply:

@@ -15,6 +15,8 @@ from emberday.coach.context import CoachContext
 from emberday.coach.markdown import format_bold
 from emberday.habits.schemas import TaskRow
 
+MAX_NAME_WORD_COUNT = 16
+
 
 class RenameRequest(NamedTuple):
     name: Words
@@ -40,7 +42,7 @@ def _answer_move(
     context: CoachContext, request: Words, verb: str, *, is_explicit: bool
 ) -> Reply | None:
     """Unless `is_explicit`, reply only if the request names one of the user's tasks."""
-    for index in range(1, len(request)):
+    for index in range(1, min(len(request), MAX_NAME_WORD_COUNT + 1)):
         if schedule := parse_destination(context, request[index:]):
             name = request[:index]
             if not (is_explicit or match_tasks(context, name)):

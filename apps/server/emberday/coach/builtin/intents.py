@@ -2,7 +2,7 @@
 
 from collections.abc import Callable
 
-from emberday.coach.builtin import advice, reports, topics
+from emberday.coach.builtin import advice, agenda, reports, topics
 from emberday.coach.builtin.add_task import answer_add_command, answer_implicit_add
 from emberday.coach.builtin.complete_task import answer_completion, answer_unclear_completion
 from emberday.coach.builtin.edit_task import answer_edit_command
@@ -11,14 +11,16 @@ from emberday.coach.builtin.vocabulary import CLOSING, OPENING
 from emberday.coach.builtin.words import Words, trim_request
 from emberday.coach.context import CoachContext
 
+MAX_COMMAND_CLAUSE_COUNT = 4
+
 IntentHandler = Callable[[CoachContext, Words], Reply | None]
 
 
 def _match_command(handler: IntentHandler) -> IntentHandler:
-    """Try `handler` from the start of each clause, because a reason may precede a command."""
+    """Try `handler` from the start of each early clause, because a reason may precede a command."""
 
     def handle_words(context: CoachContext, words: Words) -> Reply | None:
-        while words:
+        for _ in range(MAX_COMMAND_CLAUSE_COUNT):
             if reply := handler(context, trim_request(words)):
                 return reply
             _, _, words = words.partition("[,.;!?]|so")
@@ -53,6 +55,9 @@ def _match_whole_message(pattern: str, key: str) -> IntentHandler:
 
 
 INTENT_HANDLERS: dict[str, IntentHandler] = {
+    "new_goal": _match_template(topics.NEW_GOAL, "guide.new_goal"),
+    "new_routine": _match_template(topics.NEW_ROUTINE, "guide.new_routine"),
+    "restart": _match_topic(topics.RESTART, advice.encourage_user),
     "add": _match_command(answer_add_command),
     "edit": _match_command(answer_edit_command),
     "sick": _match_template(topics.SICK, "care.sick"),
@@ -64,9 +69,16 @@ INTENT_HANDLERS: dict[str, IntentHandler] = {
     "implicit_add": answer_implicit_add,
     "streak": _match_report(topics.STREAK, reports.report_streaks),
     "goal": _match_topic(topics.GOAL, reports.report_goals),
+    "agenda": agenda.answer_agenda_question,
+    "history": agenda.answer_history_question,
     "remaining": _match_report(topics.REMAINING, reports.report_remaining),
     "task": advice.answer_task_statement,
     "weekday": advice.answer_weekday_question,
+    "routine": advice.answer_routine_question,
+    "named_goal": reports.answer_named_goal,
+    "level": _match_template(topics.LEVEL, "guide.level"),
+    "tone": _match_template(topics.TONE, "guide.tone"),
+    "upbeat": _match_template(topics.UPBEAT, "general.upbeat"),
     "refusal": _match_whole_message(topics.REFUSAL, "general.refusal"),
     "missed": _match_report(topics.MISSED, advice.advise_on_misses),
     "skip": _match_template(topics.SKIP, "guide.skip"),
@@ -80,4 +92,4 @@ INTENT_HANDLERS: dict[str, IntentHandler] = {
     "greeting": _match_whole_message(OPENING, "general.greeting"),
 }
 # A message with one of these intents may instead answer the coach's last question.
-ANSWER_INTENTS = {"task", "agreement", "weekday", "unknown"}
+ANSWER_INTENTS = {"task", "routine", "weekday", "agreement", "unknown"}

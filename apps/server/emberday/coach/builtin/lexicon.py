@@ -34,7 +34,7 @@ SPELLING_TARGETS = split_phrases("""
 REAL_WORDS = split_phrases("""
     steak, steaks, compete, competed, mourning, crate, weakly, tree, there, tanks, thank, skimped,
     gaol, dog, dig, rewind, created, changed, removed, deleted, renamed, scheduled, latter, fueling,
-    remainder, evenly
+    remainder, evenly, forget
 """)
 
 BASE_FORMS = _parse_pairs("""
@@ -46,8 +46,9 @@ BASE_FORMS = _parse_pairs("""
 SYNONYMS = _parse_pairs("""
     jog: run, stroll: walk, diary: journal, book: read, workout: gym, mom: mum, mother: mum,
     father: dad, ring: call, practice: practise, bike: cycle, meds: medicine, pill: medicine,
-    medication: medicine, hydrate: water
+    medication: medicine, hydrate: water, apple: fruit, banana: fruit
 """)
+IDIOMS = _parse_pairs("to bed: sleep, in bed: sleep, worked out: gym, work out: gym, phoned: call")
 
 PREPOSITIONS = split_phrases("after, before, with, at, in, on, for, from, during, around, while")
 # Words that say nothing about which task is meant.
@@ -56,9 +57,13 @@ FILLER_WORDS = PREPOSITIONS + split_phrases("""
     do, did, doing, done, go, going, went, get, got, as, off, up, out, over, back, and, or, just,
     already, finally, also, too, both, now, earlier, yet, still, again, really, so, very, quick,
     little, bit, nice, good, great, long, short, usual, more, one, task, habit, reminder, time,
-    session, lesson, please, yes, all, about, round, can, mean, meant, daily, early, forward
+    session, lesson, please, yes, all, about, round, can, mean, meant, daily, early, forward,
+    finish, getting, keep, feel, like, tell, manage, mark, complete, by, lunchtime, should, start
 """)
 # Words too common to identify a task alone, and harmless when its title lacks them.
-GENERIC_WORDS = split_phrases("make, take, eat, drink, write, practise, study, play, piece, glass")
+GENERIC_WORDS = split_phrases("""
+    make, take, eat, drink, write, practise, study, play, piece, glass, cup, chapter, min, minute,
+    hour
+""")
 # Words that cannot identify a task alone, and that its title must have.
-PERIOD_WORDS = split_phrases("day, week, month, year, minute, hour")
+PERIOD_WORDS = split_phrases("day, week, month, year")

@@ -12,6 +12,7 @@ from emberday.coach.builtin.lexicon import (
     BASE_FORMS,
     FILLER_WORDS,
     GENERIC_WORDS,
+    IDIOMS,
     PERIOD_WORDS,
     PREPOSITIONS,
     SYNONYMS,
@@ -29,6 +30,8 @@ def _stem_word(word: str) -> str:
 
 
 _SYNONYM_STEMS = {_stem_word(word): _stem_word(synonym) for word, synonym in SYNONYMS.items()}
+_IDIOM_PATTERN = re.compile(rf"\b(?:{'|'.join(IDIOMS)})\b")
+_DAY_PART_WORDS = DAY_PARTS.keys() - PERIOD_WORDS
 _GENERIC_STEMS = {_stem_word(word) for word in GENERIC_WORDS}
 _WEAK_STEMS = _GENERIC_STEMS | {_stem_word(word) for word in PERIOD_WORDS}
 
@@ -66,15 +69,22 @@ def match_routines(context: CoachContext, words: Words) -> list[RoutineRow]:
     ]
 
 
+def mentions_title(words: Words, title: str) -> bool:
+    phrase, (terms, key_stems) = _collect_terms(words), _analyze_title(title)
+    quantities = {number for number in terms.numbers if not number.isdigit()}
+    return bool(phrase.stems & key_stems or phrase.numbers & quantities)
+
+
 def _collect_terms(words: Words) -> Terms:
-    values = {value for value in words.values if value[0].isalnum() and value not in FILLER_WORDS}
+    text = _IDIOM_PATTERN.sub(lambda match: IDIOMS[match[0]], words.text)
+    values = {value for value in text.split() if value[0].isalnum() and value not in FILLER_WORDS}
     numbers = {value for value in values if value[0].isdigit()}
-    day_parts = {value for value in values if value in DAY_PARTS and value != "day"}
+    day_parts = {value for value in values if value.removesuffix("s") in _DAY_PART_WORDS}
     stems = {_stem_word(value) for value in values - numbers - day_parts}
     return Terms(
         frozenset(_SYNONYM_STEMS.get(stem, stem) for stem in stems),
         frozenset(numbers),
-        frozenset(DAY_PARTS[value] for value in day_parts),
+        frozenset(DAY_PARTS[value.removesuffix("s")] for value in day_parts),
     )
 
 
@@ -104,9 +114,10 @@ def _are_compatible(first: frozenset[str], second: frozenset[str]) -> bool:
 
 
 def _narrow_matches(context: CoachContext, phrase: Terms, tasks: list[TaskRow]) -> list[TaskRow]:
-    """Prefer the exact title, then the tasks in a routine of the phrase's day part."""
+    """Prefer the exact title, then the phrase's day part, then a title that has its verb."""
     exact_tasks = [task for task in tasks if _analyze_title(task.title)[0] == phrase]
     day_part_tasks = [
         task for task in tasks if context.routines[task.routine_id].kind in phrase.day_parts
     ]
-    return exact_tasks or day_part_tasks or tasks
+    verb_tasks = [task for task in tasks if phrase.stems <= _analyze_title(task.title)[0].stems]
+    return exact_tasks or day_part_tasks or verb_tasks or tasks

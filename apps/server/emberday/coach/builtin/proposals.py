@@ -1,12 +1,13 @@
 """Builds and words the proposals that change a task's schedule."""
 
 from emberday.coach.actions import build_update_action
-from emberday.coach.builtin.replies import Reply, format_count, format_time, render_reply
+from emberday.coach.builtin.replies import Reply, format_time, render_reply
 from emberday.coach.builtin.schedules import Schedule, extract_schedule
 from emberday.coach.builtin.times import TYPICAL_TIMES
 from emberday.coach.builtin.vocabulary import DESTINATION_FILLER
 from emberday.coach.builtin.words import Words, parse_words, trim_request
 from emberday.coach.context import CoachContext
+from emberday.coach.markdown import format_count
 from emberday.coach.routines import RoutineChoice, format_weekdays
 from emberday.coach.schemas import NewRoutine, TaskAction
 from emberday.habits.schemas import RoutineRow, TaskRow
@@ -15,8 +16,8 @@ from emberday.habits.schemas import RoutineRow, TaskRow
 def parse_destination(context: CoachContext, words: Words) -> Schedule | None:
     """Return the schedule if `words` state one and nothing else."""
     schedule, remainder = extract_schedule(context, parse_words("to") + words)
-    is_stated = schedule.time is not None or schedule.has_routine
-    return schedule if is_stated and not remainder.remove_prefix(DESTINATION_FILLER) else None
+    other_words = remainder.remove_prefix(DESTINATION_FILLER)
+    return schedule if schedule.is_stated and not other_words else None
 
 
 def ask_destination(context: CoachContext, task: TaskRow) -> Reply:
@@ -28,7 +29,7 @@ def ask_destination(context: CoachContext, task: TaskRow) -> Reply:
 
 
 def propose_schedule(context: CoachContext, task: TaskRow, schedule: Schedule) -> Reply:
-    if schedule.time is None and not schedule.has_routine:
+    if not schedule.is_stated:
         return ask_destination(context, task)
     if schedule.time and not schedule.time.is_valid:
         return render_reply(context, "clarify.invalid_time")

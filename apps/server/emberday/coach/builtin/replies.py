@@ -9,7 +9,7 @@ from typing import Self
 
 from emberday.coach.builtin.words import Words
 from emberday.coach.context import CoachContext
-from emberday.coach.markdown import format_bold, join_items
+from emberday.coach.markdown import escape_markdown, format_bold, format_count, join_items
 from emberday.coach.routines import WEEKDAY_NAMES
 from emberday.coach.schemas import CoachAction, NewRoutine
 from emberday.habits.schemas import GoalRow, RoutineRow, TaskRow
@@ -45,6 +45,16 @@ def render_reply(context: CoachContext, key: str, **values: object) -> Reply:
     return Reply(template.format(**fields))
 
 
+def render_task_list(context: CoachContext, tasks: list[TaskRow]) -> Reply:
+    """List `tasks` with one line per routine."""
+    lines = [
+        render_reply(context, "agenda.line", routine=routine, titles=join_items(titles))
+        for routine in context.routines.values()
+        if (titles := [escape_markdown(row.title) for row in tasks if row.routine_id == routine.id])
+    ]
+    return join_lines(*lines)
+
+
 def join_paragraphs(*replies: Reply | None) -> Reply:
     return _join_replies(replies, "\n\n")
 
@@ -55,10 +65,6 @@ def join_lines(*replies: Reply | None) -> Reply:
 
 def join_sentences(*replies: Reply | None) -> Reply:
     return _join_replies(replies, " ")
-
-
-def format_count(count: int, noun: str) -> str:
-    return f"{count} {noun}" if count == 1 else f"{count} {noun}s"
 
 
 def format_time(time: str) -> str:
@@ -84,7 +90,7 @@ def _format_value(context: CoachContext, value: object) -> str:
         case CompletionRate():
             return f"{value.done_count} of {format_count(value.due_count, 'time')}"
         case date():
-            names = {0: "today", 1: "yesterday"}
+            names = {-1: "tomorrow", 0: "today", 1: "yesterday"}
             weekday_name = WEEKDAY_NAMES[value.isoweekday()]
             return names.get((context.today - value).days, f"on {weekday_name}")
         case list():

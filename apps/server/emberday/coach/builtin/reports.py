@@ -3,16 +3,20 @@
 from datetime import timedelta
 
 from emberday.coach.builtin import statistics
+from emberday.coach.builtin.matching import mentions_title
 from emberday.coach.builtin.replies import (
     Reply,
-    format_count,
     join_lines,
     join_paragraphs,
     join_sentences,
     render_reply,
+    render_task_list,
 )
 from emberday.coach.builtin.steps import suggest_improvement, suggest_next_task
+from emberday.coach.builtin.vocabulary import QUESTION_OPENING
+from emberday.coach.builtin.words import Words
 from emberday.coach.context import CoachContext
+from emberday.coach.markdown import format_count
 from emberday.habits.schemas import GoalRow, RoutineRow
 from emberday.progress.history import calculate_rate
 
@@ -55,16 +59,11 @@ def report_remaining(context: CoachContext) -> Reply:
     if not tasks:
         key = "remaining.all_done" if done_count else "remaining.nothing_due"
         return render_reply(context, key, tasks=format_count(done_count, "task"))
-    lines = [
-        render_reply(context, "remaining.line", routine=routine, tasks=routine_tasks)
-        for routine in context.routines.values()
-        if (routine_tasks := [task for task in tasks if task.routine_id == routine.id])
-    ]
     today = render_reply(context, "progress.today", tasks=format_count(done_count, "task"))
     summary = render_reply(context, "remaining.summary", tasks=format_count(len(tasks), "task"))
     return join_paragraphs(
         join_sentences(today if done_count else None, summary),
-        join_lines(*lines),
+        render_task_list(context, tasks),
         suggest_next_task(context),
     )
 
@@ -91,6 +90,11 @@ def report_goals(context: CoachContext) -> Reply:
         if task.goal_id in goal_ids:
             return join_paragraphs(*summaries, render_reply(context, "step.next_task", task=task))
     return join_paragraphs(*summaries)
+
+
+def answer_named_goal(context: CoachContext, words: Words) -> Reply | None:
+    is_named = any(mentions_title(words, goal.title) for goal in context.goals)
+    return report_goals(context) if is_named and words.contains(QUESTION_OPENING) else None
 
 
 def describe_top_streak(context: CoachContext) -> Reply | None:

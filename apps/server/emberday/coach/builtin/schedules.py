@@ -33,9 +33,9 @@ _FREQUENCY = (
     f"(?P<count>[1-7]|{'|'.join(COUNTS)})(?: ?x| times?| days?| nights?| mornings?)?"
     " (?:(?:a|per|each|every|/) week|weekly)|weekly|(?:every|each) week"
 )
-_INTO = "(?:to|in|into|under|for)(?: (?:my|the|a|a new))?"
+_INTO = "(?:to|in|into|on|under|for)(?: (?:my|the|a|a new))?"
 _DAY_PART_PATTERNS = [
-    f"{_INTO} {_DAY_PART} routine",
+    f"{_INTO} {_DAY_PART} (?:routine|list)",
     f"(?:every|each|every single|in the|at|once a) {_DAY_PART}s?",
     f"{_INTO} {_DAY_PART}s?$",
     "(?P<day_part>morning|evening|night)(?:s| task| habit| reminder)",
@@ -53,6 +53,10 @@ class Schedule:
     @property
     def has_routine(self) -> bool:
         return bool(self.routine or self.new_routine_name) or self.recurrence != Recurrence()
+
+    @property
+    def is_stated(self) -> bool:
+        return self.time is not None or self.has_routine
 
     def resolve_routine(self, context: CoachContext, task_title: str) -> RoutineChoice:
         if self.routine:

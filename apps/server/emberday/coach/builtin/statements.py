@@ -15,6 +15,7 @@ _MARKER = "|".join(
     [
         vocabulary.STRUGGLE,
         vocabulary.NEGATION,
+        vocabulary.CONDITION,
         vocabulary.PLAN_MARKER,
         vocabulary.DONE_MARKER,
         vocabulary.QUESTION_OPENING,
@@ -62,19 +63,25 @@ def _parse_sentence(sentence: Words, today: date, is_question: bool) -> list[Sta
 def _parse_clause(clause: Words, today: date) -> Statement:
     day, words = extract_date(clause, today)
     mood = _detect_mood(words)
+    # "Read" is its own past form, so only the date shows its tense.
     if mood is None and day and day < today and words.starts_with("read"):
         mood = "done"
+    if mood is None and clause.contains(vocabulary.PRESENT_MARKER):
+        mood = "plan"
     return Statement(words, mood, day)
 
 
 def _detect_mood(words: Words) -> Mood | None:
-    if words.remove_prefix(vocabulary.OPENING).starts_with(vocabulary.QUESTION_OPENING):
+    request = words.remove_prefix(vocabulary.OPENING)
+    if request.starts_with(vocabulary.QUESTION_OPENING):
         return "question"
     if words.contains(vocabulary.NEGATION):
         return "negation"
-    if words.contains(vocabulary.CONDITION):
+    if words.contains(vocabulary.CONDITION) or request.starts_with(vocabulary.IMPERATIVE):
         return "plan"
-    if words.remove_prefix(vocabulary.OPENING).starts_with(vocabulary.COMPLETE_VERB):
+    # "I want to mark it" is a command, but "I want to complete it" is a plan.
+    is_wish_to_mark = trim_request(words).starts_with(vocabulary.MARK_VERB)
+    if is_wish_to_mark or request.starts_with(vocabulary.COMPLETE_VERB):
         return "done"
     if words.contains(vocabulary.PLAN_MARKER):
         return "plan"

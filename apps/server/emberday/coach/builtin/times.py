@@ -11,7 +11,7 @@ TYPICAL_TIMES = {"morning": "08:00", "daily": "12:45", "weekly": "12:45", "night
 
 _PREPOSITION = "(?:at|by|around|at about|at around|for|to)"
 _HOUR = rf"(?P<hour>[0-9]{{1,2}}|{'|'.join(HOURS)})"
-_MINUTE = "[:.](?P<minute>[0-9]{2})"
+_MINUTE = "[:.]?(?P<minute>[0-9]{2})"
 _TIME_PATTERNS = [
     rf"(?:{_PREPOSITION} )?{_HOUR}(?:{_MINUTE})? ?(?P<meridiem>[ap])\.?m\.?",
     f"(?:{_PREPOSITION} )?{_HOUR}(?=:){_MINUTE}",

@@ -20,37 +20,44 @@ OPENING = join_phrases("""
     hi, hello, hey, hiya, yo, there, good morning, good evening, good afternoon, coach, ok, okay,
     so, well, oh, um, also, and, actually, please, kindly, can you, could you, would you, will you,
     can we, could we, can i, could i, i would like you to, i want you to, i need you to, let us,
-    go ahead and, is it possible to, would you mind, you can, maybe, just, now, yes, yeah, thanks
+    go ahead and, is it possible to, would you mind, you can, maybe, just, now, yes, yeah, thanks,
+    would you be able to, are you able to, i was wondering if, i wonder if, do you think, you could,
+    any chance, possibly
 """)
 CLOSING = join_phrases("""
     please, thanks, thank you, cheers, for me, coach, instead, from now on, too, as well,
     starting today, starting tomorrow, to my list, to my tasks, to my habits, as a task, as a habit
 """)
 WISH = join_phrases("""
-    i want to, i would like to, i would love to, i need to, i have to, i should, i must, i will,
-    i am going to, i plan to, want to, need to, help me, help me to, i want, i would like, i need,
-    i would rather, i would prefer to, i prefer to
+    i want to, i would like to, i would love to, i need to, i have to, i should, i must, want to,
+    need to, help me, help me to, i want, i would like, i need, i would rather, i would prefer to,
+    i prefer to
 """)
 
 ADD_VERB = join_phrases("""
-    add, adding, create, new, set up, schedule, track, start tracking, include, make a task,
-    make a new, make a habit, make me a, start a habit, start a new, build a habit
+    add, adding, create, new task, new habit, a new task, a new habit, new reminder, set up,
+    schedule, track, start tracking, include, make a task, make a new, make a habit, make me a,
+    start a habit, start a new, build a habit
 """)
+START_VERB = join_phrases("start, begin, take up")
 REMIND_VERB = join_phrases("""
     remind me, set a reminder, add a reminder, create a reminder, set reminder, add reminder,
-    a reminder, nudge me, ping me, notify me, set an alarm
+    a reminder, nudge me, ping me, notify me, set an alarm, do not let me forget
 """)
 # What may stand between the verb and the title.
 TITLE_PREFIX = join_phrases("""
     a, an, another, new, task, habit, todo, reminder, to, for, of, about, called, named, me, in,
-    start, start doing, begin, try to, remember to, get into the habit of
+    start, start doing, begin, try to, remember to, get into the habit of, remind me, add
 """)
-TITLE_SUFFIX = join_phrases("task, habit, and, with a reminder, and remind me, to my routine")
+TITLE_SUFFIX = join_phrases("""
+    task, habit, and, with a reminder, and remind me, to my routine, on my list
+""")
 # Words that make a message a remark about a schedule, not a request for a task.
 SENTENCE_MARKER = join_phrases("""
     i, me, we, you, he, she, they, it, is, are, was, were, not, never, always, did, done, help,
     with, about, struggle, struggling, tips, advice, hate, love, suck, hard, tough, skip, miss,
-    happy, ugh, stats, progress, streak, anything, show
+    happy, ugh, fix, improve, stats, progress, streak, anything, show, bad, terrible, awful, rough,
+    will, going to
 """)
 RENAME_VERB = join_phrases("rename, retitle, change the name of, change the title of")
 MOVE_VERB = join_phrases("move, moving, shift, reschedule, retime, bump")
@@ -63,27 +70,43 @@ RELATIVE_TIME = join_phrases("earlier, later, an hour, half an hour, by, tomorro
 SCHEDULE_WORD = join_phrases("reminder, time, routine, earlier, later, tomorrow")
 REMOVE_VERB = join_phrases("remove, delete, clear, cancel, turn off, disable, stop, get rid of")
 REMINDER = join_phrases("reminder, reminders, alarm, notification, notifications, reminding me")
-COMPLETE_VERB = join_phrases("mark, tick, check off, cross off, complete, log, finish")
+MARK_VERB = join_phrases("mark, tick, check off, cross off, log")
+COMPLETE_VERB = f"(?:{MARK_VERB}|complete)"
 
 LIST_SEPARATOR = join_phrases("and, or, then, plus, as well as, &, +")
-CONTRAST_SEPARATOR = join_phrases("but, so, because, though, although, except, apart from")
+CONTRAST_SEPARATOR = (
+    join_phrases("but, because, though, although, except, apart from") + "|so(?! done)"
+)
 DONE_MARKER = join_phrases("""
     did, done, finished, completed, ticked, checked off, crossed off, nailed, smashed, crushed,
-    knocked out, wrapped up, managed, sorted, is complete, back from, ✅, ✓, ✔
+    knocked out, wrapped up, managed, sorted, complete, back from, ✅, ✓, ✔
 """)
 # Past forms that report a task only when its name follows.
 LIGHT_PAST_VERB = join_phrases(
     "went, had, took, got, wrote, been for, i read, just read, have read"
 )
 NEGATION = join_phrases("""
-    not, no, never, neither, nor, without, forgot, forgotten, missed, skipped, failed,
-    almost, nearly, barely, hardly, half, partly, wish, meant to, supposed to, instead of, zero
+    not, no, never, neither, nor, without, forgot, forgotten, missed, skipped, failed, almost,
+    nearly, barely, hardly, half of, half my, half done, partly, wish, meant to, supposed to,
+    instead of, zero, stopped, started, began, halfway, decided against, used to, thought about,
+    avoided, ditched, cancelled, bailed on, put off, postponed, gave up on, sick to, tired to,
+    busy to, so done with
 """)
-CONDITION = join_phrases("if, once, when, until, unless, after i, later, tomorrow, next")
+CONDITION = join_phrases("""
+    if, whether, once, when, until, unless, after i, before i, later, tomorrow, next, hope, wonder,
+    you think, every, usually, always, often, sometimes
+""")
+IMPERATIVE = join_phrases("get, getting")
+# In a list of finished things, these mark an item that is not finished yet.
+PRESENT_MARKER = join_phrases("""
+    i am, i do, now, doing, still, left, remaining, to go, to do, time to, time for, tonight,
+    this evening
+""")
 PLAN_MARKER = join_phrases("""
     will, going to, about to, plan to, planning to, planned to, want to, wanted to, need to,
     have to, had to, got to, hope to, should, would, could, might, may, must, later, tomorrow, soon,
-    if, once, when, until, tried, try to, trying to, off to
+    tried, try to, trying to, off to, ill, yet to, needs to, has to, to be done, got a reminder,
+    help
 """)
 QUESTION_OPENING = join_phrases("""
     did i, have i, had i, do i, am i, was i, is, are, was, has, does, how, what, when, why, which,
@@ -92,8 +115,10 @@ QUESTION_OPENING = join_phrases("""
 STRUGGLE = join_phrases("""
     help, struggle, struggling, keep missing, keep forgetting, keep skipping, always forget,
     always miss, miss, hard, difficult, trouble, hate, boring, tips, advice, improve, better,
-    stick to, consistent, how, why, when, what time, how often
+    stick to, consistent, how, why, when, what time, how often, bored, tired of, not want to,
+    anymore, usually, stopped, used to
 """)
+PRONOUN = join_phrases("it, that, that one")
 EVERYTHING = join_phrases("everything, all, it all, them all, all my tasks, all my habits")
 TODAY = join_phrases("today, tonight, this morning, this afternoon, this evening")
 YESTERDAY = join_phrases("""
@@ -118,6 +143,15 @@ DAY_PART_PHRASES: dict[str, DisplayGroup] = {
     "before bed": "night",
     "nightly": "night",
     "daily": "daily",
+}
+TITLE_DAY_PARTS: dict[str, DisplayGroup] = DAY_PARTS | {
+    "wake": "morning",
+    "get up": "morning",
+    "breakfast": "morning",
+    "dinner": "night",
+    "to bed": "night",
+    "sleep": "night",
+    "lights out": "night",
 }
 _NUMBER_NAMES = "one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve"
 HOURS = {name: number for number, name in enumerate(split_phrases(_NUMBER_NAMES), 1)}

@@ -1,0 +1,17 @@
+import pytest
+
+from emberday.coach.markdown import escape_markdown
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Read 10 pages, twice", "Read 10 pages, twice"),
+        ("**a** _b_ `c`", r"\*\*a\*\* \_b\_ \`c\`"),
+        ("![a](b) <b>", r"!\[a\](b) \<b\>"),
+        ("- a\n\n# b", r"\- a \# b"),
+        ("1. Run", r"1\. Run"),
+    ],
+)
+def test_markdown_syntax_is_escaped(text, expected):
+    assert escape_markdown(text) == expected
