@@ -3,12 +3,12 @@
 import logging
 from collections.abc import Mapping, Sequence
 
-from asyncpg import OperatorInterventionError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic_core import ErrorDetails
-from sqlalchemy.exc import InterfaceError, OperationalError
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from emberday.errors import ApiError, ErrorBody, ErrorCode
@@ -17,6 +17,8 @@ logger = logging.getLogger(__name__)
 
 MAX_REPORTED_ERROR_COUNT = 5
 _CODE_BY_STATUS = {404: ErrorCode.NOT_FOUND, 413: ErrorCode.REQUEST_TOO_LARGE}
+# Connection exception, transaction rollback, insufficient resources and operator intervention.
+_TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "57")
 
 
 def describe_validation_errors(errors: Sequence[ErrorDetails]) -> str:
@@ -43,12 +45,17 @@ def register_error_handlers(app: FastAPI) -> None:
         return _create_response(error.status_code, code, error.detail, error.headers)
 
     @app.exception_handler(OSError)
-    @app.exception_handler(InterfaceError)
-    @app.exception_handler(OperationalError)
-    @app.exception_handler(OperatorInterventionError)
+    @app.exception_handler(PoolTimeoutError)
     async def handle_connection_error(_: Request, error: Exception) -> JSONResponse:
-        logger.warning("Database connection failed: %r", error)
+        logger.warning("The database is unavailable: %r", error)
         return _create_response(503, ErrorCode.SERVICE_UNAVAILABLE, "The database is unavailable.")
+
+    @app.exception_handler(DBAPIError)
+    async def handle_database_error(request: Request, error: DBAPIError) -> JSONResponse:
+        sqlstate = getattr(error.orig, "sqlstate", None) or ""
+        if error.connection_invalidated or sqlstate.startswith(_TRANSIENT_SQLSTATE_CLASSES):
+            return await handle_connection_error(request, error)
+        raise error
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:

@@ -1,7 +1,9 @@
 from typing import Annotated, Self
 
-from pydantic import BeforeValidator, Field, ValidationError
+from pydantic import AfterValidator, BeforeValidator, Field, ValidationError
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 
 class EnvironmentSettings(BaseSettings):
@@ -20,8 +22,19 @@ class EnvironmentSettings(BaseSettings):
             raise SystemExit("\n".join(lines)) from None
 
 
+def _check_database_url(database_url: str) -> str:
+    try:
+        make_url(database_url)
+    except (ArgumentError, ValueError):
+        # The parser's message can quote the password.
+        raise ValueError("expected postgresql://user:password@host:port/database") from None
+    return database_url
+
+
 class DatabaseSettings(EnvironmentSettings):
-    database_url: str = Field(pattern=r"^postgres(ql)?(\+asyncpg)?://")
+    database_url: Annotated[str, AfterValidator(_check_database_url)] = Field(
+        pattern=r"^postgres(ql)?(\+asyncpg)?://"
+    )
 
 
 def _split_commas(value: str) -> list[str]:
@@ -30,4 +43,6 @@ def _split_commas(value: str) -> list[str]:
 
 class OidcSettings(EnvironmentSettings):
     oidc_issuer: str = Field(pattern=r"^https?://")
-    oidc_audiences: Annotated[list[str], NoDecode, BeforeValidator(_split_commas)]
+    oidc_audiences: Annotated[
+        list[str], NoDecode, BeforeValidator(_split_commas), Field(min_length=1)
+    ]
