@@ -15,6 +15,7 @@ from sqlalchemy import (
     func,
     literal_column,
     select,
+    true,
     union_all,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -41,17 +42,19 @@ def _build_json_object(values: dict[str, ColumnElement[Any]]) -> ColumnElement[A
 
 def _select_changed_rows(table: SyncTable[Any]) -> Select[str, datetime, Any]:
     columns = table.select_all.selected_columns
-    public_columns = {
-        field.alias: columns[name]
+    public_columns = (
+        columns[name].label(field.alias)
         for name, field in table.row_type.model_fields.items()
         if not field.exclude
-    }
+    )
+    public_row = select(*public_columns).correlate_except(None).lateral()
     return (
         table.select_all.with_only_columns(
             _quote_constant(table.name).label("table_name"),
             columns.synced_at,
-            _build_json_object(public_columns).label("row_json"),
+            func.to_json(public_row.table_valued()).label("row_json"),
         )
+        .join(public_row, true())
         .where(columns.synced_at > _SINCE)
         .order_by(columns.synced_at)
         .limit(_ROW_LIMIT)

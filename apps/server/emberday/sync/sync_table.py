@@ -1,9 +1,8 @@
+from collections.abc import Sequence
 from datetime import datetime
-from types import GenericAlias
 from typing import Any, Generic, TypeVar
 from uuid import UUID
 
-from pydantic import TypeAdapter
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
@@ -56,15 +55,14 @@ class SyncTable(Generic[RowT]):
         self.upsert = _build_upsert(table)
         self._select_by_users = select(table).where(table.c.user_id == any_(bindparam("user_ids")))
         self._stored_fields = [field for field in row_type.model_fields if field in table.columns]
-        self._row_list_adapter: TypeAdapter[list[RowT]] = TypeAdapter(GenericAlias(list, row_type))
 
-    def aggregate_json(self, condition: ColumnElement[bool]) -> Label[str]:
-        """Select the user's matching rows as one JSON value, so a statement can read many tables."""
-        rows = self.select_all.where(condition).subquery()
-        return select(func.json_agg(rows.table_valued()).cast(Text)).label(self.name)
+    def aggregate_json(self, condition: ColumnElement[bool]) -> Label[Sequence[str]]:
+        """Select the user's matching rows as one array of JSON texts, labelled with `name`.
 
-    def parse_json(self, rows_json: str) -> list[RowT]:
-        return self._row_list_adapter.validate_json(rows_json)
+        A statement can select several such columns, and so read many tables in one round trip.
+        """
+        row = self.select_all.where(condition).subquery().table_valued()
+        return select(func.array_agg(func.to_json(row).cast(Text))).label(self.name)
 
     async def fetch_rows(
         self, session: AsyncSession, user_id: UUID, *conditions: ColumnElement[bool]

@@ -72,9 +72,9 @@ class UserRows:
         """Run a SELECT of `SyncTable.aggregate_json` columns, and keep the rows not loaded yet."""
         parameters = {"user_id": self.user_id, "now": self.now, **parameters}
         result = (await self._connection.execute(statement, parameters)).one()
-        for name, rows_json in zip(result._fields, result, strict=True):
-            if rows_json and name in TABLE_BY_NAME:
-                for row in TABLE_BY_NAME[name].parse_json(rows_json):
+        for name, json_rows in zip(result._fields, result, strict=True):
+            if json_rows and name in TABLE_BY_NAME:
+                for row in map(TABLE_BY_NAME[name].row_type.model_validate_json, json_rows):
                     self._rows[name].setdefault(row.id, row)
         return result
 

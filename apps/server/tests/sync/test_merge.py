@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 
 import pytest
 
-from dev.operations import build_completion, build_deletion, build_edit, build_routine
+from dev.operations import build_completion, build_deletion, build_edit, build_routine, build_task
 from tests.support.account import NOW
 
 CREATED_AT = NOW - timedelta(hours=3)
@@ -94,3 +94,24 @@ async def test_computed_fields_leave_the_profile_updated_at(account, task):
     await account.push(build_completion(task, NOW))
 
     assert (await account.pull_profile())["updatedAt"] == expected
+
+
+@pytest.mark.parametrize("table", ["routines", "tasks"])
+async def test_second_delete_keeps_the_end_date(account, table):
+    routine = build_routine(CREATED_AT)
+    operations = {"routines": routine, "tasks": build_task(routine, CREATED_AT)}
+    await account.push(*operations.values())
+    await account.push(build_deletion(operations[table], EARLIER, endDate="2027-01-21"))
+
+    [result] = await account.push(build_deletion(operations[table], LATER, endDate="2027-01-22"))
+
+    assert result["row"]["endDate"] == "2027-01-21"
+
+
+async def test_delete_after_an_undo_sets_a_new_end_date(account, task):
+    await account.push(build_deletion(task, EARLIER, endDate="2027-01-21"))
+    await account.push(build_edit(task, LATER, endDate=None, deletedAt=None))
+
+    [result] = await account.push(build_deletion(task, NOW, endDate="2027-01-22"))
+
+    assert result["row"]["endDate"] == "2027-01-22"
