@@ -1,0 +1,173 @@
+"""Composes the markdown draft of a review's summary. Every figure comes from the stats."""
+
+from calendar import day_name
+from typing import Literal
+
+from emberday.accounts.schemas import CoachPersonality
+from emberday.reviews.schemas import ReviewPeriod, ReviewRate, ReviewStats
+from emberday.reviews.wording import Draft, format_count, format_name
+
+Assessment = Literal["unstarted", "strong", "mixed", "weak"]
+AdviceTopic = Literal["nothing_due", "weakest_task", "open_tasks", "missed_tasks", "nothing_missed"]
+
+MIN_STRONG_RATIO = 0.85
+MIN_MIXED_RATIO = 0.5
+
+_OPENINGS: dict[Assessment, dict[CoachPersonality, str]] = {
+    "unstarted": {
+        "supportive": "It’s all still ahead of you.",
+        "balanced": "It’s early days.",
+        "tough": "Nothing on the board yet.",
+    },
+    "strong": {
+        "supportive": "A {period} to be proud of.",
+        "balanced": "A strong {period}.",
+        "tough": "A good {period}. That’s the standard now.",
+    },
+    "mixed": {
+        "supportive": "You kept showing up, and that counts.",
+        "balanced": "A steady {period}, with room to grow.",
+        "tough": "A middling {period}. You can do better.",
+    },
+    "weak": {
+        "supportive": "Some {period}s are harder than others, and that’s okay.",
+        "balanced": "A difficult {period}.",
+        "tough": "This {period} got away from you.",
+    },
+}
+
+_ADVICE: dict[AdviceTopic, dict[CoachPersonality, str]] = {
+    "nothing_due": {
+        "supportive": "Whenever you’re ready, one small task is all it takes.",
+        "balanced": "Reviews fill in once a routine has tasks due.",
+        "tough": "No tasks, no results.",
+    },
+    "weakest_task": {
+        "supportive": "Try a smaller version of {task} on busy days. It still counts.",
+        "balanced": "Next, tie {task} to something you already do without thinking.",
+        "tough": "Give {task} a fixed time and stop negotiating with it.",
+    },
+    "open_tasks": {
+        "supportive": "Pick whichever of today’s tasks feels easiest and go from there.",
+        "balanced": "Finish today’s tasks to keep your record clean.",
+        "tough": "Today isn’t finished. Go and finish it.",
+    },
+    "missed_tasks": {
+        "supportive": "A gentle reminder might help on the days that slip.",
+        "balanced": "Set a reminder, and aim never to miss twice in a row.",
+        "tough": "Set a reminder, and never miss twice in a row.",
+    },
+    "nothing_missed": {
+        "supportive": "You didn’t miss a thing. Take a moment to enjoy that.",
+        "balanced": "Nothing slipped, so keep the same plan.",
+        "tough": "Nothing missed. Now do it again.",
+    },
+}
+
+
+def compose_review_draft(
+    period: ReviewPeriod, stats: ReviewStats, personality: CoachPersonality
+) -> Draft:
+    opening = _OPENINGS[_assess_period(stats)][personality].format(period=period)
+    paragraphs: list[list[str | None]] = [
+        [
+            opening if stats.due_count else None,
+            _describe_rate(period, stats),
+            _describe_totals(stats),
+        ],
+        [_describe_tasks(stats), _describe_weekdays(stats), _describe_goal(stats)],
+        [_compose_advice(stats, personality)],
+    ]
+    markdown = "\n\n".join(
+        " ".join(filter(None, sentences)) for sentences in paragraphs if any(sentences)
+    )
+    required_phrase = None if stats.percent is None else f"{stats.percent}%"
+    return Draft(markdown, personality, required_phrase)
+
+
+def _assess_period(stats: ReviewStats) -> Assessment:
+    """Judge the period without today's open tasks, which are not missed yet."""
+    closed_count = stats.due_count - stats.open_count
+    if closed_count == 0:
+        return "unstarted"
+    ratio = stats.done_count / closed_count
+    if ratio >= MIN_STRONG_RATIO:
+        return "strong"
+    return "mixed" if ratio >= MIN_MIXED_RATIO else "weak"
+
+
+def _describe_rate(period: ReviewPeriod, stats: ReviewStats) -> str:
+    if stats.percent is None:
+        return f"No tasks were due in this {period}, so there’s no completion rate."
+    subject = "So far you’ve finished" if stats.is_running else "You finished"
+    description = (
+        f"{subject} **{stats.percent}%** of your tasks ({_format_fraction(stats)})"
+        f"{_describe_change(period, stats.percent_point_change)}."
+    )
+    if stats.open_count:
+        description += f" Today still has {format_count(stats.open_count, 'task')} open."
+    return description
+
+
+def _describe_change(period: ReviewPeriod, point_change: int | None) -> str:
+    if point_change is None:
+        return ""
+    if point_change == 0:
+        return f", level with the {period} before"
+    direction = "up" if point_change > 0 else "down"
+    return f", {direction} {format_count(abs(point_change), 'point')} on the {period} before"
+
+
+def _describe_totals(stats: ReviewStats) -> str | None:
+    clauses = []
+    if stats.xp:
+        clauses.append(f"earned {stats.xp:,} XP")
+    if stats.perfect_day_count:
+        clauses.append(f"had {format_count(stats.perfect_day_count, 'perfect day')}")
+    if stats.focus_minutes:
+        clauses.append(f"focused for {format_count(stats.focus_minutes, 'minute')}")
+    if len(clauses) > 1:
+        return f"You {', '.join(clauses[:-1])} and {clauses[-1]}."
+    return f"You {clauses[0]}." if clauses else None
+
+
+def _describe_tasks(stats: ReviewStats) -> str | None:
+    best, weakest = stats.best_task, stats.weakest_task
+    if best is None or weakest is None:
+        return None
+    return (
+        f"{format_name(best.title)} was your most reliable task ({_format_fraction(best)}), "
+        f"while {format_name(weakest.title)} slipped most ({_format_fraction(weakest)})."
+    )
+
+
+def _describe_weekdays(stats: ReviewStats) -> str | None:
+    best, weakest = stats.best_weekday, stats.weakest_weekday
+    if best is None or weakest is None:
+        return None
+    return (
+        f"{day_name[best.weekday - 1]} was your best day at {best.percent}%, "
+        f"and {day_name[weakest.weekday - 1]} your hardest at {weakest.percent}%."
+    )
+
+
+def _describe_goal(stats: ReviewStats) -> str | None:
+    goal = max(stats.goals, key=lambda goal: goal.done_count, default=None)
+    if goal is None or goal.done_count == 0:
+        return None
+    return f"You took {format_count(goal.done_count, 'step')} towards {format_name(goal.title)}."
+
+
+def _compose_advice(stats: ReviewStats, personality: CoachPersonality) -> str:
+    task = stats.weakest_task
+    if task and not task.is_deleted:
+        return _ADVICE["weakest_task"][personality].format(task=format_name(task.title))
+    if stats.due_count == 0:
+        return _ADVICE["nothing_due"][personality]
+    if stats.done_count + stats.open_count < stats.due_count:
+        return _ADVICE["missed_tasks"][personality]
+    return _ADVICE["open_tasks" if stats.open_count else "nothing_missed"][personality]
+
+
+def _format_fraction(rate: ReviewRate) -> str:
+    return f"{rate.done_count:,} of {rate.due_count:,}"
