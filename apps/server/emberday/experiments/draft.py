@@ -3,8 +3,9 @@
 from math import ceil
 
 from emberday.accounts.schemas import CoachPersonality
+from emberday.coach.markdown import format_count
 from emberday.experiments.schemas import ExperimentResult, VariantResult, VerdictReason
-from emberday.reviews.wording import Draft, format_count, format_name
+from emberday.reviews.wording import Draft, format_name
 
 _VERDICT_PHRASES = {"winner": None, "leaning": "leaning", "too_close": "too close to call"}
 

@@ -4,8 +4,9 @@ from calendar import day_name
 from typing import Literal
 
 from emberday.accounts.schemas import CoachPersonality
+from emberday.coach.markdown import format_count, join_items
 from emberday.reviews.schemas import ReviewPeriod, ReviewRate, ReviewStats
-from emberday.reviews.wording import Draft, format_count, format_name
+from emberday.reviews.wording import Draft, format_name
 
 Assessment = Literal["unstarted", "strong", "mixed", "weak"]
 AdviceTopic = Literal["nothing_due", "weakest_task", "open_tasks", "missed_tasks", "nothing_missed"]
@@ -102,15 +103,17 @@ def _describe_rate(period: ReviewPeriod, stats: ReviewStats) -> str:
     subject = "So far you’ve finished" if stats.is_running else "You finished"
     description = (
         f"{subject} **{stats.percent}%** of your tasks ({_format_fraction(stats)})"
-        f"{_describe_change(period, stats.percent_point_change)}."
+        f"{_describe_change(period, stats)}."
     )
     if stats.open_count:
         description += f" Today still has {format_count(stats.open_count, 'task')} open."
     return description
 
 
-def _describe_change(period: ReviewPeriod, point_change: int | None) -> str:
-    if point_change is None:
+def _describe_change(period: ReviewPeriod, stats: ReviewStats) -> str:
+    point_change = stats.percent_point_change
+    # Open tasks lower the rate until today ends, so a decrease is not reported while any remain.
+    if point_change is None or (point_change < 0 and stats.open_count):
         return ""
     if point_change == 0:
         return f", level with the {period} before"
@@ -126,9 +129,7 @@ def _describe_totals(stats: ReviewStats) -> str | None:
         clauses.append(f"had {format_count(stats.perfect_day_count, 'perfect day')}")
     if stats.focus_minutes:
         clauses.append(f"focused for {format_count(stats.focus_minutes, 'minute')}")
-    if len(clauses) > 1:
-        return f"You {', '.join(clauses[:-1])} and {clauses[-1]}."
-    return f"You {clauses[0]}." if clauses else None
+    return f"You {join_items(clauses)}." if clauses else None
 
 
 def _describe_tasks(stats: ReviewStats) -> str | None:

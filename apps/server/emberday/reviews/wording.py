@@ -9,7 +9,7 @@ from pydantic import TypeAdapter, ValidationError
 
 from emberday.accounts.schemas import CoachPersonality
 from emberday.coach.engine import CoachEngineError, enforce_deadline
-from emberday.coach.markdown import escape_markdown
+from emberday.coach.markdown import format_bold
 from emberday.errors import ErrorCode, UnavailableError
 from emberday.schemas import ApiModel, limit_text
 from emberday.services import Services
@@ -77,14 +77,10 @@ def has_same_figures(first: ApiModel | None, second: ApiModel | None) -> bool:
 
 
 def format_name(name: str) -> str:
-    """Return user text as bold, literal markdown."""
+    """Return user text as bold markdown, truncated to `MAX_NAME_LENGTH`."""
     if len(name) > MAX_NAME_LENGTH:
         name = f"{name[:MAX_NAME_LENGTH].rsplit(maxsplit=1)[0]}…"
-    return f"**{escape_markdown(name)}**"
-
-
-def format_count(count: int, noun: str) -> str:
-    return f"{count:,} {noun}" if count == 1 else f"{count:,} {noun}s"
+    return format_bold(name)
 
 
 def _normalize_text(markdown: str) -> str:

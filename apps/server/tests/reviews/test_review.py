@@ -192,3 +192,9 @@ async def test_review_stays_readable_after_a_lapse(account):
     await account.purchase_pro("dev:lapsed")
 
     assert [review["stats"] for review in await account.pull_rows("reviews")] == [expected]
+
+
+async def test_summary_reports_no_decrease_while_tasks_are_open(account):
+    summary = (await request_review(account, "week", "2027-01-18")).json()["aiSummary"]
+
+    assert "(0 of 10). Today still has 2 tasks open." in summary
