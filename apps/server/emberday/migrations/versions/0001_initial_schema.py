@@ -32,6 +32,46 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "blocks",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["blocked_user_id"],
+            ["users.id"],
+            name=op.f("fk_blocks_blocked_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_blocks_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "blocked_user_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_user_id"), "blocks", ["blocked_user_id"], unique=False)
+    op.create_table(
+        "challenges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("goal_text", sa.Text(), nullable=False),
+        sa.Column("metric", sa.Text(), nullable=False),
+        sa.Column("scope", sa.Text(), nullable=False),
+        sa.Column("target", sa.Integer(), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_early_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("invite_code", sa.Text(), nullable=False),
+        sa.CheckConstraint("start_date <= end_date", name=op.f("ck_challenges_ordered_dates")),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_challenges_owner_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_challenges")),
+        sa.UniqueConstraint("invite_code", name=op.f("uq_challenges_invite_code")),
+    )
+    op.create_index(op.f("ix_challenges_owner_id"), "challenges", ["owner_id"], unique=False)
+    op.create_table(
         "chat_messages",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -69,6 +109,26 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "coach_usages",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("resets_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("charge_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_coach_usages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_coach_usages")),
+    )
+    op.create_table(
+        "code_attempt_logs",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("failure_timestamps", sa.ARRAY(sa.DateTime(timezone=True)), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_code_attempt_logs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_code_attempt_logs")),
+    )
+    op.create_table(
         "focus_sessions",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -98,6 +158,21 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "friendships",
+        sa.Column("user_a_id", sa.Uuid(), nullable=False),
+        sa.Column("user_b_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("user_a_id < user_b_id", name=op.f("ck_friendships_ordered_pair")),
+        sa.ForeignKeyConstraint(
+            ["user_a_id"], ["users.id"], name=op.f("fk_friendships_user_a_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_b_id"], ["users.id"], name=op.f("fk_friendships_user_b_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_a_id", "user_b_id", name=op.f("pk_friendships")),
+    )
+    op.create_index(op.f("ix_friendships_user_b_id"), "friendships", ["user_b_id"], unique=False)
+    op.create_table(
         "goals",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -119,6 +194,65 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_goals_user_id_synced_at"), "goals", ["user_id", "synced_at"], unique=False
+    )
+    op.create_table(
+        "notification_states",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("profile_synced_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_evaluation_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "announced", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_notification_states_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_notification_states")),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("slot", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("send_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("claimed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "local_date", "slot", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_claimed_at"), "notifications", ["claimed_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notifications_send_at"),
+        "notifications",
+        ["send_at"],
+        unique=False,
+        postgresql_where=sa.text("claimed_at IS NULL"),
+    )
+    op.create_table(
+        "pending_receipts",
+        sa.Column("ticket_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("push_token", sa.Text(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("fetch_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_pending_receipts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("ticket_id", name=op.f("pk_pending_receipts")),
+    )
+    op.create_index(
+        op.f("ix_pending_receipts_fetch_at"), "pending_receipts", ["fetch_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_pending_receipts_user_id"), "pending_receipts", ["user_id"], unique=False
     )
     op.create_table(
         "profiles",
@@ -156,6 +290,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_profiles")),
         sa.UniqueConstraint("friend_code", name=op.f("uq_profiles_friend_code")),
+    )
+    op.create_index(
+        "ix_profiles_global_leaderboard",
+        "profiles",
+        ["weekly_xp_start_date", "weekly_xp"],
+        unique=False,
+        postgresql_where=sa.text("show_on_global_leaderboard AND deletion_requested_at IS NULL"),
     )
     op.create_table(
         "reviews",
@@ -266,6 +407,63 @@ def upgrade() -> None:
         ["user_id", "synced_at"],
         unique=False,
     )
+    op.create_table(
+        "challenge_members",
+        sa.Column("challenge_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("join_date", sa.Date(), nullable=False),
+        sa.Column("task_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("progress", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["challenge_id"],
+            ["challenges.id"],
+            name=op.f("fk_challenge_members_challenge_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_challenge_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("challenge_id", "user_id", name=op.f("pk_challenge_members")),
+    )
+    op.create_index(
+        op.f("ix_challenge_members_user_id"), "challenge_members", ["user_id"], unique=False
+    )
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("reported_user_id", sa.Uuid(), nullable=True),
+        sa.Column("chat_message_id", sa.Uuid(), nullable=True),
+        sa.Column("reported_text", sa.Text(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("details", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(reported_user_id, chat_message_id) = 1",
+            name=op.f("ck_reports_one_subject"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["reported_user_id"],
+            ["users.id"],
+            name=op.f("fk_reports_reported_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id", "chat_message_id"],
+            ["chat_messages.user_id", "chat_messages.id"],
+            name=op.f("fk_reports_user_id_chat_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_reports_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(
+        op.f("ix_reports_reported_user_id"), "reports", ["reported_user_id"], unique=False
+    )
+    op.create_index(op.f("ix_reports_user_id"), "reports", ["user_id"], unique=False)
     op.create_table(
         "streaks",
         sa.Column("user_id", sa.Uuid(), nullable=False),
