@@ -1,0 +1,54 @@
+import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
+
+/** A calendar date as `YYYY-MM-DD`. Such strings compare in date order. */
+export type IsoDate = string;
+/** A time of day as `HH:MM`. */
+export type IsoTime = string;
+
+export const MINUTE_MS = 60_000;
+const DAY_MS = 86_400_000;
+export const ALL_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+export function getLocalDate(timestamp: number | string, timezone: string): IsoDate {
+  return formatInTimeZone(new Date(timestamp), timezone, "yyyy-MM-dd");
+}
+
+export function getLocalTime(timestamp: number | string, timezone: string): IsoTime {
+  return formatInTimeZone(new Date(timestamp), timezone, "HH:mm");
+}
+
+export function formatTimestamp(timestamp: number): string {
+  return new Date(timestamp).toISOString();
+}
+
+export function addDays(date: IsoDate, dayCount: number): IsoDate {
+  return formatTimestamp(Date.parse(date) + dayCount * DAY_MS).slice(0, 10);
+}
+
+export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+}
+
+/** Both ends are inclusive. */
+export function listDates(startDate: IsoDate, endDate: IsoDate): IsoDate[] {
+  const length = countDaysBetween(startDate, endDate) + 1;
+  return Array.from({ length }, (_, index) => addDays(startDate, index));
+}
+
+/** Returns the ISO weekday: Monday is 1 and Sunday is 7. */
+export function getWeekday(date: IsoDate): number {
+  return new Date(date).getUTCDay() || 7;
+}
+
+export function getWeekStart(date: IsoDate): IsoDate {
+  return addDays(date, 1 - getWeekday(date));
+}
+
+/** Returns `YYYY-MM` for a date or a timestamp. */
+export function getMonth(date: string): string {
+  return date.slice(0, 7);
+}
+
+export function getEarlierDate(a: IsoDate, b: IsoDate): IsoDate {
+  return a < b ? a : b;
+}

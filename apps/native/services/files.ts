@@ -1,0 +1,29 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { File } from "expo-file-system";
+import { printToFileAsync } from "expo-print";
+
+export type PickedFile = { name: string; byteCount: number; readBytes: () => Promise<Uint8Array> };
+
+export type Files = {
+  /** Resolves with null if the user cancels. */
+  pickFile: () => Promise<PickedFile | null>;
+  /** Renders `html` as it is, so the caller must escape all user text. */
+  renderPdf: (html: string) => Promise<Uint8Array>;
+};
+
+export function createNativeFiles(): Files {
+  return {
+    async pickFile() {
+      const asset = (await getDocumentAsync()).assets?.[0];
+      if (!asset) return null;
+      const file = new File(asset.uri);
+      return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes() };
+    },
+    async renderPdf(html) {
+      const file = new File((await printToFileAsync({ html })).uri);
+      const bytes = await file.bytes();
+      file.delete();
+      return bytes;
+    },
+  };
+}

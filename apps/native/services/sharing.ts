@@ -1,0 +1,29 @@
+import { setStringAsync } from "expo-clipboard";
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
+
+export type SharedFile = { name: string; mimeType: string; bytes: Uint8Array };
+
+export type Sharing = {
+  copyText: (text: string) => Promise<void>;
+  shareText: (text: string) => Promise<void>;
+  shareFile: (file: SharedFile) => Promise<void>;
+};
+
+export function createNativeSharing(): Sharing {
+  return {
+    async copyText(text) {
+      await setStringAsync(text);
+    },
+    async shareText(message) {
+      await Share.share({ message });
+    },
+    async shareFile({ name, mimeType, bytes }) {
+      const file = new File(Paths.cache, name);
+      file.create({ overwrite: true });
+      file.write(bytes);
+      await shareAsync(file.uri, { mimeType });
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { JsonStorage } from "@/storage/json-storage";
+
+/** Names a value that belongs to one account on one device, and is never synced. */
+export type DeviceValue<Value> = { key: string; initialValue: Value };
+
+export type DeviceValueStore = Pick<StoreApi<unknown>, "subscribe"> & {
+  getValue: <Value>(definition: DeviceValue<Value>) => Value;
+  setValue: <Value>(definition: DeviceValue<Value>, value: Value) => void;
+};
+
+export function createDeviceValueStore(storage: JsonStorage): DeviceValueStore {
+  const values = new Map<string, unknown>();
+  const revision = createStore<number>(() => 0);
+
+  return {
+    subscribe: revision.subscribe,
+
+    getValue<Value>({ key, initialValue }: DeviceValue<Value>) {
+      if (!values.has(key)) values.set(key, storage.readValue(`device.${key}`) ?? initialValue);
+      return values.get(key) as Value;
+    },
+
+    setValue({ key }, value) {
+      storage.writeValue(`device.${key}`, value);
+      values.set(key, value);
+      revision.setState((count) => count + 1);
+    },
+  };
+}

@@ -1,0 +1,69 @@
+import { findCompletion, getCompletionState, sumXp } from "@/domain/completions";
+import { getMonth } from "@/domain/dates";
+import { listActiveRoutines } from "@/domain/habits";
+import type { HabitHistory } from "@/domain/routine-days";
+import type { RowsByKey } from "@/domain/rows";
+import { calculateStreak, type Streak, type StreakCheckpoint } from "@/domain/streak";
+import type { JsonStorage } from "@/storage/json-storage";
+import type { RowChange, RowTables } from "@/storage/row-tables";
+
+type ProgressCache = {
+  /** Writes `changes` to the tables, in an order that keeps the cache correct across a crash. */
+  applyChanges: (changes: readonly RowChange[]) => void;
+  getTotalXp: () => number;
+  calculateStreaks: (history: HabitHistory) => RowsByKey<Streak>;
+};
+
+const XP_BY_MONTH_KEY = "xpByMonth";
+const CHECKPOINTS_KEY = "streakCheckpoints";
+
+/** Keeps each month's XP and each routine's streak checkpoint, so that old months stay unread. */
+export function createProgressCache(storage: JsonStorage, tables: RowTables): ProgressCache {
+  const xpByMonth = storage.readValue<Record<string, number>>(XP_BY_MONTH_KEY) ?? {};
+  let checkpoints = storage.readValue<Record<string, StreakCheckpoint>>(CHECKPOINTS_KEY) ?? {};
+
+  function invalidatesCheckpoints(change: RowChange & { table: "completions" }): boolean {
+    const { taskId, date } = change.row;
+    const stored = findCompletion(tables.readMonthlyTable("completions"), taskId, date);
+    return (
+      getCompletionState(stored) !==
+        getCompletionState(change.isRemoved ? undefined : change.row) &&
+      Object.values(checkpoints).some((checkpoint) => date <= checkpoint.date)
+    );
+  }
+
+  return {
+    applyChanges(changes) {
+      const completionChanges = changes.filter((change) => change.table === "completions");
+      if (completionChanges.some(invalidatesCheckpoints)) {
+        checkpoints = {};
+        storage.removeValue(CHECKPOINTS_KEY);
+      }
+      tables.applyChanges(changes);
+      if (completionChanges.length === 0) return;
+
+      // A crash before this point is repaired when the queue replays or the pull repeats.
+      const completions = tables.readMonthlyTable("completions");
+      for (const month of new Set(completionChanges.map((change) => getMonth(change.row.date)))) {
+        xpByMonth[month] = sumXp(Object.values(completions.readMonth(month)));
+      }
+      storage.writeValue(XP_BY_MONTH_KEY, xpByMonth);
+    },
+
+    getTotalXp: () => Object.values(xpByMonth).reduce((total, xp) => total + xp, 0),
+
+    calculateStreaks(history) {
+      const storedCheckpoints = checkpoints;
+      const streaks: Record<string, Streak> = {};
+      for (const routine of listActiveRoutines(history.routines)) {
+        const { streak, checkpoint } = calculateStreak(history, routine, checkpoints[routine.id]);
+        streaks[routine.id] = streak;
+        if (checkpoint !== checkpoints[routine.id]) {
+          checkpoints = { ...checkpoints, [routine.id]: checkpoint };
+        }
+      }
+      if (checkpoints !== storedCheckpoints) storage.writeValue(CHECKPOINTS_KEY, checkpoints);
+      return streaks;
+    },
+  };
+}

@@ -1,0 +1,94 @@
+import { getTaskState } from "@/domain/completions";
+import { addDays, formatTimestamp, type IsoDate } from "@/domain/dates";
+import { listRoutineTasks } from "@/domain/habits";
+import { isCompleteToday } from "@/domain/routine-days";
+import { getNextSortOrder, requireRow, type Subtask, type Task } from "@/domain/rows";
+import { closeRoutineHistory } from "@/domain/schedule";
+
+import type { AccountState } from "./account-state";
+import type { AccountStore } from "./account-store";
+import { buildDeletion, buildInsert, buildUpdate, type RowWrite } from "./row-writes";
+import { buildTitleListWrites, type TitledItem } from "./title-list-writes";
+
+export type TaskValues = Pick<Task, "title" | "routineId" | "goalId" | "reminderTime">;
+
+/** A task joins a routine that is already complete tomorrow, so that today still counts. */
+function getJoinDate(state: AccountState, routineId: string): IsoDate {
+  const routine = state.routines[routineId];
+  return routine && isCompleteToday(state, routine) ? addDays(state.today, 1) : state.today;
+}
+
+export function buildTaskCreation(
+  state: AccountState,
+  id: string,
+  values: TaskValues,
+  sortOrder = getNextSortOrder(listRoutineTasks(state.tasks, values.routineId)),
+): RowWrite {
+  const startDate = getJoinDate(state, values.routineId);
+  return buildInsert("tasks", {
+    ...values,
+    id,
+    sortOrder,
+    routineHistory: [],
+    startDate,
+    endDate: null,
+  });
+}
+
+export function buildTaskUpdate(
+  state: AccountState,
+  task: Task,
+  changes: Partial<TaskValues>,
+): RowWrite {
+  const { routineId = task.routineId } = changes;
+  if (routineId === task.routineId) return buildUpdate("tasks", task, changes);
+
+  const lastDate = addDays(getJoinDate(state, routineId), -1);
+  return buildUpdate("tasks", task, {
+    ...changes,
+    routineHistory: closeRoutineHistory(requireRow(state.tasks, task.id), lastDate),
+    sortOrder: getNextSortOrder(listRoutineTasks(state.tasks, routineId)),
+  });
+}
+
+export function buildSubtaskWrites(
+  store: AccountStore,
+  taskId: string,
+  previousSubtasks: readonly Subtask[],
+  items: readonly TitledItem[],
+): RowWrite[] {
+  return buildTitleListWrites(previousSubtasks, items, {
+    buildCreation: (item) => buildInsert("subtasks", { ...item, taskId, doneOn: null }),
+    buildChange: (subtask, item) => buildUpdate("subtasks", subtask, item),
+    buildRemoval: (subtask) => buildDeletion("subtasks", subtask, store.clock.getNow()),
+  });
+}
+
+/** A row that is done today ends today, so that deleting it keeps today's streak. */
+export function getDeletionFields(
+  store: AccountStore,
+  row: Pick<Task, "deletedAt" | "endDate">,
+  isDoneToday: boolean,
+): Pick<Task, "deletedAt" | "endDate"> {
+  const { today } = store.getState();
+  return {
+    deletedAt: row.deletedAt ?? formatTimestamp(store.clock.getNow()),
+    endDate: row.endDate ?? (isDoneToday ? today : addDays(today, -1)),
+  };
+}
+
+export function buildTaskDeletion(store: AccountStore, taskId: string): RowWrite {
+  const { tasks, completions, today } = store.getState();
+  const task = requireRow(tasks, taskId);
+  const isDoneToday = getTaskState(completions, taskId, today) === "done";
+  return buildUpdate("tasks", task, getDeletionFields(store, task, isDoneToday));
+}
+
+export function deleteTask(store: AccountStore, taskId: string): void {
+  store.writeRows([buildTaskDeletion(store, taskId)]);
+}
+
+export function restoreTask(store: AccountStore, taskId: string): void {
+  const task = requireRow(store.getState().tasks, taskId);
+  store.writeRows([buildUpdate("tasks", task, { deletedAt: null, endDate: null })]);
+}

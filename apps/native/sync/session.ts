@@ -1,0 +1,84 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { createApiClient, readResponseData } from "@/api/client";
+import type { Profile } from "@/domain/rows";
+import type { CoreServices } from "@/services/services";
+import { openJsonStorage } from "@/storage/json-storage";
+import { createServerClock } from "@/stores/server-clock";
+
+import { openAccount, type Account } from "./account";
+import { createSessionTokens } from "./session-tokens";
+
+export type SignOutReason = "expired" | "deletionRequested";
+
+type SessionState = { account: Account | null; signOutReason: SignOutReason | null };
+
+export type Session = Omit<StoreApi<SessionState>, "setState"> & {
+  signIn: (idToken: string) => Promise<{ deletionCancelled: boolean }>;
+  /** Erases the account's local data, queued writes included. It works offline. */
+  signOut: (reason?: SignOutReason) => Promise<void>;
+  revokeRetiredTokens: () => Promise<void>;
+};
+
+const ACTIVE_USER_ID_KEY = "activeUserId";
+
+/**
+ * The active user id is kept in ordinary storage and the token is read on first use, so start-up
+ * depends on neither the network nor an unlocked keychain.
+ */
+export function createSession(services: CoreServices): Session {
+  const deviceStorage = openJsonStorage(services.openStorage("device"));
+  const clock = createServerClock(services.clock, deviceStorage);
+  const tokens = createSessionTokens(services);
+
+  function openUserAccount(userId: string, profile?: Profile): Account {
+    const account = openAccount(services, {
+      userId,
+      profile,
+      clock,
+      readToken: () => tokens.readToken(userId),
+      // The local data and the queue stay for this account's next sign-in.
+      onUnauthorized: () => closeAccount(account, "expired"),
+    });
+    return account;
+  }
+
+  function closeAccount(account: Account, signOutReason: SignOutReason | null): void {
+    if (stateApi.getState().account !== account) return;
+    deviceStorage.removeValue(ACTIVE_USER_ID_KEY);
+    account.storage.close();
+    setState({ account: null, signOutReason });
+  }
+
+  const activeUserId = deviceStorage.readValue<string>(ACTIVE_USER_ID_KEY);
+  const { setState, ...stateApi } = createStore<SessionState>(() => ({
+    account: activeUserId ? openUserAccount(activeUserId) : null,
+    signOutReason: null,
+  }));
+
+  return {
+    ...stateApi,
+    revokeRetiredTokens: tokens.revokeRetiredTokens,
+
+    async signIn(idToken) {
+      const api = createApiClient(services.transport);
+      const { token, profile, deletionCancelled } = await clock.calibrateWith(() =>
+        readResponseData(api.POST("/auth/session", { body: { idToken } })),
+      );
+      await tokens.saveToken(profile.id, token);
+      const account = openUserAccount(profile.id, profile);
+      deviceStorage.writeValue(ACTIVE_USER_ID_KEY, profile.id);
+      setState({ account, signOutReason: null });
+      return { deletionCancelled };
+    },
+
+    async signOut(reason) {
+      const { account } = stateApi.getState();
+      if (!account) return;
+      await tokens.retireToken(account.userId);
+      closeAccount(account, reason ?? null);
+      account.eraseLocalData();
+      void tokens.revokeRetiredTokens();
+    },
+  };
+}
