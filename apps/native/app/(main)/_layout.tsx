@@ -1,0 +1,3 @@
+export { MainNavigator as default } from "@/components/shell/main-navigator";
+
+export const unstable_settings = { anchor: "(drawer)" };

@@ -1,0 +1,1 @@
+export { ProviderSignInScreen as default } from "@/components/onboarding/provider-sign-in-screen";

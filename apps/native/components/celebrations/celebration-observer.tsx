@@ -1,0 +1,3 @@
+export function CelebrationObserver(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FocusObserver(): null {
+  return null;
+}

@@ -1,0 +1,79 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { TaskEditor } from "@/components/tasks/task-editor";
+import { MenuItem, MenuSheet } from "@/components/ui/menu-sheet";
+import { useAccount, useAccountState } from "@/contexts/account-context";
+import { useOpenOverlay } from "@/contexts/overlay-context";
+import type { IsoDate } from "@/domain/dates";
+import { listSkippableTasks } from "@/domain/day-plan";
+import { listActiveRoutines } from "@/domain/habits";
+import type { Routine } from "@/domain/rows";
+import { findPauseOn } from "@/domain/schedule";
+import { resumeRoutines } from "@/stores/routine-writes";
+
+import { PauseSheet } from "./pause-sheet";
+import { RoutineEditor } from "./routine-editor";
+import { useSkipDay } from "./use-skip-day";
+
+export function RoutineMenu({ routine, date }: { routine: Routine; date: IsoDate }): ReactNode {
+  const { t } = useTranslation("today");
+  const { store } = useAccount();
+  const openOverlay = useOpenOverlay();
+  const skipDay = useSkipDay();
+  const canSkipDay = useAccountState((state) => listSkippableTasks(state, date).length > 0);
+  const pausedIds = useAccountState(({ routines, today }) =>
+    listActiveRoutines(routines)
+      .filter((other) => findPauseOn(other, today))
+      .map(({ id }) => id),
+  );
+
+  return (
+    <MenuSheet title={routine.name}>
+      <MenuItem
+        icon="add"
+        title={t("addTask")}
+        onPress={() => openOverlay(<TaskEditor routineId={routine.id} />)}
+      />
+      <MenuItem
+        icon="pencil"
+        iconColor="daily"
+        title={t("routine.edit")}
+        onPress={() => openOverlay(<RoutineEditor routine={routine} />)}
+      />
+      {pausedIds.includes(routine.id) ? (
+        <MenuItem
+          icon="play"
+          iconColor="success"
+          title={t("routine.resume")}
+          onPress={() => resumeRoutines(store, [routine.id])}
+        />
+      ) : (
+        <MenuItem
+          icon="pause"
+          iconColor="night"
+          title={t("routine.pause")}
+          subtitle={t("routine.pauseHint")}
+          onPress={() => openOverlay(<PauseSheet routine={routine} />)}
+        />
+      )}
+      {pausedIds.length > 1 && (
+        <MenuItem
+          icon="play-forward"
+          iconColor="success"
+          title={t("routine.resumeAll")}
+          onPress={() => resumeRoutines(store, pausedIds)}
+        />
+      )}
+      {canSkipDay && (
+        <MenuItem
+          icon="play-skip-forward"
+          iconColor="morning"
+          title={t("routine.skipDay")}
+          subtitle={t("routine.skipDayHint")}
+          onPress={() => skipDay(date)}
+        />
+      )}
+    </MenuSheet>
+  );
+}

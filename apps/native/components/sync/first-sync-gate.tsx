@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+
+import { ScrollBody } from "@/components/ui/scroll-body";
+import { ErrorView, SkeletonView } from "@/components/ui/state-views";
+import { useAccount, useAccountState } from "@/contexts/account-context";
+import { useSyncStatus } from "@/hooks/use-sync-status";
+
+/** Shows a screen's body once the first pull is complete, so that it never looks empty too early. */
+export function FirstSyncGate({ children }: { children: ReactNode }): ReactNode {
+  const hasSynced = useAccountState((state) => state.hasSynced);
+  return hasSynced ? children : <FirstSyncView />;
+}
+
+function FirstSyncView(): ReactNode {
+  const { syncEngine } = useAccount();
+  const failure = useSyncStatus("failure");
+  return (
+    <ScrollBody>
+      {failure ? (
+        <ErrorView isOffline={failure === "offline"} onRetry={syncEngine.syncNow} />
+      ) : (
+        <SkeletonView hasHero />
+      )}
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+
+import { Checkbox } from "@/components/ui/checkbox";
+import { useAccount, useAccountState } from "@/contexts/account-context";
+import { getTaskState } from "@/domain/completions";
+import type { IsoDate } from "@/domain/dates";
+import type { Task } from "@/domain/rows";
+import { toggleTask } from "@/stores/completion-writes";
+
+type Props = {
+  task: Task;
+  date: IsoDate;
+  label?: string;
+  isDisabled?: boolean;
+  onToggle?: () => void;
+};
+
+export function TaskCheckbox({ task, date, label, isDisabled, onToggle }: Props): ReactNode {
+  const { store } = useAccount();
+  const state = useAccountState(({ completions }) => getTaskState(completions, task.id, date));
+
+  function handleToggle(): void {
+    toggleTask(store, task.id, date);
+    onToggle?.();
+  }
+
+  return (
+    <Checkbox
+      label={label ?? task.title}
+      isChecked={state === "done"}
+      isDisabled={isDisabled}
+      uncheckedIcon={state === "skipped" ? "play-skip-forward" : undefined}
+      onToggle={handleToggle}
+    />
+  );
+}

@@ -1,0 +1,158 @@
+import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+
+import { titledItemSchema } from "@/components/routines/routine-form";
+import { getRoutineIcon } from "@/components/routines/routine-icon";
+import { TitleListField } from "@/components/routines/title-list-field";
+import { Badge } from "@/components/ui/badge";
+import { Button } from "@/components/ui/button";
+import { ScrollingChipGroup } from "@/components/ui/chip-group";
+import { FormSheet } from "@/components/ui/form-sheet";
+import { FormTextField } from "@/components/ui/form-text-field";
+import { ListCard } from "@/components/ui/list";
+import { TitledSection } from "@/components/ui/section";
+import { useAccount } from "@/contexts/account-context";
+import { useCurrentOverlay } from "@/contexts/overlay-context";
+import { useShowToast } from "@/contexts/toast-context";
+import { listSubtasks } from "@/domain/habits";
+import type { Task } from "@/domain/rows";
+import { createRequiredTextSchema, TEXT_LIMITS } from "@/domain/text-limits";
+import { calculateTaskXp, XP_PER_SUBTASK } from "@/domain/xp";
+import { buildRoutineCreation, DAILY_SCHEDULE } from "@/stores/routine-writes";
+import {
+  buildSubtaskWrites,
+  buildTaskCreation,
+  buildTaskUpdate,
+  deleteTask,
+  restoreTask,
+} from "@/stores/task-writes";
+
+import { GoalField } from "./goal-field";
+import { ReminderField } from "./reminder-field";
+import { useRoutineOptions } from "./use-routine-options";
+
+const taskFormSchema = z.object({
+  title: createRequiredTextSchema(TEXT_LIMITS.title),
+  routineId: z.string(),
+  goalId: z.string().nullable(),
+  reminderTime: z.string().nullable(),
+  subtasks: z.array(titledItemSchema),
+});
+
+/** Edits `task`, or creates one, optionally in `routineId` or linked to `goalId`. */
+type Props = { task?: Task; routineId?: string; goalId?: string };
+
+export function TaskEditor({ task, routineId, goalId }: Props): ReactNode {
+  const { t } = useTranslation(["editors", "common"]);
+  const { store } = useAccount();
+  const { closeOverlay } = useCurrentOverlay();
+  const showToast = useShowToast();
+  const routineOptions = useRoutineOptions(task?.routineId ?? routineId);
+  const [subtasks] = useState(() => (task ? listSubtasks(store.getState().subtasks, task.id) : []));
+
+  const form = useForm({
+    defaultValues: {
+      title: task?.title ?? "",
+      routineId: routineOptions.routines[0]?.id ?? "",
+      goalId: task?.goalId ?? goalId ?? null,
+      reminderTime: task?.reminderTime ?? null,
+      subtasks: subtasks.map(({ id, title }) => ({ id, title })),
+    },
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: taskFormSchema },
+    onSubmit({ value: { subtasks: subtaskItems, ...fields } }) {
+      const id = task?.id ?? store.generateId();
+      const values = { ...fields, title: fields.title.trim() };
+      const newRoutines = routineOptions.routines.filter(
+        (option) => routineOptions.areNew && option.id === values.routineId,
+      );
+      store.writeRows([
+        ...newRoutines.map((option) =>
+          buildRoutineCreation(store, option.id, { ...DAILY_SCHEDULE, ...option }),
+        ),
+        task
+          ? buildTaskUpdate(store.getState(), task, values)
+          : buildTaskCreation(store.getState(), id, values),
+        ...buildSubtaskWrites(store, id, subtasks, subtaskItems),
+      ]);
+      closeOverlay();
+    },
+  });
+  const isEdited = useStore(form.store, (state) => !state.isDefaultValue);
+  const xp = useStore(form.store, ({ values }) =>
+    calculateTaskXp(values.subtasks.filter(({ title }) => title.trim()).length),
+  );
+
+  function handleDelete({ id, title }: Task): void {
+    deleteTask(store, id);
+    closeOverlay();
+    showToast({ message: t("deleted", { title }), onUndo: () => restoreTask(store, id) });
+  }
+
+  return (
+    <FormSheet
+      title={t(task ? "task.editTitle" : "task.newTitle")}
+      accessory={<Badge icon="flash" text={t("common:xp", { xp })} />}
+      isEdited={isEdited}
+      footer={<Button label={t("common:actions.save")} onPress={form.handleSubmit} />}
+    >
+      <form.Field name="title">
+        {(field) => (
+          <FormTextField
+            field={field}
+            label={t("task.title")}
+            placeholder={t("task.titlePlaceholder")}
+            maxLength={TEXT_LIMITS.title}
+          />
+        )}
+      </form.Field>
+      <TitledSection title={t(routineOptions.areNew ? "task.newRoutine" : "task.routine")}>
+        <form.Field name="routineId">
+          {(field) => (
+            <ScrollingChipGroup
+              label={t("task.routine")}
+              choices={routineOptions.routines.map(({ id, name, kind }) => ({
+                value: id,
+                label: name,
+                ...getRoutineIcon(kind),
+              }))}
+              value={field.state.value}
+              onChange={field.handleChange}
+            />
+          )}
+        </form.Field>
+      </TitledSection>
+      <TitledSection title={t("task.subtasks", { xp: XP_PER_SUBTASK })}>
+        <form.Field name="subtasks">
+          {(field) => (
+            <TitleListField
+              items={field.state.value}
+              onChange={field.handleChange}
+              addLabel={t("task.addSubtask")}
+              getItemLabel={(number) => t("task.subtask", { number })}
+            />
+          )}
+        </form.Field>
+      </TitledSection>
+      <ListCard>
+        <form.Field name="reminderTime">
+          {(field) => <ReminderField value={field.state.value} onChange={field.handleChange} />}
+        </form.Field>
+        <form.Field name="goalId">
+          {(field) => <GoalField value={field.state.value} onChange={field.handleChange} />}
+        </form.Field>
+      </ListCard>
+      {task && (
+        <Button
+          variant="dangerText"
+          size="small"
+          icon="trash-outline"
+          label={t("task.delete")}
+          onPress={() => handleDelete(task)}
+        />
+      )}
+    </FormSheet>
+  );
+}

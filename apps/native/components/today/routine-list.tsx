@@ -1,0 +1,88 @@
+import { useRef, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View, type LayoutChangeEvent } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+
+import { RoutineEditor } from "@/components/routines/routine-editor";
+import { SyncBanner } from "@/components/sync/sync-banner";
+import { Button } from "@/components/ui/button";
+import { ScrollBody } from "@/components/ui/scroll-body";
+import { SectionTitle, TitledSection } from "@/components/ui/section";
+import { useAccount, useAccountState } from "@/contexts/account-context";
+import { useOpenOverlay } from "@/contexts/overlay-context";
+import { addDays, type IsoDate } from "@/domain/dates";
+import { findCurrentRoutine, isPlannedOn, listLastNightRoutines } from "@/domain/day-plan";
+import { groupRoutines, listActiveRoutines } from "@/domain/habits";
+import type { Routine } from "@/domain/rows";
+
+import { NotTodaySection } from "./not-today-section";
+import { RoutineCard } from "./routine-card";
+import { TodayHero } from "./today-hero";
+import { TodayNotice } from "./today-notice";
+
+export function RoutineList({ today }: { today: IsoDate }): ReactNode {
+  const { t } = useTranslation(["today", "common"]);
+  const { store, syncEngine } = useAccount();
+  const openOverlay = useOpenOverlay();
+  const { height } = useWindowDimensions();
+  const activeRoutines = useAccountState((state) => listActiveRoutines(state.routines));
+  const lastNightRoutines = useAccountState(listLastNightRoutines);
+  const plannedRoutines = activeRoutines.filter((routine) => isPlannedOn(routine, today));
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const hasInitialPosition = useRef(false);
+
+  /** Opens the list at the current routine, if earlier routines would push it out of view. */
+  function handleRoutineLayout(routine: Routine, { nativeEvent }: LayoutChangeEvent): void {
+    if (hasInitialPosition.current) return;
+    const currentRoutine = findCurrentRoutine(store.getState()) ?? plannedRoutines[0];
+    if (routine.id !== currentRoutine?.id) return;
+    hasInitialPosition.current = true;
+    if (routine !== plannedRoutines[0] && nativeEvent.layout.y > height / 2) {
+      scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+    }
+  }
+
+  return (
+    <ScrollBody hasFloatingButton scrollRef={scrollRef} onRefresh={syncEngine.syncNow}>
+      <SyncBanner />
+      <TodayHero />
+      {lastNightRoutines.length > 0 && (
+        <TitledSection title={t("lastNight")}>
+          {lastNightRoutines.map((routine) => (
+            <RoutineCard key={routine.id} routine={routine} date={addDays(today, -1)} />
+          ))}
+        </TitledSection>
+      )}
+      <TodayNotice />
+      {groupRoutines(plannedRoutines).flatMap(({ group, routines }) =>
+        routines.map((routine, index) => (
+          <View
+            key={routine.id}
+            role="group"
+            aria-label={t(`common:routineKinds.${group}`)}
+            onLayout={(event) => handleRoutineLayout(routine, event)}
+            className="gap-2"
+          >
+            {index === 0 && <SectionTitle>{t(`common:routineKinds.${group}`)}</SectionTitle>}
+            <RoutineCard
+              routine={routine}
+              date={today}
+              isDeferred={lastNightRoutines.includes(routine)}
+            />
+          </View>
+        )),
+      )}
+      <NotTodaySection
+        routines={activeRoutines.filter((routine) => !isPlannedOn(routine, today))}
+        today={today}
+        isInitiallyExpanded={plannedRoutines.length === 0}
+      />
+      <Button
+        variant="secondary"
+        icon="add"
+        label={t("newRoutine")}
+        onPress={() => openOverlay(<RoutineEditor />)}
+      />
+    </ScrollBody>
+  );
+}

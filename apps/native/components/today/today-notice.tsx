@@ -1,0 +1,20 @@
+import type { ReactNode } from "react";
+
+import { useCoachNotice } from "@/components/coach/use-coach-notice";
+import { useExperimentNotice } from "@/components/experiments/use-experiment-notice";
+
+import { useAbsenceNotice } from "./use-absence-notice";
+import { useTimezoneNotice } from "./use-timezone-notice";
+import { useYesterdayNotice } from "./use-yesterday-notice";
+
+/** Shows the most urgent notice. Each hook returns null when it has nothing to say. */
+export function TodayNotice(): ReactNode {
+  const notices = [
+    useTimezoneNotice(),
+    useAbsenceNotice(),
+    useYesterdayNotice(),
+    useExperimentNotice(),
+    useCoachNotice(),
+  ];
+  return notices.find(Boolean);
+}

@@ -1,0 +1,106 @@
+import { clsx } from "clsx";
+import { useState, type ComponentProps, type ReactNode, type Ref } from "react";
+import { TextInput, View } from "react-native";
+
+import { usePalette } from "@/contexts/palette-context";
+
+import { Icon } from "./icon";
+import { getTextClassName, Text } from "./text";
+
+type PlainTextInputProps = ComponentProps<typeof TextInput> & {
+  label: string;
+  ref?: Ref<TextInput>;
+};
+
+/** An input in the app's type and colours, without a frame. */
+export function PlainTextInput({ label, className, ...props }: PlainTextInputProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <TextInput
+      aria-label={label}
+      placeholderTextColor={palette.muted}
+      cursorColor={palette.accent}
+      keyboardAppearance={palette.scheme}
+      textAlignVertical={props.multiline ? "top" : "center"}
+      className={getTextClassName({
+        className: ["min-w-0 p-0 text-[16px] text-foreground", className],
+      })}
+      style={{ fontVariant: ["lining-nums"], outlineWidth: 0, outlineStyle: "solid" }}
+      {...props}
+    />
+  );
+}
+
+export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  if (!message) return null;
+  return (
+    <View accessible role="alert" aria-live="polite" className="flex-row gap-1.5 px-1">
+      <Icon name="alert-circle" color="danger" size={17} />
+      <Text variant="caption" weight="semibold" color="danger" className="flex-1">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+export type TextFieldProps = PlainTextInputProps & {
+  error?: string;
+  hint?: string;
+  trailing?: ReactNode;
+};
+
+/** `hint` is drawn opposite the label, and `className` styles the input itself. */
+export function TextField({
+  error,
+  hint,
+  trailing,
+  className,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps): ReactNode {
+  const [isFocused, setIsFocused] = useState(false);
+  const idleBorder = isFocused ? "border-accent" : "border-border";
+  return (
+    <View className="gap-1.5">
+      <View
+        className={clsx(
+          "flex-row items-center rounded-input border-2 bg-surface",
+          error ? "border-danger" : idleBorder,
+        )}
+      >
+        <View className="flex-1">
+          <View aria-hidden className="flex-row justify-between gap-2 px-4 pt-2">
+            <Text variant="caption" weight="semibold" color="muted" className="shrink">
+              {props.label}
+            </Text>
+            {hint ? (
+              <Text variant="caption" color="muted">
+                {hint}
+              </Text>
+            ) : null}
+          </View>
+          {/* A one-line input reaches up over its label, so that the whole frame takes a tap. */}
+          <PlainTextInput
+            {...props}
+            className={clsx(
+              "px-4 pb-2.5",
+              props.multiline ? "min-h-24 pt-0.5" : "-mt-[26px] pt-7",
+              className,
+            )}
+            onFocus={(event) => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+          />
+        </View>
+        {trailing && <View className="pr-2">{trailing}</View>}
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}
