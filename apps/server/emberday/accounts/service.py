@@ -3,7 +3,6 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -33,17 +32,20 @@ async def sign_in_user(session: AsyncSession, identity: Identity, now: datetime)
 
 
 async def _get_or_create_user(session: AsyncSession, identity: Identity, now: datetime) -> UUID:
-    created_user_id = await session.scalar(
+    new_user_id = uuid4()
+    # The no-op update locks the row, so the erasing job runs wholly before or after a sign-in.
+    statement = (
         insert(User)
-        .values(id=uuid4(), issuer=identity.issuer, subject=identity.subject, created_at=now)
-        .on_conflict_do_nothing()
+        .values(id=new_user_id, issuer=identity.issuer, subject=identity.subject, created_at=now)
+        .on_conflict_do_update(
+            index_elements=[User.issuer, User.subject], set_={"created_at": User.created_at}
+        )
         .returning(User.id)
     )
-    if created_user_id is None:
-        statement = select(User.id).filter_by(issuer=identity.issuer, subject=identity.subject)
-        return (await session.scalars(statement)).one()
-    await _create_profile(session, created_user_id, identity.given_name, now)
-    return created_user_id
+    user_id = (await session.scalars(statement)).one()
+    if user_id == new_user_id:
+        await _create_profile(session, user_id, identity.given_name, now)
+    return user_id
 
 
 async def _create_profile(
