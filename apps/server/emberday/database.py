@@ -1,8 +1,6 @@
 from functools import partial
 
 import asyncpg
-from alembic import command
-from alembic.config import Config
 from pydantic_core import from_json, to_json
 from sqlalchemy import URL, Connection, ExceptionContext, event, make_url
 from sqlalchemy.ext.asyncio import (
@@ -57,6 +55,10 @@ async def migrate_database(engine: AsyncEngine) -> None:
 
 
 def _upgrade_to_head(connection: Connection) -> None:
+    # Imported here, because Alembic takes 7 MB that an API process has no use for.
+    from alembic import command
+    from alembic.config import Config
+
     config = Config(attributes={"connection": connection})
     config.set_main_option("script_location", "emberday:migrations")
     command.upgrade(config, "head")
