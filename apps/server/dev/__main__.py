@@ -1,5 +1,6 @@
 """The dev entry: `python -m dev`."""
 
+import logging
 import signal
 from contextlib import AsyncExitStack
 from typing import Annotated
@@ -24,6 +25,7 @@ def start_dev_server(
         bool, typer.Option(help="Use a database dropped on exit.")
     ] = False,
 ) -> None:
+    logging.basicConfig(level=logging.INFO)
     # uvicorn raises SIGTERM again after its shutdown, which would skip closing the database.
     signal.signal(signal.SIGTERM, signal.SIG_IGN)
     uvloop.run(_serve_api(host, port, temporary_database))
