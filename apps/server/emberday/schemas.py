@@ -36,6 +36,11 @@ def _check_timezone(timezone: str) -> str:
     return timezone
 
 
+def _convert_to_utc(timestamp: datetime) -> datetime:
+    """PostgreSQL parses offsets only up to 15:59, and RFC 3339 allows 23:59."""
+    return timestamp.astimezone(UTC)
+
+
 Title = Annotated[str, limit_text(1, 80)]
 Note = Annotated[str, limit_text(0, 500)]
 Timezone = Annotated[str, limit_text(1, 64), AfterValidator(_check_timezone)]
@@ -44,5 +49,7 @@ TimeOfDay = Annotated[str, StringConstraints(pattern=r"^([01][0-9]|2[0-3]):[0-5]
 Weekday = Annotated[int, Field(ge=1, le=7)]
 # The bounds keep time zone conversion from overflowing `datetime`.
 Timestamp = Annotated[
-    AwareDatetime, Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(9999, 1, 1, tzinfo=UTC))
+    AwareDatetime,
+    Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(9999, 1, 1, tzinfo=UTC)),
+    AfterValidator(_convert_to_utc),
 ]

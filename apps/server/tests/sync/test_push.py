@@ -140,3 +140,12 @@ async def test_more_than_500_operations_are_refused(account):
     response = await account.post("/sync/push", {"operations": [build_routine(NOW)] * 501})
 
     assert (response.status_code, response.json()["code"]) == (422, "invalid_request")
+
+
+async def test_timestamp_with_any_offset_is_stored_in_utc(account):
+    goal = build_goal(NOW)
+    goal["payload"]["updatedAt"] = "2027-01-22T23:59:00+23:59"
+
+    [result] = await account.push(goal)
+
+    assert result["row"]["updatedAt"] == "2027-01-22T00:00:00Z"
