@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/components/shell/fallback-screens";
+export { ExperimentsScreen as default } from "@/components/experiments/experiments-screen";

@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/components/shell/fallback-screens";
+export { FocusScreen as default } from "@/components/focus/focus-screen";

@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/components/shell/fallback-screens";
+export { ReviewsScreen as default } from "@/components/reviews/reviews-screen";

@@ -1,0 +1,1 @@
+export { ExperimentDetailScreen as default } from "@/components/experiments/experiment-detail-screen";

@@ -1,0 +1,62 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Badge } from "@/components/ui/badge";
+import { Card } from "@/components/ui/card";
+import { Text } from "@/components/ui/text";
+import {
+  calculateMeanScore,
+  listScores,
+  VARIANTS,
+  type Experiment,
+  type Variant,
+} from "@/domain/experiments";
+
+import { useExperimentProgress } from "./use-experiment-progress";
+import { VariantMark } from "./variant-mark";
+
+type VerdictTagProps = { result: Experiment["result"]; variant: Variant };
+
+/** Marks `variant` if the server's test favours it. A higher mean alone is not enough. */
+export function VerdictTag({ result, variant }: VerdictTagProps): ReactNode {
+  const { t } = useTranslation("experiments");
+  if (result?.leadingVariant !== variant) return null;
+  const color = result.verdict === "winner" ? "accent" : "muted";
+  return <Badge color={color} text={t(`verdicts.${result.verdict}`)} />;
+}
+
+export function VariantComparison({ experiment }: { experiment: Experiment }): ReactNode {
+  const { t } = useTranslation("experiments");
+  const { logs, result } = useExperimentProgress(experiment);
+  return (
+    <View className="flex-row gap-2">
+      {VARIANTS.map((variant) => {
+        const scores = listScores(logs, variant);
+        const mean = calculateMeanScore(scores);
+        const isWinner = result?.verdict === "winner" && result.leadingVariant === variant;
+        return (
+          <View key={variant} className="flex-1">
+            <Card accessible tone={isWinner ? "selected" : "plain"} className="grow pr-3">
+              <View className="flex-row flex-wrap items-center justify-between">
+                <VariantMark variant={variant} />
+                <VerdictTag result={result} variant={variant} />
+              </View>
+              <Text
+                variant="display"
+                color={mean === null ? "muted" : "foreground"}
+                className="pt-1"
+              >
+                {mean === null ? t("noMean") : t("mean", { mean })}
+              </Text>
+              <Text weight="bold">{experiment[`variant${variant}`]}</Text>
+              <Text variant="caption" color="muted">
+                {t("days", { count: scores.length })}
+              </Text>
+            </Card>
+          </View>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,84 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { joinDetails } from "@/components/ui/join-details";
+import { ListCard, ListRow } from "@/components/ui/list";
+import { MenuItem, MenuSheet } from "@/components/ui/menu-sheet";
+import { TitledSection } from "@/components/ui/section";
+import { Text } from "@/components/ui/text";
+import { useAccount, useAccountState } from "@/contexts/account-context";
+import { useOpenOverlay } from "@/contexts/overlay-context";
+import { useFormatters } from "@/contexts/services-context";
+import { useShowToast } from "@/contexts/toast-context";
+import { getLocalTime } from "@/domain/dates";
+import {
+  countFocusMinutes,
+  parseFocusSound,
+  type FocusDay,
+  type FocusSession,
+} from "@/domain/focus-sessions";
+import { getPeriodStart } from "@/domain/reviews";
+import { deleteFocusSession, restoreFocusSession } from "@/stores/focus-writes";
+
+import { SOUNDS } from "./sounds";
+import { useFormatMinutes } from "./use-format-minutes";
+
+export function FocusDaySection({ day }: { day: FocusDay }): ReactNode {
+  const { t } = useTranslation("focus");
+  const { formatDate } = useFormatters();
+  const formatMinutes = useFormatMinutes();
+  const today = useAccountState((state) => state.today);
+  const dateStyle = day.date < getPeriodStart("year", today) ? "fullDate" : "weekdayAndDate";
+  const dateText = day.date === today ? t("history.today") : formatDate(day.date, dateStyle);
+  return (
+    <View className="pt-3.5">
+      <TitledSection title={joinDetails([dateText, formatMinutes(day.minuteCount)])}>
+        <ListCard>
+          {day.sessions.map((session) => (
+            <SessionRow key={session.id} session={session} />
+          ))}
+        </ListCard>
+      </TitledSection>
+    </View>
+  );
+}
+
+function SessionRow({ session }: { session: FocusSession }): ReactNode {
+  const { t } = useTranslation("focus");
+  const { store } = useAccount();
+  const { formatTime } = useFormatters();
+  const formatMinutes = useFormatMinutes();
+  const openOverlay = useOpenOverlay();
+  const showToast = useShowToast();
+  const timezone = useAccountState((state) => state.profile.timezone);
+  const { workMin, breakMin, completedCycles, startedAt } = session;
+  const sound = parseFocusSound(session.sound);
+  const title = t("history.cycles", { count: completedCycles });
+
+  function handleDelete(): void {
+    deleteFocusSession(store, session);
+    showToast({ message: t("history.deleted"), onUndo: () => restoreFocusSession(store, session) });
+  }
+
+  const menu = (
+    <MenuSheet title={title} subtitle={t("history.pattern", { workMin, breakMin })}>
+      <MenuItem
+        icon="trash"
+        iconColor="danger"
+        title={t("history.delete")}
+        onPress={handleDelete}
+      />
+    </MenuSheet>
+  );
+  return (
+    <ListRow
+      icon={SOUNDS[sound].icon}
+      iconColor={SOUNDS[sound].color}
+      title={title}
+      subtitle={joinDetails([formatTime(getLocalTime(startedAt, timezone)), t(`sounds.${sound}`)])}
+      trailing={<Text weight="bold">{formatMinutes(countFocusMinutes(session))}</Text>}
+      onPress={() => openOverlay(menu)}
+    />
+  );
+}

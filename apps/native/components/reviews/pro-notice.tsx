@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useProGate } from "@/components/paywall/use-pro-gate";
+import { Button } from "@/components/ui/button";
+import { NoticeCard } from "@/components/ui/notice-card";
+import { Text } from "@/components/ui/text";
+
+/** Tells a free or lapsed account what `feature` offers. It renders nothing for a Pro account. */
+export function ProNotice({
+  feature,
+}: {
+  feature: "focus" | "experiments" | "reviews";
+}): ReactNode {
+  const { t } = useTranslation(["reviews", "focus", "experiments"]);
+  const { isPro, hasLapsed, requirePro } = useProGate();
+  if (isPro) return null;
+
+  const state = hasLapsed ? "lapsed" : "locked";
+  return (
+    <NoticeCard icon="lock-closed" title={t(`pro.${state}Title`)}>
+      <Text>{t(`${feature}:pro.${state}`)}</Text>
+      <Button size="small" label={t(`pro.${state}Action`)} onPress={() => requirePro(feature)} />
+    </NoticeCard>
+  );
+}

@@ -1,0 +1,118 @@
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { readResponseData } from "@/api/client";
+import { FirstSyncGate } from "@/components/sync/first-sync-gate";
+import { Screen } from "@/components/ui/screen";
+import { ScrollBody } from "@/components/ui/scroll-body";
+import { SegmentedControl } from "@/components/ui/segmented-control";
+import { EmptyView, ErrorView, SkeletonView } from "@/components/ui/state-views";
+import { useAccount, useAccountState } from "@/contexts/account-context";
+import { getEarlierDate, type IsoDate } from "@/domain/dates";
+import {
+  findReview,
+  getPeriodStart,
+  hasActivity,
+  listPeriodStarts,
+  listReviewedStarts,
+  REVIEW_PERIODS,
+  type Review,
+  type ReviewPeriod,
+} from "@/domain/reviews";
+
+import { PeriodPager } from "./period-pager";
+import { ProNotice } from "./pro-notice";
+import { ReviewDetails } from "./review-details";
+import { ShareReviewButton } from "./share-review-button";
+import { useFormatPeriod } from "./use-format-period";
+import { useReportRequest, type ReportRequest } from "./use-report-request";
+
+export function ReviewsScreen(): ReactNode {
+  const { t } = useTranslation("reviews");
+  const { api, syncEngine } = useAccount();
+  const formatPeriod = useFormatPeriod();
+  const isPro = useAccountState((state) => state.isPro);
+  const today = useAccountState((state) => state.today);
+  const [period, setPeriod] = useState<ReviewPeriod>("week");
+  const [selectedDates, setSelectedDates] = useState<Partial<Record<ReviewPeriod, IsoDate>>>({});
+
+  const startDates = useAvailableStarts(period);
+  const [latestDate = getPeriodStart(period, today)] = startDates;
+  const startDate = startDates.find((date) => date === selectedDates[period]) ?? latestDate;
+  const reviewKey = { period, startDate };
+  const review = useAccountState((state) => findReview(state.reviews, reviewKey));
+  const request = useReportRequest({
+    feature: "reviews",
+    reportId: `${period}:${startDate}`,
+    isAutomatic: !review?.aiSummary || review.stats.isRunning,
+    fetchRows: async () => ({
+      reviews: [await readResponseData(api.POST("/ai/review", { body: reviewKey }))],
+    }),
+  });
+
+  return (
+    <Screen
+      title={t("title")}
+      overline={startDates.length > 0 ? formatPeriod(reviewKey) : t("overline")}
+      actions={review && hasActivity(review.stats) && <ShareReviewButton review={review} />}
+    >
+      <FirstSyncGate>
+        <ScrollBody onRefresh={isPro ? request.refetch : syncEngine.syncNow}>
+          <ProNotice feature="reviews" />
+          <SegmentedControl
+            label={t("period")}
+            choices={REVIEW_PERIODS.map((value) => ({ value, label: t(`periods.${value}`) }))}
+            value={period}
+            onChange={setPeriod}
+          />
+          {startDates.length > 0 && (
+            <PeriodPager
+              {...reviewKey}
+              startDates={startDates}
+              onChange={(date) => setSelectedDates({ ...selectedDates, [period]: date })}
+            />
+          )}
+          <ReviewContent review={review} request={request} />
+        </ScrollBody>
+      </FirstSyncGate>
+    </Screen>
+  );
+}
+
+/** Pro can review each period since the first task; other accounts only read stored reviews. */
+function useAvailableStarts(period: ReviewPeriod): IsoDate[] {
+  return useAccountState(({ isPro, reviews, tasks, today }) => {
+    if (!isPro) return listReviewedStarts(reviews, period);
+    const taskStartDates = Object.values(tasks).map((task) => task.startDate);
+    return listPeriodStarts(period, taskStartDates.reduce(getEarlierDate, today), today);
+  });
+}
+
+function ReviewContent({
+  review,
+  request,
+}: {
+  review?: Review;
+  request: ReportRequest;
+}): ReactNode {
+  const { t } = useTranslation("reviews");
+  const isPro = useAccountState((state) => state.isPro);
+  const picture = { icon: "stats-chart", sideIcons: ["trophy", "sparkles"] } as const;
+
+  if (review && hasActivity(review.stats))
+    return <ReviewDetails review={review} request={request} />;
+  if (!isPro)
+    return <EmptyView {...picture} title={t("intro.title")} message={t("intro.message")} />;
+  if (request.hasFailed)
+    return <ErrorView isOffline={request.isOffline} onRetry={request.sendRequest} />;
+  if (!review) return <SkeletonView hasHero />;
+  return (
+    <EmptyView
+      {...picture}
+      title={t("empty.title")}
+      message={t("empty.message")}
+      action={{ label: t("empty.action"), onPress: () => router.navigate("/") }}
+    />
+  );
+}
