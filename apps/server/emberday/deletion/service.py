@@ -3,10 +3,11 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from emberday.models.accounts import AuthSession, Profile, User
+from emberday.models.social import Challenge, Membership
 from emberday.sync.user_rows import edit_user_rows
 
 ERASURE_DELAY = timedelta(days=29)
@@ -38,3 +39,9 @@ async def erase_next_account(session: AsyncSession, now: datetime) -> bool:
         return False
     await session.execute(delete(User).filter_by(id=user_id))
     return True
+
+
+async def delete_orphaned_challenges(session: AsyncSession) -> None:
+    """Delete the challenges that outlived their owner and have no member left."""
+    has_member = exists().where(Membership.challenge_id == Challenge.id)
+    await session.execute(delete(Challenge).where(Challenge.owner_id.is_(None), ~has_member))

@@ -7,7 +7,7 @@ from dataclasses import dataclass
 
 from emberday.clock import Clock
 from emberday.database import SessionFactory
-from emberday.deletion.service import erase_next_account
+from emberday.deletion.service import delete_orphaned_challenges, erase_next_account
 from emberday.notifications.delivery import deliver_notification_batch
 from emberday.notifications.evaluation import evaluate_due_users
 from emberday.notifications.receipts import process_receipt_batch
@@ -72,6 +72,8 @@ class Worker:
         async with self.session_factory() as session:
             while await erase_next_account(session, now):
                 await session.commit()
+            await delete_orphaned_challenges(session)
+            await session.commit()
 
     async def _delete_expired_rows(self) -> None:
         async with self.session_factory.begin() as session:

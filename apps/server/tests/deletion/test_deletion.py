@@ -10,6 +10,7 @@ from dev.verifiers import create_dev_identity
 from emberday.accounts.service import sign_in_user
 from emberday.models.accounts import AuthSession, User
 from emberday.models.base import Base
+from emberday.models.social import Challenge
 from tests.support.account import NOW, Account
 
 ERASURE_TIME = NOW + timedelta(days=29, minutes=5)
@@ -143,6 +144,21 @@ async def test_sign_in_after_erasure_creates_a_new_account(client, account, run_
     await run_jobs_at(ERASURE_TIME)
 
     assert (await Account.sign_in(client, "alice")).user_id != account.user_id
+
+
+async def test_erasure_deletes_only_the_challenges_left_without_members(
+    account, other_account, session_factory, run_jobs_at
+):
+    await account.purchase_pro()
+    (await account.post("/challenges", CHALLENGE | {"title": "Solo"})).raise_for_status()
+    shared = (await account.post("/challenges", CHALLENGE | {"title": "Shared"})).json()
+    await other_account.post("/challenges/join", {"inviteCode": shared["inviteCode"]})
+    await request_deletion(account)
+
+    await run_jobs_at(ERASURE_TIME)
+
+    async with session_factory() as session:
+        assert list(await session.scalars(select(Challenge.title))) == ["Shared"]
 
 
 @pytest.fixture
