@@ -3,6 +3,7 @@ const TRANSFORMED_PACKAGES = [
   "@react-native",
   "expo",
   "@expo",
+  "@gorhom",
   "@react-navigation",
   "@shopify/flash-list",
   "heroui-native",

@@ -1,4 +1,4 @@
-import { createContext, type ReactElement } from "react";
+import { createContext, use, type ReactElement } from "react";
 
 import { useRequiredContext } from "./required-context";
 
@@ -8,6 +8,7 @@ export const OVERLAY_EXIT_MS = 200;
 
 export const OpenOverlayContext = createContext<((overlay: ReactElement) => void) | null>(null);
 export const CurrentOverlayContext = createContext<CurrentOverlay | null>(null);
+export const HasOpenOverlayContext = createContext(false);
 
 /** Returns a function that shows a sheet or a full-screen modal above everything that is open. */
 export function useOpenOverlay(): (overlay: ReactElement) => void {
@@ -16,4 +17,8 @@ export function useOpenOverlay(): (overlay: ReactElement) => void {
 
 export function useCurrentOverlay(): CurrentOverlay {
   return useRequiredContext(CurrentOverlayContext, "CurrentOverlayContext");
+}
+
+export function useHasOpenOverlay(): boolean {
+  return use(HasOpenOverlayContext);
 }

@@ -60,13 +60,13 @@ function advanceCheckpoint(
 }
 
 /** Returns a Sunday, so that no used rest days carry past the checkpoint. */
-function getCheckpointDate(today: IsoDate): IsoDate {
+export function getCheckpointDate(today: IsoDate): IsoDate {
   const latestDate = addDays(today, -MIN_CHECKPOINT_AGE_DAYS);
   return addDays(latestDate, -(getWeekday(latestDate) % 7));
 }
 
 /** Serializes all that decides what was due up to `lastDate`, and nothing that applies after it. */
-function serializeSchedule(routine: Routine, tasks: Task[], lastDate: IsoDate): string {
+export function serializeSchedule(routine: Routine, tasks: Task[], lastDate: IsoDate): string {
   const clipEndDate = (endDate: IsoDate | null): IsoDate =>
     getEarlierDate(endDate ?? lastDate, lastDate);
   const pauses = routine.pauseRanges

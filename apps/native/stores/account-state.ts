@@ -2,6 +2,7 @@ import { getLocalDate, getLocalTime, MINUTE_MS, type IsoDate, type IsoTime } fro
 import { listActiveTasks } from "@/domain/habits";
 import type { MonthlyRows, Profile, Row, RowsByKey } from "@/domain/rows";
 import type { Streak } from "@/domain/streak";
+import type { TaskRunCheckpoint } from "@/domain/task-runs";
 import type { RowTables } from "@/storage/row-tables";
 
 type TableState = {
@@ -33,9 +34,12 @@ export type AccountState = TableState &
     totalXp: number;
     /** By the id of each undeleted routine. */
     streaks: RowsByKey<Streak>;
+    taskRunCheckpoint: TaskRunCheckpoint | undefined;
     pendingOperationCount: number;
     /** False until the first pull on this device has reached its last page. */
     hasSynced: boolean;
+    /** True during `suspendStreaksDuring`, when `streaks` is out of date. */
+    areStreaksSuspended: boolean;
   };
 
 export function readTableState(tables: RowTables): TableState {

@@ -69,14 +69,16 @@ export function createAccountStore({
       totalXp: progress.getTotalXp(),
       pendingOperationCount: queue.getLength(),
       hasSynced: position.hasSynced,
+      areStreaksSuspended,
     };
-    if (
+    const keepsStreaks =
       previous &&
-      (areStreaksSuspended || STREAK_INPUTS.every((key) => previous[key] === state[key]))
-    ) {
-      return { ...state, streaks: previous.streaks };
-    }
-    return { ...state, streaks: state.hasSynced ? progress.calculateStreaks(state) : {} };
+      (areStreaksSuspended || STREAK_INPUTS.every((key) => previous[key] === state[key]));
+    const streaks =
+      state.hasSynced && !keepsStreaks
+        ? progress.calculateStreaks(state)
+        : (previous?.streaks ?? {});
+    return { ...state, streaks, taskRunCheckpoint: progress.getTaskRunCheckpoint() };
   }
 
   // The storage has no transactions, so the tables may lack writes that the queue holds.

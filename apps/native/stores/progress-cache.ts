@@ -4,6 +4,7 @@ import { listActiveRoutines } from "@/domain/habits";
 import type { HabitHistory } from "@/domain/routine-days";
 import type { RowsByKey } from "@/domain/rows";
 import { calculateStreak, type Streak, type StreakCheckpoint } from "@/domain/streak";
+import { advanceTaskRunCheckpoint, type TaskRunCheckpoint } from "@/domain/task-runs";
 import type { JsonStorage } from "@/storage/json-storage";
 import type { RowChange, RowTables } from "@/storage/row-tables";
 
@@ -11,16 +12,20 @@ type ProgressCache = {
   /** Writes `changes` to the tables, in an order that keeps the cache correct across a crash. */
   applyChanges: (changes: readonly RowChange[]) => void;
   getTotalXp: () => number;
+  /** Also advances the checkpoints of the streaks and of the task runs. */
   calculateStreaks: (history: HabitHistory) => RowsByKey<Streak>;
+  getTaskRunCheckpoint: () => TaskRunCheckpoint | undefined;
 };
 
 const XP_BY_MONTH_KEY = "xpByMonth";
 const CHECKPOINTS_KEY = "streakCheckpoints";
+const TASK_RUN_CHECKPOINT_KEY = "taskRunCheckpoint";
 
-/** Keeps each month's XP and each routine's streak checkpoint, so that old months stay unread. */
+/** Keeps each month's XP and the streak and task run checkpoints, so that old months stay unread. */
 export function createProgressCache(storage: JsonStorage, tables: RowTables): ProgressCache {
   const xpByMonth = storage.readValue<Record<string, number>>(XP_BY_MONTH_KEY) ?? {};
   let checkpoints = storage.readValue<Record<string, StreakCheckpoint>>(CHECKPOINTS_KEY) ?? {};
+  let taskRunCheckpoint = storage.readValue<TaskRunCheckpoint>(TASK_RUN_CHECKPOINT_KEY);
 
   function invalidatesCheckpoints(change: RowChange & { table: "completions" }): boolean {
     const { taskId, date } = change.row;
@@ -28,7 +33,9 @@ export function createProgressCache(storage: JsonStorage, tables: RowTables): Pr
     return (
       getCompletionState(stored) !==
         getCompletionState(change.isRemoved ? undefined : change.row) &&
-      Object.values(checkpoints).some((checkpoint) => date <= checkpoint.date)
+      [taskRunCheckpoint, ...Object.values(checkpoints)].some(
+        (checkpoint) => checkpoint && date <= checkpoint.date,
+      )
     );
   }
 
@@ -37,7 +44,9 @@ export function createProgressCache(storage: JsonStorage, tables: RowTables): Pr
       const completionChanges = changes.filter((change) => change.table === "completions");
       if (completionChanges.some(invalidatesCheckpoints)) {
         checkpoints = {};
+        taskRunCheckpoint = undefined;
         storage.removeValue(CHECKPOINTS_KEY);
+        storage.removeValue(TASK_RUN_CHECKPOINT_KEY);
       }
       tables.applyChanges(changes);
       if (completionChanges.length === 0) return;
@@ -52,6 +61,8 @@ export function createProgressCache(storage: JsonStorage, tables: RowTables): Pr
 
     getTotalXp: () => Object.values(xpByMonth).reduce((total, xp) => total + xp, 0),
 
+    getTaskRunCheckpoint: () => taskRunCheckpoint,
+
     calculateStreaks(history) {
       const storedCheckpoints = checkpoints;
       const streaks: Record<string, Streak> = {};
@@ -62,7 +73,11 @@ export function createProgressCache(storage: JsonStorage, tables: RowTables): Pr
           checkpoints = { ...checkpoints, [routine.id]: checkpoint };
         }
       }
-      if (checkpoints !== storedCheckpoints) storage.writeValue(CHECKPOINTS_KEY, checkpoints);
+      if (checkpoints !== storedCheckpoints) {
+        taskRunCheckpoint = advanceTaskRunCheckpoint(history, taskRunCheckpoint);
+        storage.writeValue(TASK_RUN_CHECKPOINT_KEY, taskRunCheckpoint);
+        storage.writeValue(CHECKPOINTS_KEY, checkpoints);
+      }
       return streaks;
     },
   };

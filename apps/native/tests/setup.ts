@@ -9,6 +9,10 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("react-native-nitro-modules", () => ({}));
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...require("@gorhom/bottom-sheet/mock"),
+}));
 
 // Jest has no `require.context`, so the routes are read from disk.
 jest.mock("@/components/shell/file-routes", () => require("./test-routes"));

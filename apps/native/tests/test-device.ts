@@ -4,6 +4,7 @@ import { createMemoryBackend, type MemoryBackend } from "@/dev/backend/memory-ba
 import { createMemoryStorageServices } from "@/dev/fakes/memory-storage";
 import type { Profile } from "@/domain/rows";
 import type { CoreServices } from "@/services/services";
+import { CELEBRATION_RECORD } from "@/stores/celebration-record";
 import { createSession } from "@/sync/session";
 
 /** A Friday. */
@@ -70,5 +71,13 @@ export async function createSignedInDevice(
   await session.signIn(`dev:${ACCOUNT_NAME}`);
   const account = session.getState().account!;
   await account.syncEngine.syncNow();
+  // A celebration would cover the screen under test.
+  account.deviceValues.setValue(CELEBRATION_RECORD, {
+    highestLevel: 1_000,
+    highestStreak: 100_000,
+    startDate: "2100-12-31",
+    streakKeys: [],
+    achievementCodes: [],
+  });
   return { ...device, ...account, session, database };
 }

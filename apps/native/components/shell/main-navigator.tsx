@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { CelebrationObserver } from "@/components/celebrations/celebration-observer";
 import { FocusObserver } from "@/components/focus/focus-observer";
 import { NotificationObserver } from "@/components/notifications/notification-observer";
+import { ReceiptObserver } from "@/components/paywall/receipt-observer";
 import { OverlayHost } from "@/components/ui/overlay-host";
 import { BackgroundUriContext } from "@/contexts/palette-context";
 import { useServices } from "@/contexts/services-context";
@@ -23,6 +24,7 @@ export function MainNavigator(): ReactNode {
           <Stack screenOptions={{ headerShown: false }} />
           <NotificationObserver />
           <FocusObserver />
+          <ReceiptObserver />
           <CelebrationObserver />
         </OverlayHost>
       </BackgroundUriContext>

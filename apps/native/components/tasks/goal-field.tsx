@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { GoalEditor } from "@/components/goals/goal-editor";
 import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list";
 import { MenuItem, MenuSheet } from "@/components/ui/menu-sheet";
@@ -38,6 +39,11 @@ export function GoalField({ value, onChange }: Props): ReactNode {
           onPress={() => onChange(goal.id)}
         />
       ))}
+      <MenuItem
+        icon="add"
+        title={t("task.newGoal")}
+        onPress={() => openOverlay(<GoalEditor onCreated={onChange} />)}
+      />
     </MenuSheet>
   );
   return (

@@ -19,6 +19,7 @@ import type { IsoDate } from "@/domain/dates";
 import { getWeekProgress, listVisibleTasks } from "@/domain/day-plan";
 import { countTasks, getRoutineDay } from "@/domain/routine-days";
 import type { Routine } from "@/domain/rows";
+import { isTaskInRoutineOn } from "@/domain/schedule";
 
 import { TaskRow } from "./task-row";
 
@@ -44,7 +45,10 @@ export function RoutineCard({ routine, date, isDeferred = false }: Props): React
   const weekProgress = useAccountState((state) => getWeekProgress(state, routine, date));
   const streak = useAccountState((state) => state.streaks[routine.id]?.current ?? 0);
   const isComplete = dueCount > 0 && doneCount === dueCount;
-  const [isCollapsed, setIsCollapsed] = useCollapsedState(isComplete || isDeferred);
+  const hasUpcomingTask = tasks.some((task) => !isTaskInRoutineOn(task, routine.id, date));
+  const [isCollapsed, setIsCollapsed] = useCollapsedState(
+    (isComplete && !hasUpcomingTask) || isDeferred,
+  );
 
   const weekSummary = weekProgress && t("routine.weekProgress", weekProgress);
   const streakBadge = streak > 0 ? <StreakBadge count={streak} /> : undefined;

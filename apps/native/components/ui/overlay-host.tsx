@@ -3,6 +3,7 @@ import { Keyboard, View } from "react-native";
 
 import {
   CurrentOverlayContext,
+  HasOpenOverlayContext,
   OpenOverlayContext,
   OVERLAY_EXIT_MS,
 } from "@/contexts/overlay-context";
@@ -39,7 +40,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   return (
     <OpenOverlayContext value={openOverlay}>
       <View aria-hidden={topId !== undefined} collapsable={false} className="flex-1">
-        {children}
+        <HasOpenOverlayContext value={topId !== undefined}>{children}</HasOpenOverlayContext>
       </View>
       {overlays.map(({ id, element, isClosing }) => (
         <View

@@ -1,0 +1,44 @@
+import { getCompletionKey } from "@/domain/completions";
+import { ALL_WEEKDAYS } from "@/domain/dates";
+import type { HabitHistory } from "@/domain/routine-days";
+import type { Routine, Task } from "@/domain/rows";
+
+type TaskFixture = Partial<Task> & { doneDates: string[]; skippedDates?: string[] };
+
+/** Builds the history of one routine, whose id is "routine", without a store. */
+export function createHistory(
+  today: string,
+  routineFields: Partial<Routine>,
+  taskFixtures: TaskFixture[],
+) {
+  const defaults = {
+    weekdays: ALL_WEEKDAYS,
+    restDaysPerWeek: 0,
+    scheduleHistory: [],
+    pauseRanges: [],
+  };
+  const routine = { id: "routine", endDate: null, ...defaults, ...routineFields } as Routine;
+  const tasks = taskFixtures.map((fields, index) => ({
+    id: `task-${index}`,
+    routineId: routine.id,
+    routineHistory: [],
+    endDate: null,
+    ...fields,
+  }));
+  const completions = Object.fromEntries(
+    tasks.flatMap(({ id, doneDates, skippedDates = [] }) => [
+      ...doneDates.map((date) => [getCompletionKey(id, date), { status: "done", deletedAt: null }]),
+      ...skippedDates.map((date) => [
+        getCompletionKey(id, date),
+        { status: "skipped", deletedAt: null },
+      ]),
+    ]),
+  );
+  const history: HabitHistory = {
+    today,
+    routines: { routine },
+    tasks: Object.fromEntries(tasks.map((task) => [task.id, task as Task])),
+    completions: { listMonths: () => [], readMonth: () => completions },
+  };
+  return { history, routine };
+}
