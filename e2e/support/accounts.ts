@@ -1,13 +1,20 @@
 import { randomUUID } from "node:crypto";
 
+import { readResponseData } from "@/api/client";
 import { createMemoryStorageServices } from "@/dev/fakes/memory-storage";
 import { formatTimestamp } from "@/domain/dates";
+import type { Changes, TableName } from "@/domain/rows";
 import { updateProfile, type ProfileChanges } from "@/stores/profile-writes";
 import type { Account } from "@/sync/account";
 import { createSession } from "@/sync/session";
 
 /** A device without a screen: the app's real store and sync engine, running in the test. */
-export type TestAccount = Account & { name: string; sync: () => Promise<void> };
+export type TestAccount = Account & {
+  name: string;
+  sync: () => Promise<void>;
+  /** Reads a table from the server, not from this device. */
+  fetchRows: <Table extends TableName>(table: Table) => Promise<Changes[Table]>;
+};
 
 export type AccountOptions = ProfileChanges & { isPro?: boolean };
 
@@ -30,7 +37,13 @@ export async function signInHeadless(serverUrl: string, name: string): Promise<T
       throw new Error(`Writes were rejected: ${rejectionCodes.join()}.`);
   };
   await sync();
-  return { ...account, name, sync };
+  return {
+    ...account,
+    name,
+    sync,
+    fetchRows: async (table) =>
+      (await readResponseData(account.api.GET("/sync/pull"))).changes[table],
+  };
 }
 
 export async function createOnboardedAccount(

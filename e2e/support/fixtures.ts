@@ -13,6 +13,7 @@ type TestFixtures = {
   createAccount: (options?: AccountOptions) => Promise<TestAccount>;
   /** Opens a second phone, with storage of its own. */
   openDevice: (options?: BrowserContextOptions) => Promise<Page>;
+  resetServer: void;
   prepareContext: (context: BrowserContext) => Promise<void>;
 };
 
@@ -30,6 +31,15 @@ export const test = base.extend<TestFixtures, { server: DevServer }>({
     { scope: "worker" },
   ],
 
+  resetServer: [
+    async ({ server }, use) => {
+      await server.setClock(null);
+      await server.sendRequest("PUT", "/dev/coach", { mode: "default" });
+      await use();
+    },
+    { auto: true },
+  ],
+
   async prepareContext({ server }, use) {
     const errors: string[] = [];
     await use(async (context) => {
@@ -42,8 +52,6 @@ export const test = base.extend<TestFixtures, { server: DevServer }>({
           errors.push(message.text());
       });
     });
-    await server.setClock(null);
-    await server.sendRequest("PUT", "/dev/coach", { mode: "default" });
     expect(errors, "console errors").toEqual([]);
   },
 
