@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/components/shell/fallback-screens";
+export { SocialScreen as default } from "@/components/social/social-screen";

@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { UserAvatar, type RankedUser } from "@/components/social/ranked-user";
+import { Text } from "@/components/ui/text";
+
+export function RankRow({ user, caption }: { user: RankedUser; caption: string }): ReactNode {
+  const { t } = useTranslation("social");
+  return (
+    <View className="min-h-[60px] flex-row items-center gap-2.5 py-2.5">
+      <Text weight="bold" color={user.isOwn ? "accent" : "muted"} className="min-w-6 text-center">
+        {t("leaderboard.rank", { rank: user.rank })}
+      </Text>
+      <UserAvatar user={user} />
+      <View className="flex-1">
+        <View className="flex-row items-center gap-2">
+          <Text variant="row" numberOfLines={1} className="flex-1">
+            {user.label}
+          </Text>
+          <Text weight="bold" color={user.isOwn ? "accent" : "foreground"}>
+            {user.score}
+          </Text>
+        </View>
+        <Text variant="caption" color="muted" numberOfLines={1}>
+          {caption}
+        </Text>
+      </View>
+    </View>
+  );
+}
