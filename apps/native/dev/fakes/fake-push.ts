@@ -18,7 +18,10 @@ export type FakePush = Push & {
   emitResponse: (response: NotificationResponse) => void;
 };
 
-export const FAKE_PUSH_TOKEN = "ExponentPushToken[dev]";
+/** The server gives a token to one session only, so each device needs its own. */
+function generateFakeToken(): string {
+  return `ExponentPushToken[dev-${Math.random().toString(36).slice(2)}]`;
+}
 
 /** Records notifications, and delivers one only when told to. */
 export function createFakePush(): FakePush {
@@ -26,6 +29,7 @@ export function createFakePush(): FakePush {
     permission: "undetermined",
     pendingNotifications: [],
   }));
+  const token = generateFakeToken();
   let responseListener: ((response: NotificationResponse) => void) | null = null;
   let unhandledResponse: NotificationResponse | null = null;
 
@@ -55,7 +59,7 @@ export function createFakePush(): FakePush {
       if (state.getState().permission === "undetermined") state.setState({ permission: "granted" });
       return state.getState().permission;
     },
-    registerToken: async () => FAKE_PUSH_TOKEN,
+    registerToken: async () => token,
     async sendNotification(notification) {
       const pending = [...listOtherNotifications(notification.id), notification];
       state.setState({ pendingNotifications: pending.sort((a, b) => a.timestamp - b.timestamp) });
@@ -76,5 +80,6 @@ export function createFakePush(): FakePush {
 
 /** Keeps a phone's real notifications, and fakes only its push token. */
 export function withFakeToken(push: Push): Push {
-  return { ...push, registerToken: async () => FAKE_PUSH_TOKEN };
+  const token = generateFakeToken();
+  return { ...push, registerToken: async () => token };
 }
