@@ -2,7 +2,7 @@ import type { Achievement } from "./achievements";
 import { findCompletion } from "./completions";
 import { addDays, type IsoDate } from "./dates";
 import { listActiveRoutines } from "./habits";
-import { getRoutineDay, type HabitHistory } from "./routine-days";
+import { getRoutineDay, listRoutineDays, type HabitHistory, type RoutineDay } from "./routine-days";
 import type { Routine, Row, RowsByKey } from "./rows";
 import type { Streak } from "./streak";
 import { calculateLevelProgress } from "./xp";
@@ -33,7 +33,16 @@ export type CelebrationRecord = {
 
 const EARLY_STREAK_MILESTONES = [7, 14, 30, 50];
 const STREAK_MILESTONE_INTERVAL = 100;
-const MAX_STREAK_MILESTONE_AGE_DAYS = 6;
+const RECENT_DAY_COUNT = 7;
+
+/** Returns the routine's seven days up to `endDate`. */
+export function listRecentDays(
+  history: HabitHistory,
+  routine: Routine,
+  endDate: IsoDate,
+): RoutineDay[] {
+  return listRoutineDays(history, routine, addDays(endDate, 1 - RECENT_DAY_COUNT), endDate);
+}
 
 export function getNextStreakMilestone(dayCount: number): number {
   return (
@@ -110,7 +119,7 @@ function listUnlockedCodes({ userAchievements }: Progress): string[] {
 
 /** Returns the streaks that stand at a milestone, reached recently and not by an import. */
 function listStreakMilestones(progress: Progress): StreakMilestone[] {
-  const minDate = addDays(progress.today, -MAX_STREAK_MILESTONE_AGE_DAYS);
+  const minDate = addDays(progress.today, 1 - RECENT_DAY_COUNT);
   return listActiveRoutines(progress.routines).flatMap((routine): StreakMilestone[] => {
     const { current: value = 0, lastDate: date } = progress.streaks[routine.id] ?? {};
     if (!date || date < minDate || getNextStreakMilestone(value - 1) !== value) return [];

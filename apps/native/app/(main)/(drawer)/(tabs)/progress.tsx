@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/components/shell/fallback-screens";
+export { ProgressScreen as default } from "@/components/progress/progress-screen";

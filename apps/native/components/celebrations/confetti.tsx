@@ -1,0 +1,83 @@
+import { useEffect, type ReactNode } from "react";
+import { View } from "react-native";
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+  type SharedValue,
+} from "react-native-reanimated";
+
+import { usePalette } from "@/contexts/palette-context";
+
+const COLORS = ["morning", "daily", "weekly", "success", "accent", "streak", "night"] as const;
+const PIECES_PER_COLOR = 10;
+const START_DELAY_MS = 180;
+const DURATION_MS = 3_200;
+// Half the width of the burst, and its reach above and below its origin.
+const SPREAD = { horizontal: 205, up: 235, down: 100 };
+const FALL_DISTANCE = 620;
+
+/** Returns a fraction from 0 to 1. Multiples of a prime's root spread evenly and look random. */
+function getScatter(index: number, prime: number): number {
+  return ((index + 1) * Math.sqrt(prime)) % 1;
+}
+
+/**
+ * Bursts once from the centre of its parent. Half of the pieces fall away and half stay, so with
+ * reduced motion it is a still picture.
+ */
+export function Confetti(): ReactNode {
+  const palette = usePalette();
+  const progress = useSharedValue(0);
+  useEffect(() => {
+    const animation = withTiming(1, { duration: DURATION_MS, easing: Easing.linear });
+    progress.set(withDelay(START_DELAY_MS, animation));
+  }, [progress]);
+
+  const pieceColors = COLORS.flatMap((name) => Array<string>(PIECES_PER_COLOR).fill(palette[name]));
+  return (
+    <View aria-hidden className="absolute top-1/2 left-1/2" style={{ pointerEvents: "none" }}>
+      {pieceColors.map((color, index) => (
+        <ConfettiPiece key={index} index={index} color={color} progress={progress} />
+      ))}
+    </View>
+  );
+}
+
+type PieceProps = { index: number; color: string; progress: SharedValue<number> };
+
+function ConfettiPiece({ index, color, progress }: PieceProps): ReactNode {
+  const angle = 2 * Math.PI * getScatter(index, 2);
+  const distance = 0.6 + 0.4 * getScatter(index, 3);
+  const x = Math.cos(angle) * distance * SPREAD.horizontal;
+  const y = Math.sin(angle) * distance * (angle > Math.PI ? SPREAD.up : SPREAD.down);
+  const spinDegrees = 1_400 * (getScatter(index, 7) - 0.5);
+  const isFalling = index % 2 === 0;
+
+  const animatedStyle = useAnimatedStyle(() => {
+    const time = progress.get();
+    const burst = 1 - (1 - time) ** 12;
+    const fall = isFalling ? time ** 2 : 0;
+    return {
+      opacity: 1 - fall ** 2,
+      transform: [
+        { translateX: x * burst },
+        { translateY: y * burst + FALL_DISTANCE * distance * fall },
+        { rotate: `${spinDegrees * (1 - (1 - time) ** 3)}deg` },
+        { scale: burst },
+      ],
+    };
+  });
+
+  const shape = { width: 6 + 4 * getScatter(index, 11), height: 7 + 9 * getScatter(index, 13) };
+  return (
+    <Animated.View
+      style={[
+        { ...shape, position: "absolute", borderRadius: 3, backgroundColor: color },
+        animatedStyle,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { OUTCOME_STYLES } from "@/components/calendar/outcome-styles";
+import { Text } from "@/components/ui/text";
+import { usePalette } from "@/contexts/palette-context";
+import type { DayOutcome, RoutineDay } from "@/domain/routine-days";
+import type { ColorName } from "@/theme/palette";
+
+/** Each outcome has a shape of its own, so that colour is not the only difference. */
+const BAR_SHAPES = {
+  complete: { height: 20, isHollow: false, opacity: 1 },
+  open: { height: 20, isHollow: true, opacity: 0.6 },
+  rest: { height: 13, isHollow: false, opacity: 1 },
+  paused: { height: 13, isHollow: true, opacity: 1 },
+  missed: { height: 7, isHollow: false, opacity: 1 },
+  notDue: { height: 3, isHollow: false, opacity: 0.4 },
+} satisfies Record<DayOutcome, object>;
+
+const LEGEND_OUTCOMES = ["open", "missed", "rest", "paused", "notDue"] as const;
+
+/** `color` is that of a complete day. */
+export function DayBars({ days, color }: { days: RoutineDay[]; color: ColorName }): ReactNode {
+  return (
+    <View className="h-5 flex-row items-end gap-[3px]">
+      {days.map(({ date, outcome }) => (
+        <DayBar key={date} outcome={outcome} color={outcome === "complete" ? color : undefined} />
+      ))}
+    </View>
+  );
+}
+
+/** Returns the outcomes among `days` whose bars need explaining. */
+export function listLegendOutcomes(days: RoutineDay[]): DayOutcome[] {
+  return LEGEND_OUTCOMES.filter((outcome) => days.some((day) => day.outcome === outcome));
+}
+
+export function DayBarLegend({ outcomes }: { outcomes: DayOutcome[] }): ReactNode {
+  const { t } = useTranslation("progress", { keyPrefix: "outcomes" });
+  return (
+    <View aria-hidden className="flex-row flex-wrap justify-center gap-x-3 py-2.5">
+      {outcomes.map((outcome) => (
+        <View key={outcome} className="min-h-6 flex-row items-center gap-1">
+          <DayBar outcome={outcome} />
+          <Text variant="caption" color="muted">
+            {t(outcome)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function DayBar({ outcome, color }: { outcome: DayOutcome; color?: ColorName }): ReactNode {
+  const barColor = usePalette()[color ?? OUTCOME_STYLES[outcome].color];
+  const { isHollow, ...shape } = BAR_SHAPES[outcome];
+  return (
+    <View
+      className="w-[7px] rounded-full"
+      style={[
+        shape,
+        isHollow ? { borderWidth: 1.5, borderColor: barColor } : { backgroundColor: barColor },
+      ]}
+    />
+  );
+}

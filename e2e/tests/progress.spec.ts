@@ -1,0 +1,61 @@
+import type { Page } from "@playwright/test";
+
+import { seedRoutine } from "@/dev/seed-habits";
+
+import { getButton, getCheckbox, getHeading, openTab, resumeApp, signIn } from "../support/actions";
+import { expect, test } from "../support/fixtures";
+
+function getCelebration(page: Page) {
+  return page.getByRole("dialog").filter({ has: getButton(page, "Keep going") });
+}
+
+test("an achievement earned offline on two devices unlocks once", async ({
+  page,
+  openDevice,
+  createAccount,
+  server,
+}) => {
+  await server.setClock("2027-01-22T10:00:00Z");
+  const account = await createAccount();
+  const friend = await createAccount();
+  seedRoutine(account.store, { tasks: ["Stretch", "Read", "Walk"] });
+  await account.sync();
+  const devices = [
+    { page, title: "Stretch" },
+    { page: await openDevice(), title: "Read" },
+  ];
+
+  await test.step("each device completes its first task offline", async () => {
+    for (const { page, title } of devices) {
+      await signIn(page, account.name, { keepsCelebrations: true });
+      await expect(getCheckbox(page, title)).toBeVisible();
+      await page.context().setOffline(true);
+      await getCheckbox(page, title).click();
+    }
+  });
+
+  await test.step("each device celebrates the same unlock after reconnecting", async () => {
+    for (const { page } of devices) {
+      await page.context().setOffline(false);
+      await resumeApp(page);
+      await expect(getHeading(page, "First task")).toBeVisible();
+      await getButton(page, "Keep going").click();
+      await openTab(page, "Progress");
+      await expect(getButton(page, "First task, unlocked")).toBeVisible();
+    }
+    await account.sync();
+    expect(Object.values(account.store.getState().userAchievements)).toMatchObject([
+      { code: "first_task" },
+    ]);
+  });
+
+  await test.step("the next celebration, after a restart, does not repeat it", async () => {
+    const { friendCode } = account.store.getState().profile;
+    await friend.api.POST("/friends", { body: { friendCode } });
+    for (const { page } of devices) {
+      await page.goto("/");
+      await expect(getCelebration(page)).toContainText("First friend");
+      await expect(getCelebration(page)).not.toContainText("First task");
+    }
+  });
+});
