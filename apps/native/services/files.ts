@@ -11,6 +11,9 @@ export type Files = {
   renderPdf: (html: string) => Promise<Uint8Array>;
 };
 
+// In points. iOS prints without margins unless given these; Android reads the page's `@page` rule.
+const PAGE_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
+
 export function createNativeFiles(): Files {
   return {
     async pickFile() {
@@ -20,7 +23,7 @@ export function createNativeFiles(): Files {
       return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes() };
     },
     async renderPdf(html) {
-      const file = new File((await printToFileAsync({ html })).uri);
+      const file = new File((await printToFileAsync({ html, margins: PAGE_MARGINS })).uri);
       const bytes = await file.bytes();
       file.delete();
       return bytes;

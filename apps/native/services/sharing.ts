@@ -1,5 +1,5 @@
 import { setStringAsync } from "expo-clipboard";
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 
@@ -20,8 +20,11 @@ export function createNativeSharing(): Sharing {
       await Share.share({ message });
     },
     async shareFile({ name, mimeType, bytes }) {
-      const file = new File(Paths.cache, name);
-      file.create({ overwrite: true });
+      // The receiving app may read the file after the sheet closes, so the next share deletes it.
+      const directory = new Directory(Paths.cache, "shared");
+      if (directory.exists) directory.delete();
+      const file = new File(directory, name);
+      file.create({ intermediates: true });
       file.write(bytes);
       await shareAsync(file.uri, { mimeType });
     },
