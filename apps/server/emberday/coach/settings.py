@@ -4,7 +4,6 @@ from pydantic import Field, SecretStr, ValidationInfo, field_validator
 
 from emberday.coach.builtin.engine import BuiltInEngine
 from emberday.coach.engine import CoachEngine
-from emberday.coach.model.engine import ModelEngine
 from emberday.settings import EnvironmentSettings
 
 logger = logging.getLogger(__name__)
@@ -28,6 +27,9 @@ def create_coach_engine(settings: CoachSettings) -> CoachEngine:
     if settings.coach_model_url is None:
         logger.info("The coach runs the built-in, rule-based engine.")
         return BuiltInEngine()
+    # Imported here, because the openai package takes 20 MB and a quarter of the start-up time.
+    from emberday.coach.model.engine import ModelEngine
+
     logger.info("The coach runs the model %s.", settings.coach_model_name)
     return ModelEngine(
         settings.coach_model_url,

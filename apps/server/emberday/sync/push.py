@@ -1,4 +1,4 @@
-"""Applies a device's operations as one set: load, decide in order, write, then derive."""
+"""Applies a device's operations as one set: load, decide in order, derive, then write."""
 
 from collections.abc import Sequence
 from datetime import datetime
