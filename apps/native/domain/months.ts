@@ -1,0 +1,21 @@
+import { addDays, formatTimestamp, getMonth, type IsoDate } from "./dates";
+
+/** A calendar month as `YYYY-MM`. Such strings compare in date order. */
+export type IsoMonth = string;
+
+export function addMonths(month: IsoMonth, monthCount: number): IsoMonth {
+  const start = new Date(getMonthStart(month));
+  return getMonth(formatTimestamp(start.setUTCMonth(start.getUTCMonth() + monthCount)));
+}
+
+export function getMonthStart(month: IsoMonth): IsoDate {
+  return `${month}-01`;
+}
+
+export function getMonthEnd(month: IsoMonth): IsoDate {
+  return addDays(getMonthStart(addMonths(month, 1)), -1);
+}
+
+export function getDayOfMonth(date: IsoDate): number {
+  return Number(date.slice(8));
+}
