@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/components/shell/fallback-screens";
+export { MonthScreen as default } from "@/components/calendar/month-screen";

@@ -1,0 +1,1 @@
+export { TaskHistoryScreen as default } from "@/components/task-history/task-history-screen";

@@ -1,0 +1,105 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useSkipDay } from "@/components/routines/use-skip-day";
+import { Badge } from "@/components/ui/badge";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { joinDetails } from "@/components/ui/join-details";
+import { ListCard, ListRow } from "@/components/ui/list";
+import { Text } from "@/components/ui/text";
+import { useFormatters } from "@/contexts/services-context";
+import {
+  EDITABLE_DATE_COUNT,
+  isEditableDate,
+  listDayEntries,
+  type CalendarDay,
+} from "@/domain/calendar";
+import { sumXp } from "@/domain/completions";
+import { addDays, type IsoDate } from "@/domain/dates";
+import { listSkippableTasks } from "@/domain/day-plan";
+import { getDayOfMonth } from "@/domain/months";
+import { useHabitHistory } from "@/hooks/use-habit-history";
+
+import { DayEntryRow } from "./day-entry-row";
+
+export function DayDetails({ day }: { day: CalendarDay }): ReactNode {
+  const { t } = useTranslation("calendar");
+  const history = useHabitHistory();
+  const skipDay = useSkipDay();
+  const { today } = history;
+  const { date } = day;
+  const entries = listDayEntries(history, date);
+  const xp = sumXp(entries.flatMap((entry) => entry.completion ?? []));
+  const isEditable = isEditableDate(date, today);
+  const hasMiss = entries.some((entry) => entry.outcome === "missed");
+
+  return (
+    <>
+      <DayHeading day={day} today={today} xp={xp} />
+      <ListCard>
+        {entries.map((entry) => (
+          <DayEntryRow key={entry.task.id} entry={entry} date={date} today={today} />
+        ))}
+        {entries.length === 0 && (
+          <ListRow
+            icon="cafe"
+            iconColor="muted"
+            title={t("outcomes.notDue")}
+            subtitle={t("day.nothingDueHint")}
+          />
+        )}
+      </ListCard>
+      {isEditable && listSkippableTasks(history, date).length > 0 && (
+        <Button
+          variant="secondary"
+          icon="play-skip-forward"
+          label={t(day.doneCount > 0 ? "day.skipRemaining" : "day.skip")}
+          onPress={() => skipDay(date)}
+        />
+      )}
+      {isEditable && hasMiss && date < addDays(today, -1) && (
+        <Text variant="caption" color="muted" className="px-4 text-center">
+          {t("day.lateHint")}
+        </Text>
+      )}
+      {!isEditable && entries.length > 0 && (
+        <Banner
+          icon="lock-closed-outline"
+          text={t("day.lockedHint", { count: EDITABLE_DATE_COUNT })}
+        />
+      )}
+    </>
+  );
+}
+
+type HeadingProps = { day: CalendarDay; today: IsoDate; xp: number };
+
+function DayHeading({ day, today, xp }: HeadingProps): ReactNode {
+  const { t } = useTranslation(["calendar", "common"]);
+  const { formatDate } = useFormatters();
+  const { date, doneCount, dueCount } = day;
+  const summary = joinDetails([
+    dueCount > 0 && t("day.progress", { doneCount, dueCount }),
+    xp > 0 && t("common:xp", { xp }),
+  ]);
+
+  function getTitle(): string {
+    if (date === today) return t("day.today");
+    if (date === addDays(today, -1)) return t("day.yesterday");
+    const weekday = formatDate(date, "weekday");
+    return t("day.title", { weekday, dayOfMonth: getDayOfMonth(date) });
+  }
+
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 px-1 pt-1">
+      <Text role="heading" variant="section">
+        {getTitle()}
+      </Text>
+      {summary !== "" && (
+        <Badge text={summary} color={day.outcome === "complete" ? "success" : "accent"} />
+      )}
+    </View>
+  );
+}

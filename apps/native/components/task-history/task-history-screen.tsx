@@ -1,0 +1,71 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { UnknownRouteScreen } from "@/components/shell/fallback-screens";
+import { FirstSyncGate } from "@/components/sync/first-sync-gate";
+import { TaskEditor } from "@/components/tasks/task-editor";
+import { Banner } from "@/components/ui/banner";
+import { IconButton } from "@/components/ui/icon-button";
+import { Screen } from "@/components/ui/screen";
+import { ScrollBody } from "@/components/ui/scroll-body";
+import { useAccount, useAccountState } from "@/contexts/account-context";
+import { useOpenOverlay } from "@/contexts/overlay-context";
+import { calculateCompletionRate, listRecentRoutineDays } from "@/domain/completion-rate";
+import type { Task } from "@/domain/rows";
+import { calculateTaskRun } from "@/domain/task-runs";
+import { useHabitHistory } from "@/hooks/use-habit-history";
+
+import { RecentRateHero } from "./recent-rate-hero";
+import { RunFigures } from "./run-figures";
+import { TaskYearSection } from "./task-year-section";
+
+export function TaskHistoryScreen(): ReactNode {
+  const { t } = useTranslation("calendar", { keyPrefix: "task" });
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { syncEngine } = useAccount();
+  const openOverlay = useOpenOverlay();
+  const hasSynced = useAccountState((state) => state.hasSynced);
+  const task = useAccountState((state) => Object.values(state.tasks).find((row) => row.id === id));
+  const routine = useAccountState((state) => task && state.routines[task.routineId]);
+  const isActive = task?.deletedAt === null && routine?.deletedAt === null;
+
+  if (hasSynced && !task) return <UnknownRouteScreen />;
+  return (
+    <Screen
+      hasBackButton
+      title={task?.title ?? t("title")}
+      overline={routine?.name}
+      actions={
+        isActive && (
+          <IconButton
+            icon="pencil"
+            label={t("edit")}
+            onPress={() => openOverlay(<TaskEditor task={task} />)}
+          />
+        )
+      }
+    >
+      <FirstSyncGate>
+        <ScrollBody onRefresh={syncEngine.syncNow}>
+          {!isActive && <Banner icon="trash-outline" text={t("deleted")} />}
+          {task && <TaskStatistics task={task} />}
+        </ScrollBody>
+      </FirstSyncGate>
+    </Screen>
+  );
+}
+
+function TaskStatistics({ task }: { task: Task }): ReactNode {
+  const { t } = useTranslation("calendar");
+  const history = useHabitHistory();
+  const checkpoint = useAccountState((state) => state.taskRunCheckpoint);
+  const recentRate = calculateCompletionRate(listRecentRoutineDays(history), [task]);
+  return (
+    <>
+      <RecentRateHero rate={recentRate} hint={t("task.rateHint")} />
+      <RunFigures run={calculateTaskRun(history, task.id, checkpoint)} />
+      <TaskYearSection task={task} />
+    </>
+  );
+}

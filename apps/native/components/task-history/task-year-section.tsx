@@ -1,0 +1,81 @@
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { IconButton } from "@/components/ui/icon-button";
+import { joinDetails } from "@/components/ui/join-details";
+import { TitledSection } from "@/components/ui/section";
+import { Text } from "@/components/ui/text";
+import { useFormatters } from "@/contexts/services-context";
+import { getMonth } from "@/domain/dates";
+import { addMonths } from "@/domain/months";
+import type { Task } from "@/domain/rows";
+import { getTaskYear, MONTHS_PER_YEAR } from "@/domain/task-history";
+import { useHabitHistory } from "@/hooks/use-habit-history";
+
+import { NoteList } from "./note-list";
+import { RateChart } from "./rate-chart";
+import { useRateText } from "./use-rate-text";
+import { YearGrid } from "./year-grid";
+
+/** Shows twelve months at a time, so that earlier months stay unread until the user pages back. */
+export function TaskYearSection({ task }: { task: Task }): ReactNode {
+  const { t } = useTranslation("calendar", { keyPrefix: "task" });
+  const { formatDate, formatWeekday } = useFormatters();
+  const { formatPercent, formatCounts } = useRateText();
+  const history = useHabitHistory();
+  const [yearOffset, setYearOffset] = useState(0);
+  const lastMonth = addMonths(getMonth(history.today), yearOffset * MONTHS_PER_YEAR);
+  const year = getTaskYear(history, task, lastMonth);
+  const hasEarlierYear = task.startDate < year.startDate;
+  const hasLaterYear = yearOffset < 0;
+  const start = formatDate(year.startDate, "monthAndYear");
+  const end = formatDate(year.endDate, "monthAndYear");
+
+  return (
+    <>
+      <View className="flex-row items-center gap-2 pt-1 pl-1">
+        <View className="flex-1">
+          <Text role="heading" variant="section">
+            {hasLaterYear ? t("pastYear", { start, end }) : t("currentYear")}
+          </Text>
+          <Text variant="caption" color="muted">
+            {joinDetails([
+              year.rate.percent !== null && formatPercent(year.rate),
+              formatCounts(year.rate),
+            ])}
+          </Text>
+        </View>
+        {(hasEarlierYear || hasLaterYear) && (
+          <>
+            <IconButton
+              icon="chevron-back"
+              label={t("previousYear")}
+              isDisabled={!hasEarlierYear}
+              onPress={() => setYearOffset(yearOffset - 1)}
+            />
+            <IconButton
+              icon="chevron-forward"
+              label={t("nextYear")}
+              isDisabled={!hasLaterYear}
+              onPress={() => setYearOffset(yearOffset + 1)}
+            />
+          </>
+        )}
+      </View>
+      <YearGrid year={year} />
+      <TitledSection title={t("weekdays")}>
+        <RateChart
+          bars={year.weekdayRates.map(({ weekday, rate }) => ({
+            label: formatWeekday(weekday, "weekday"),
+            shortLabel: formatWeekday(weekday, "shortWeekday"),
+            rate,
+          }))}
+        />
+      </TitledSection>
+      <TitledSection title={t("notes")}>
+        <NoteList key={lastMonth} task={task} days={year.days} />
+      </TitledSection>
+    </>
+  );
+}

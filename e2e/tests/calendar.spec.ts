@@ -1,0 +1,34 @@
+import { seedRoutine } from "@/dev/seed-habits";
+
+import { getCheckbox, openTab, signIn } from "../support/actions";
+import { expect, test } from "../support/fixtures";
+
+test("completing a forgotten task in Calendar repairs the streak on every device", async ({
+  page,
+  server,
+  createAccount,
+}) => {
+  await server.setClock("2027-01-22T13:00:00Z");
+  const account = await createAccount();
+  const { routine } = seedRoutine(account.store, {
+    historyDayCount: 10,
+    isDone: (date) => date !== "2027-01-19",
+  });
+  await account.sync();
+  await signIn(page, account.name);
+  await expect(page.getByLabel("2-day streak", { exact: true }).first()).toBeVisible();
+
+  await openTab(page, "Calendar");
+  await page.getByRole("radio", { name: /19 January, Missed$/ }).click();
+  await getCheckbox(page, "Stretch").click();
+
+  await expect(page.getByRole("radio", { name: /19 January, 1 of 1 done$/ })).toBeVisible();
+  await openTab(page, "Today");
+  await expect(page.getByLabel("10-day streak", { exact: true }).first()).toBeVisible();
+  await expect
+    .poll(async () => {
+      await account.sync();
+      return account.store.getState().streaks[routine.id]?.current;
+    })
+    .toBe(10);
+});
