@@ -6,7 +6,7 @@ export type BillingStatus = { planId: PlanId; willRenew: boolean };
 
 /** The app stores' billing. A receipt goes to the server, which alone grants Pro. */
 export type Billing = {
-  /** Resolves with no plans if purchases are unavailable. */
+  /** The Paywall preselects the first plan. There are none if purchases are unavailable. */
   getPlans: () => Promise<BillingPlan[]>;
   /** Resolves with a receipt, or with null if the user cancels. */
   purchasePlan: (planId: PlanId) => Promise<string | null>;

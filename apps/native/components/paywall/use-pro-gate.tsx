@@ -1,7 +1,8 @@
 import { useAccountState } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
 
-import { PaywallModal, type ProFeature } from "./paywall-modal";
+import { PaywallModal } from "./paywall-modal";
+import type { ProFeature } from "./pro-features";
 
 type ProGate = {
   isPro: boolean;

@@ -1,0 +1,111 @@
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Badge } from "@/components/ui/badge";
+import { Button } from "@/components/ui/button";
+import { OptionCard } from "@/components/ui/card";
+import { Text } from "@/components/ui/text";
+import { useServices } from "@/contexts/services-context";
+import type { BillingPlan, PlanId } from "@/services/billing";
+
+import type { Purchase } from "./use-purchase";
+
+const MONTH_COUNTS = { monthly: 1, yearly: 12 };
+
+function calculateMonthlyPrice({ id, price }: BillingPlan): number {
+  return price / MONTH_COUNTS[id];
+}
+
+function calculateSavingPercent(plan: BillingPlan, plans: readonly BillingPlan[]): number {
+  const highestPrice = Math.max(...plans.map(calculateMonthlyPrice));
+  return Math.floor(100 * (1 - calculateMonthlyPrice(plan) / highestPrice));
+}
+
+type Props = { plans: readonly BillingPlan[]; defaultPlan: BillingPlan; purchase: Purchase };
+
+export function PlanPicker({ plans, defaultPlan, purchase }: Props): ReactNode {
+  const { t } = useTranslation(["paywall", "common"]);
+  const { device } = useServices();
+  const [selectedId, setSelectedId] = useState<PlanId>();
+  const selectedPlan = plans.find(({ id }) => id === selectedId) ?? defaultPlan;
+  const isBusy = purchase.runningType !== null;
+
+  function formatPrice(price: number): string {
+    const options = { style: "currency", currency: defaultPlan.currencyCode } as const;
+    return price.toLocaleString(device.getLocale().languageTag, options);
+  }
+
+  return (
+    <View className="gap-3 pt-2">
+      <View role="radiogroup" aria-label={t("plans.label")} className="flex-row gap-2">
+        {plans.map((plan) => (
+          <PlanOption
+            key={plan.id}
+            plan={plan}
+            savingPercent={calculateSavingPercent(plan, plans)}
+            isSelected={plan === selectedPlan}
+            onSelect={() => !isBusy && setSelectedId(plan.id)}
+            formatPrice={formatPrice}
+          />
+        ))}
+      </View>
+      <Button
+        label={t("common:actions.continue")}
+        isLoading={purchase.runningType === "purchase"}
+        isDisabled={isBusy}
+        onPress={() => purchase.startRequest({ type: "purchase", planId: selectedPlan.id })}
+      />
+      <Text variant="caption" color="muted" className="text-center">
+        {t(`plans.${selectedPlan.id}.terms`, { price: formatPrice(selectedPlan.price) })}
+      </Text>
+    </View>
+  );
+}
+
+type OptionProps = {
+  plan: BillingPlan;
+  savingPercent: number;
+  isSelected: boolean;
+  onSelect: () => void;
+  formatPrice: (price: number) => string;
+};
+
+function PlanOption({
+  plan,
+  savingPercent,
+  isSelected,
+  onSelect,
+  formatPrice,
+}: OptionProps): ReactNode {
+  const { t } = useTranslation("paywall", { keyPrefix: "plans" });
+  const price = formatPrice(plan.price);
+  return (
+    <View className="flex-1">
+      <OptionCard
+        label={t(`${plan.id}.label`, { price })}
+        isSelected={isSelected}
+        onSelect={onSelect}
+        className={isSelected ? "grow py-3.5 pr-1" : "grow py-[15px] pr-1"}
+      >
+        <Text weight="bold">{t(`${plan.id}.name`)}</Text>
+        <Text variant="section" weight="extrabold">
+          {price}
+        </Text>
+        <Text variant="caption" color="muted">
+          {plan.id === "monthly"
+            ? t("perMonth")
+            : t("monthlyEquivalent", { price: formatPrice(calculateMonthlyPrice(plan)) })}
+        </Text>
+      </OptionCard>
+      {savingPercent > 0 && (
+        <View
+          className="absolute -top-2.5 right-3 rounded-full bg-background"
+          style={{ pointerEvents: "none" }}
+        >
+          <Badge color="success" text={t("saving", { percent: savingPercent })} />
+        </View>
+      )}
+    </View>
+  );
+}
