@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/components/shell/fallback-screens";
+export { GoalListScreen as default } from "@/components/goals/goal-list-screen";

@@ -1,0 +1,1 @@
+export { GoalDetailScreen as default } from "@/components/goals/goal-detail-screen";

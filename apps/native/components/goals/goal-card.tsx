@@ -1,0 +1,62 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useRateText } from "@/components/task-history/use-rate-text";
+import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { joinDetails } from "@/components/ui/join-details";
+import { ListRow } from "@/components/ui/list";
+import { ProgressBar } from "@/components/ui/progress";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { useFormatters } from "@/contexts/services-context";
+import { calculateCompletionRate } from "@/domain/completion-rate";
+import type { RoutineDay } from "@/domain/routine-days";
+import type { Goal, Task } from "@/domain/rows";
+
+import { CountdownBadge } from "./countdown-badge";
+
+type Props = { goal: Goal; tasks: Task[]; recentDays: RoutineDay[] };
+
+export function GoalCard({ goal, tasks, recentDays }: Props): ReactNode {
+  const { t } = useTranslation("goals");
+  const { formatDate } = useFormatters();
+  const { recentPeriodLabel, formatPercent, formatCounts } = useRateText();
+  const rate = calculateCompletionRate(recentDays, tasks);
+  const rateCaption = rate.percent === null ? formatCounts(rate) : recentPeriodLabel;
+
+  return (
+    <Touchable onPress={() => router.push(`/goals/${goal.id}`)}>
+      <Card className="gap-2.5 pt-2 pb-4">
+        <ListRow
+          icon="flag"
+          iconColor="success"
+          title={goal.title}
+          subtitle={joinDetails([
+            t("taskCount", { count: tasks.length }),
+            goal.targetDate && formatDate(goal.targetDate, "shortFullDate"),
+          ])}
+          trailing={<Icon name="chevron-forward" color="muted" size={18} />}
+        />
+        {rate.percent !== null && (
+          <ProgressBar label={recentPeriodLabel} fraction={rate.percent / 100} />
+        )}
+        <View className="flex-row items-center gap-2">
+          {rate.percent !== null && <Text variant="row">{formatPercent(rate)}</Text>}
+          {tasks.length > 0 ? (
+            <Text variant="caption" color="muted" className="flex-1">
+              {rateCaption}
+            </Text>
+          ) : (
+            <Text variant="caption" weight="bold" color="accent" className="flex-1">
+              {t("linkPrompt")}
+            </Text>
+          )}
+          {goal.targetDate && <CountdownBadge targetDate={goal.targetDate} />}
+        </View>
+      </Card>
+    </Touchable>
+  );
+}

@@ -1,0 +1,82 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { UnknownRouteScreen } from "@/components/shell/fallback-screens";
+import { FirstSyncGate } from "@/components/sync/first-sync-gate";
+import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
+import { navigateBack, Screen } from "@/components/ui/screen";
+import { ScrollBody } from "@/components/ui/scroll-body";
+import { useAccount, useAccountState } from "@/contexts/account-context";
+import { useOpenOverlay } from "@/contexts/overlay-context";
+import { useShowToast } from "@/contexts/toast-context";
+import { listUndeleted, type Goal } from "@/domain/rows";
+import { setGoalArchived } from "@/stores/goal-writes";
+
+import { GoalEditor } from "./goal-editor";
+import { GoalProgress } from "./goal-progress";
+
+export function GoalDetailScreen(): ReactNode {
+  const { t } = useTranslation("goals");
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const openOverlay = useOpenOverlay();
+  const hasSynced = useAccountState((state) => state.hasSynced);
+  const goal = useAccountState((state) => listUndeleted(state.goals).find((row) => row.id === id));
+
+  if (hasSynced && !goal) return <UnknownRouteScreen />;
+  return (
+    <Screen
+      hasBackButton
+      title={goal?.title ?? t("page.title")}
+      overline={goal && t(goal.archived ? "page.archivedTitle" : "page.title")}
+      actions={
+        goal && (
+          <IconButton
+            icon="pencil"
+            label={t("editGoal")}
+            onPress={() => openOverlay(<GoalEditor goal={goal} />)}
+          />
+        )
+      }
+    >
+      <FirstSyncGate>{goal && <GoalBody goal={goal} />}</FirstSyncGate>
+    </Screen>
+  );
+}
+
+function GoalBody({ goal }: { goal: Goal }): ReactNode {
+  const { t } = useTranslation("goals", { keyPrefix: "archive" });
+  const { store, syncEngine } = useAccount();
+  const showToast = useShowToast();
+  const restoreGoal = (): void => setGoalArchived(store, goal.id, false);
+
+  function archiveGoal(): void {
+    setGoalArchived(store, goal.id, true);
+    navigateBack();
+    showToast({ message: t("confirmation"), onUndo: restoreGoal });
+  }
+
+  return (
+    <ScrollBody
+      onRefresh={syncEngine.syncNow}
+      footer={
+        goal.archived && (
+          <Button icon="arrow-undo-outline" label={t("restore")} onPress={restoreGoal} />
+        )
+      }
+    >
+      <GoalProgress goal={goal} />
+      {!goal.archived && (
+        <Button
+          variant="text"
+          size="small"
+          icon="archive-outline"
+          label={t("action")}
+          onPress={archiveGoal}
+          className="mt-auto"
+        />
+      )}
+    </ScrollBody>
+  );
+}

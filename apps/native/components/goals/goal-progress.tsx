@@ -1,0 +1,140 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { getRoutineIcon } from "@/components/routines/routine-icon";
+import { RateChart } from "@/components/task-history/rate-chart";
+import { RecentRateHero } from "@/components/task-history/recent-rate-hero";
+import { useRateText } from "@/components/task-history/use-rate-text";
+import { TaskEditor } from "@/components/tasks/task-editor";
+import { Button } from "@/components/ui/button";
+import { ListCard, ListRow } from "@/components/ui/list";
+import { TitledSection } from "@/components/ui/section";
+import { EmptyView } from "@/components/ui/state-views";
+import { Text } from "@/components/ui/text";
+import { useAccountState } from "@/contexts/account-context";
+import { useOpenOverlay } from "@/contexts/overlay-context";
+import { useFormatters } from "@/contexts/services-context";
+import {
+  calculateCompletionRate,
+  listRecentRoutineDays,
+  type CompletionRate,
+} from "@/domain/completion-rate";
+import { listGoalTasks, listWeeklyRates } from "@/domain/goals";
+import { listActiveTasks } from "@/domain/habits";
+import { requireRow, type Goal, type Routine, type Task } from "@/domain/rows";
+import { useHabitHistory } from "@/hooks/use-habit-history";
+
+import { CountdownBadge } from "./countdown-badge";
+import { TaskLinkSheet } from "./task-link-sheet";
+
+export function GoalProgress({ goal }: { goal: Goal }): ReactNode {
+  const { t } = useTranslation("goals", { keyPrefix: "page" });
+  const { formatDate } = useFormatters();
+  const history = useHabitHistory();
+  const tasks = listGoalTasks(history, goal.id);
+
+  if (tasks.length === 0) {
+    return (
+      <>
+        <TargetDateCard goal={goal} />
+        <EmptyView
+          icon="footsteps"
+          sideIcons={["partly-sunny", "moon"]}
+          title={t("emptyTitle")}
+          message={t("emptyMessage")}
+        />
+        <TaskActions goal={goal} />
+      </>
+    );
+  }
+
+  const recentDays = listRecentRoutineDays(history);
+  return (
+    <>
+      <RecentRateHero rate={calculateCompletionRate(recentDays, tasks)} hint={t("rateHint")} />
+      <TargetDateCard goal={goal} />
+      <TitledSection title={t("tasks", { count: tasks.length })}>
+        <ListCard>
+          {tasks.map((task) => (
+            <LinkedTaskRow
+              key={task.id}
+              task={task}
+              routine={requireRow(history.routines, task.routineId)}
+              rate={calculateCompletionRate(recentDays, [task])}
+            />
+          ))}
+        </ListCard>
+      </TitledSection>
+      <TaskActions goal={goal} />
+      <TitledSection title={t("trend")}>
+        <RateChart
+          bars={listWeeklyRates(history, tasks).map(({ startDate, rate }) => ({
+            label: t("week", { date: formatDate(startDate, "dayAndMonth") }),
+            shortLabel: formatDate(startDate, "shortDayAndMonth"),
+            rate,
+          }))}
+        />
+      </TitledSection>
+    </>
+  );
+}
+
+function TargetDateCard({ goal: { targetDate, archived } }: { goal: Goal }): ReactNode {
+  const { t } = useTranslation("goals");
+  const { formatDate } = useFormatters();
+  if (targetDate === null) return null;
+  return (
+    <ListCard>
+      <ListRow
+        icon="flag"
+        iconColor="success"
+        title={formatDate(targetDate, "shortFullDate")}
+        subtitle={t("page.targetDate")}
+        trailing={!archived && <CountdownBadge targetDate={targetDate} />}
+      />
+    </ListCard>
+  );
+}
+
+type RowProps = { task: Task; routine: Routine; rate: CompletionRate };
+
+function LinkedTaskRow({ task, routine, rate }: RowProps): ReactNode {
+  const { formatPercent } = useRateText();
+  return (
+    <ListRow
+      {...getRoutineIcon(routine.kind)}
+      title={task.title}
+      subtitle={routine.name}
+      trailing={<Text weight="bold">{formatPercent(rate)}</Text>}
+      onPress={() => router.push(`/tasks/${task.id}`)}
+    />
+  );
+}
+
+function TaskActions({ goal }: { goal: Goal }): ReactNode {
+  const { t } = useTranslation("goals");
+  const openOverlay = useOpenOverlay();
+  const hasTasks = useAccountState((state) => listActiveTasks(state).length > 0);
+  if (goal.archived) return null;
+  return (
+    <View className="flex-row flex-wrap gap-2.5">
+      {hasTasks && (
+        <Button
+          variant="secondary"
+          icon="link"
+          label={t("links.title")}
+          onPress={() => openOverlay(<TaskLinkSheet goal={goal} />)}
+          className="grow px-3"
+        />
+      )}
+      <Button
+        icon="add"
+        label={t("page.newTask")}
+        onPress={() => openOverlay(<TaskEditor goalId={goal.id} />)}
+        className="grow px-3"
+      />
+    </View>
+  );
+}
