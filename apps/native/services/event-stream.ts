@@ -17,7 +17,7 @@ export type OpenEventStream = (options: EventStreamOptions) => () => void;
 
 const XHR_DONE = 4;
 
-function parseErrorBody(text: string): object | null {
+function parseJson(text: string): object | null {
   try {
     return JSON.parse(text);
   } catch {
@@ -44,14 +44,17 @@ export const openEventStream: OpenEventStream = ({
   });
   for (const name of eventNames) {
     source.addEventListener(name, (event) => {
-      if ("data" in event && event.data) onEvent(name, JSON.parse(event.data));
+      const data = "data" in event && event.data ? parseJson(event.data) : null;
+      if (data) onEvent(name, data);
+      else onError(new Error(`The data of the ${name} event is not JSON.`));
     });
   }
   source.addEventListener("error", (event) => {
     if (event.type !== "error" || event.xhrStatus < 400) {
       onError(new Error(`The event stream failed with type ${event.type}.`));
     } else if (event.xhrState === XHR_DONE) {
-      onError(new ApiError(event.xhrStatus, parseErrorBody(event.message)));
+      // An error status is also reported earlier, with an incomplete body.
+      onError(new ApiError(event.xhrStatus, parseJson(event.message)));
     }
   });
   return () => {

@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/components/shell/fallback-screens";
+export { CoachScreen as default } from "@/components/coach/coach-screen";
