@@ -80,7 +80,9 @@ export function suggestVariant(
   const countRemainingDays = (variant: Variant): number =>
     Math.max(0, Math.ceil(days / 2) - listScores(earlierLogs, variant).length);
   const hash = parseInt(createNameBasedUuid(`draw:${earlierLogs.length}`, id).slice(0, 8), 16);
-  const drawnIndex = hash % (countRemainingDays("A") + countRemainingDays("B"));
+  const drawnIndex = Math.floor(
+    (hash / 2 ** 32) * (countRemainingDays("A") + countRemainingDays("B")),
+  );
   return drawnIndex < countRemainingDays("A") ? "A" : "B";
 }
 

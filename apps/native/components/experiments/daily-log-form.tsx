@@ -13,7 +13,6 @@ import { useServices } from "@/contexts/services-context";
 import {
   MAX_SCORE,
   SCORES,
-  suggestVariant,
   VARIANTS,
   type DailyScore,
   type Experiment,
@@ -33,9 +32,8 @@ export function DailyLogForm({ experiment, onLogged }: Props): ReactNode {
   const { device } = useServices();
   const { requirePro } = useProGate();
   const date = useAccountState((state) => state.today);
-  const { logs, todayLog } = useExperimentProgress(experiment);
+  const { todayLog, suggestedVariant } = useExperimentProgress(experiment);
   const [choice, setChoice] = useState<Omit<DailyScore, "score"> | null>(null);
-  const suggestedVariant = suggestVariant(experiment, logs, date);
   const selectedVariant =
     todayLog?.variant ?? (choice?.date === date ? choice.variant : suggestedVariant);
 

@@ -3,8 +3,10 @@ import {
   getCurrentResult,
   isExperimentDone,
   listExperimentLogs,
+  suggestVariant,
   type DailyScore,
   type Experiment,
+  type Variant,
 } from "@/domain/experiments";
 
 export type ExperimentStatus = "running" | "paused" | "done";
@@ -16,6 +18,7 @@ type ExperimentProgress = {
   todayLog: DailyScore | undefined;
   /** The position of today's log among the planned ones, from 1. */
   dayNumber: number;
+  suggestedVariant: Variant;
   result: Experiment["result"];
 };
 
@@ -32,6 +35,7 @@ export function useExperimentProgress(experiment: Experiment): ExperimentProgres
     logs,
     todayLog: logs.find((log) => log.date === today),
     dayNumber: logs.filter((log) => log.date !== today).length + 1,
+    suggestedVariant: suggestVariant(experiment, logs, today),
     result: getCurrentResult(experiment, logs),
   };
 }

@@ -1,3 +1,4 @@
+import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -16,6 +17,8 @@ import {
 import { useExperimentProgress } from "./use-experiment-progress";
 import { VariantMark } from "./variant-mark";
 
+const MAX_COLUMN_TEXT_LENGTH = 50;
+
 type VerdictTagProps = { result: Experiment["result"]; variant: Variant };
 
 /** Marks `variant` if the server's test favours it. A higher mean alone is not enough. */
@@ -29,14 +32,17 @@ export function VerdictTag({ result, variant }: VerdictTagProps): ReactNode {
 export function VariantComparison({ experiment }: { experiment: Experiment }): ReactNode {
   const { t } = useTranslation("experiments");
   const { logs, result } = useExperimentProgress(experiment);
+  const isStacked = VARIANTS.some(
+    (variant) => experiment[`variant${variant}`].length > MAX_COLUMN_TEXT_LENGTH,
+  );
   return (
-    <View className="flex-row gap-2">
+    <View className={clsx("gap-2", !isStacked && "flex-row")}>
       {VARIANTS.map((variant) => {
         const scores = listScores(logs, variant);
         const mean = calculateMeanScore(scores);
         const isWinner = result?.verdict === "winner" && result.leadingVariant === variant;
         return (
-          <View key={variant} className="flex-1">
+          <View key={variant} className={clsx(!isStacked && "flex-1")}>
             <Card accessible tone={isWinner ? "selected" : "plain"} className="grow pr-3">
               <View className="flex-row flex-wrap items-center justify-between">
                 <VariantMark variant={variant} />

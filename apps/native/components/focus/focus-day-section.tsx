@@ -19,7 +19,8 @@ import {
   type FocusSession,
 } from "@/domain/focus-sessions";
 import { getPeriodStart } from "@/domain/reviews";
-import { deleteFocusSession, restoreFocusSession } from "@/stores/focus-writes";
+import { useDeviceValue } from "@/hooks/use-device-value";
+import { deleteFocusSession, FOCUS_TIMER, restoreFocusSession } from "@/stores/focus-writes";
 
 import { SOUNDS } from "./sounds";
 import { useFormatMinutes } from "./use-format-minutes";
@@ -53,6 +54,9 @@ function SessionRow({ session }: { session: FocusSession }): ReactNode {
   const showToast = useShowToast();
   const timezone = useAccountState((state) => state.profile.timezone);
   const { workMin, breakMin, completedCycles, startedAt } = session;
+  const [timer] = useDeviceValue(FOCUS_TIMER);
+  // An open session cannot be deleted, because its next cycle would restore it.
+  const isOpen = timer?.sessionId === session.id;
   const sound = parseFocusSound(session.sound);
   const title = t("history.cycles", { count: completedCycles });
 
@@ -76,9 +80,12 @@ function SessionRow({ session }: { session: FocusSession }): ReactNode {
       icon={SOUNDS[sound].icon}
       iconColor={SOUNDS[sound].color}
       title={title}
-      subtitle={joinDetails([formatTime(getLocalTime(startedAt, timezone)), t(`sounds.${sound}`)])}
+      subtitle={joinDetails([
+        formatTime(getLocalTime(startedAt, timezone)),
+        t(isOpen ? "history.inProgress" : `sounds.${sound}`),
+      ])}
       trailing={<Text weight="bold">{formatMinutes(countFocusMinutes(session))}</Text>}
-      onPress={() => openOverlay(menu)}
+      onPress={isOpen ? undefined : () => openOverlay(menu)}
     />
   );
 }

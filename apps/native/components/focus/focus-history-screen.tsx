@@ -1,4 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
+import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -35,6 +36,7 @@ export function FocusHistoryScreen(): ReactNode {
 function FocusDayList(): ReactNode {
   const { t } = useTranslation("focus", { keyPrefix: "history" });
   const { syncEngine } = useAccount();
+  const refresh = useMutation({ mutationFn: syncEngine.syncNow });
   const bottomInset = useBottomInset();
   const [dayCount, setDayCount] = useState(PAGE_DAY_COUNT);
   const sessions = useAccountState((state) => state.focusSessions);
@@ -60,6 +62,8 @@ function FocusDayList(): ReactNode {
       keyExtractor={(day) => day.date}
       renderItem={({ item }) => <FocusDaySection day={item} />}
       ListHeaderComponent={<WeekHero days={days} />}
+      refreshing={refresh.isPending}
+      onRefresh={refresh.mutate}
       onEndReached={() => setDayCount(days.length + PAGE_DAY_COUNT)}
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: GUTTER + bottomInset }}
     />

@@ -51,7 +51,7 @@ export function TimerDial({ timer, onSkipBreak }: Props): ReactNode {
       </Text>
       <Countdown
         remainingMs={timer?.remainingMs ?? workMin * MINUTE_MS}
-        fontSize={diameter * 0.23}
+        fontSize={diameter * 0.215}
       />
       {isBreak ? (
         <Button
@@ -100,7 +100,7 @@ function Countdown({
           style={{
             fontSize,
             lineHeight: fontSize * 1.2,
-            width: fontSize * (character === ":" ? 0.26 : 0.61),
+            width: fontSize * (character === ":" ? 0.28 : 0.68),
           }}
         >
           {character}

@@ -31,7 +31,7 @@ export function ReviewDetails({ review, request }: Props): ReactNode {
       <ReviewHero review={review} text={text} />
       <View className="flex-row flex-wrap gap-2">
         {text.figures.map(({ label, value }) => (
-          <Card key={label} accessible className="min-w-[30%] grow px-4 py-3">
+          <Card key={label} accessible className="min-w-[30%] grow items-center px-1.5 py-3">
             <Text variant="section">{value}</Text>
             <Text variant="caption" color="muted">
               {label}

@@ -51,6 +51,7 @@ function RateChart({ review: { period, stats } }: { review: Review }): ReactNode
     return formatDate(date, period === "week" ? "narrowWeekday" : "narrowMonth");
   }
 
+  const maxPercent = Math.max(...stats.chart.map(({ percent }) => percent ?? 0));
   const columns = stats.chart.map(({ startDate, percent }, index): ChartColumn => {
     const dateText = formatDate(startDate, period === "year" ? "month" : "weekdayAndDate");
     const rateText = percent === null ? t("tasks", { count: 0 }) : t("percent", { percent });
@@ -59,14 +60,14 @@ function RateChart({ review: { period, stats } }: { review: Review }): ReactNode
       accessibilityLabel: `${dateText}: ${rateText}`,
       fraction: (percent ?? 0) / 100,
       color: "white",
-      opacity: getBarOpacity(percent),
+      opacity: getBarOpacity(percent, maxPercent),
       axisText: getAxisText(startDate, index),
     };
   });
   return <ColumnChart columns={columns} barHeight={88} textColor="white" />;
 }
 
-function getBarOpacity(percent: number | null): number {
+function getBarOpacity(percent: number | null, maxPercent: number): number {
   if (percent === null) return 0.2;
-  return percent === 100 ? 1 : 0.55;
+  return percent === maxPercent ? 1 : 0.55;
 }

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { readResponseData } from "@/api/client";
+import { useProGate } from "@/components/paywall/use-pro-gate";
 import { FirstSyncGate } from "@/components/sync/first-sync-gate";
 import { Screen } from "@/components/ui/screen";
 import { ScrollBody } from "@/components/ui/scroll-body";
@@ -32,7 +33,7 @@ export function ReviewsScreen(): ReactNode {
   const { t } = useTranslation("reviews");
   const { api, syncEngine } = useAccount();
   const formatPeriod = useFormatPeriod();
-  const isPro = useAccountState((state) => state.isPro);
+  const { isPro, hasLapsed } = useProGate();
   const today = useAccountState((state) => state.today);
   const [period, setPeriod] = useState<ReviewPeriod>("week");
   const [selectedDates, setSelectedDates] = useState<Partial<Record<ReviewPeriod, IsoDate>>>({});
@@ -60,12 +61,14 @@ export function ReviewsScreen(): ReactNode {
       <FirstSyncGate>
         <ScrollBody onRefresh={isPro ? request.refetch : syncEngine.syncNow}>
           <ProNotice feature="reviews" />
-          <SegmentedControl
-            label={t("period")}
-            choices={REVIEW_PERIODS.map((value) => ({ value, label: t(`periods.${value}`) }))}
-            value={period}
-            onChange={setPeriod}
-          />
+          {(isPro || hasLapsed) && (
+            <SegmentedControl
+              label={t("period")}
+              choices={REVIEW_PERIODS.map((value) => ({ value, label: t(`periods.${value}`) }))}
+              value={period}
+              onChange={setPeriod}
+            />
+          )}
           {startDates.length > 0 && (
             <PeriodPager
               {...reviewKey}

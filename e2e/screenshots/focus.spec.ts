@@ -1,0 +1,86 @@
+import { addDays } from "@/domain/dates";
+import { AMBIENT_SOUNDS } from "@/domain/focus-sessions";
+import { buildInsert } from "@/stores/row-writes";
+
+import type { TestAccount } from "../support/accounts";
+import { getButton, resumeApp, signIn } from "../support/actions";
+import { captureScreen, SMALL_VIEWPORT } from "../support/capture";
+import { test } from "../support/fixtures";
+
+async function seedSessions({ store, sync }: TestAccount) {
+  const ages = [0, 1, 1, 2, 3, 4, 4, 6, 7, 8, 9, 14, 30, 45];
+  store.writeRows(
+    ages.map((age, index) =>
+      buildInsert("focusSessions", {
+        id: store.generateId(),
+        workMin: 25,
+        breakMin: 5,
+        sound: AMBIENT_SOUNDS[index % 4]!,
+        startedAt: `${addDays("2027-01-22", -age)}T${index % 2 ? 15 : 10}:10:00Z`,
+        endedAt: null,
+        completedCycles: 3 - (index % 3),
+      }),
+    ),
+  );
+  await sync();
+}
+
+test("Focus", async ({ page, server, createAccount }) => {
+  await server.setClock("2027-01-22T14:00:00Z");
+  const account = await createAccount();
+  async function advanceMinutes(minuteCount: number) {
+    await account.sync();
+    await server.setClock(new Date(account.store.clock.getNow() + minuteCount * 60_000));
+    await resumeApp(page);
+  }
+  async function submitReceipt(receipt: string) {
+    await account.api.POST("/billing/purchases", { body: { receipt } });
+    await resumeApp(page);
+  }
+
+  await signIn(page, account.name, { keepsCelebrations: true });
+  await page.goto("/focus");
+  await getButton(page, "Unlock with Pro").waitFor();
+  await captureScreen(page, "focus/locked");
+  await submitReceipt("dev:yearly");
+  await getButton(page, "Session history").click();
+  await captureScreen(page, "focus/history-empty");
+  await seedSessions(account);
+  await resumeApp(page);
+  await getButton(page, "Keep going").click();
+  await captureScreen(page, "focus/history");
+  await getButton(page, "Back").click();
+  await captureScreen(page, "focus/ready");
+  await getButton(page, /^Work length/).click();
+  await captureScreen(page, "focus/work-length");
+  await getButton(page, "Done").click();
+
+  await getButton(page, "Start").click();
+  await advanceMinutes(7);
+  await captureScreen(page, "focus/work");
+  await getButton(page, "Volume").click();
+  await captureScreen(page, "focus/volume");
+  await getButton(page, "Close").click();
+  await getButton(page, "Pause").click();
+  await page.getByRole("radio", { name: "Silence" }).click();
+  await captureScreen(page, "focus/paused");
+  await getButton(page, "Resume").click();
+  await advanceMinutes(20);
+  await captureScreen(page, "focus/break");
+  await advanceMinutes(3);
+  await captureScreen(page, "focus/cycle-done");
+  await getButton(page, "Stop").click();
+  await submitReceipt("dev:lapsed");
+  await captureScreen(page, "focus/lapsed");
+
+  await submitReceipt("dev:monthly");
+  await getButton(page, /^Work length/).click();
+  await page.getByRole("radio", { name: "90 min" }).click();
+  await getButton(page, "Increase Minutes").click({ clickCount: 10, delay: 50 });
+  await getButton(page, "Done").click();
+  await page.getByRole("radio", { name: "Fireplace" }).click();
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await captureScreen(page, "focus/small");
+  await getButton(page, "Session history").click();
+  await captureScreen(page, "focus/small-history");
+});
