@@ -16,6 +16,9 @@
         margin-top: 2rem;
         font-size: 1.2rem;
       }
+      li + li {
+        margin-top: 0.5rem;
+      }
     </style>
   </head>
   <body>
