@@ -49,8 +49,6 @@ test("a free account", async ({ page }) => {
   await openTab(page, "Leaderboards");
   await page.getByRole("radio", { name: "Friends" }).click();
   await captureLoadedScreen(page, "offline");
-  await page.getByRole("radio", { name: "Global" }).click();
-  await captureLoadedScreen(page, "offline-without-data");
 });
 
 test("a Pro account", async ({ page }) => {
@@ -69,7 +67,7 @@ test("a Pro account", async ({ page }) => {
   await openTab(page, "Challenges");
   await getButton(page, "Create challenge").click();
   await captureLoadedScreen(page, "challenge-editor");
-  await page.getByRole("textbox", { name: "Target per person" }).fill("0");
+  await page.getByRole("textbox", { name: "Tasks per person" }).fill("0");
   await page.getByRole("textbox", { name: "Starts" }).fill("2099-01-01");
   await getButton(page, "Create challenge").click();
   await captureLoadedScreen(page, "challenge-editor-errors");
@@ -89,7 +87,7 @@ test("a new account", async ({ page, server, createAccount }) => {
   const account = await createAccount();
   seedRoutine(account.store, { name: "Keep moving", tasks: ["Gym", "Drink water"] });
   await account.sync();
-  await signIn(page, account.name);
+  await signIn(page, account.name, { keepsCelebrations: true });
   await openTab(page, "Social");
   await submitFriendCode(page, getFriendCode(account));
   await captureLoadedScreen(page, "friends-empty-own-code");
@@ -109,12 +107,17 @@ test("a new account", async ({ page, server, createAccount }) => {
   await captureLoadedScreen(page, "join-picked-tasks");
   await getCheckbox(page, "Gym").click();
   await getButton(page, "Join challenge").click();
+  await getButton(page, "Keep going").click();
+  await captureLoadedScreen(page, "challenge-no-tasks");
   await getButton(page, "Pick tasks").click();
   await captureLoadedScreen(page, "task-picker");
-  await getButton(page, "Close").click();
-  await captureLoadedScreen(page, "challenge-no-tasks");
 
+  await page.route(`${server.url}/blocks`, (route) => route.abort());
   await page.goto("/settings/blocked");
+  await getButton(page, "Try again").waitFor();
+  await captureLoadedScreen(page, "offline-without-data");
+  await page.unroute(`${server.url}/blocks`);
+  await getButton(page, "Try again").click();
   await page.getByText("Nobody is blocked").waitFor();
   await captureLoadedScreen(page, "blocked-empty");
 });

@@ -37,7 +37,7 @@ async function openActiveChallenge() {
 test("creates a challenge from the entered values", async () => {
   const { handleSave, tasks } = await openNewChallenge();
   await pressControl("radio", "XP earned");
-  await enterText("Target per person", "300");
+  await enterText("XP per person", "300");
   await enterText("Ends", "2027-02-20");
   await pressControl("radio", "Picked tasks");
   await pressControl("checkbox", "Gym");
@@ -66,7 +66,7 @@ test("opens the challenge that it created", async () => {
 
 test.each([
   ["Title", " ", "This can’t be empty."],
-  ["Target per person", "0", "Enter a whole number from 1 to 1,000,000."],
+  ["Tasks per person", "0", "Enter a whole number from 1 to 1,000,000."],
   ["Starts", "2027-03-01", END_DATE_ERROR],
 ])("refuses %s set to %j", async (label, text, message) => {
   const { handleSave } = await openNewChallenge();
@@ -109,7 +109,7 @@ test("keeps the form when saving fails", async () => {
 
 test("saves an edited target", async () => {
   const { handleSave } = await openActiveChallenge();
-  await enterText("Target per person", "250");
+  await enterText("Tasks per person", "250");
 
   await pressButton("Save");
 

@@ -40,6 +40,7 @@ export function ChallengeEditor({ challenge }: { challenge?: Challenge }): React
   });
   const isEdited = useStore(form.store, (state) => !state.isDefaultValue);
   const isValid = useStore(form.store, (state) => state.isValid);
+  const metric = useStore(form.store, (state) => state.values.metric);
   const scope = useStore(form.store, (state) => state.values.scope);
   const dailyShare = useStore(form.store, (state) => calculateDailyShare(state.values));
   const hasStarted = challenge?.status === "active";
@@ -101,7 +102,7 @@ export function ChallengeEditor({ challenge }: { challenge?: Challenge }): React
         <form.Field name="target">
           {(field) => (
             <TextField
-              label={t("target")}
+              label={t(`target.${metric}`)}
               inputMode="numeric"
               value={field.state.value}
               onChangeText={field.handleChange}

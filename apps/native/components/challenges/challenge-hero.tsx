@@ -34,6 +34,9 @@ export function ChallengeHero({ challenge }: { challenge: Challenge }): ReactNod
     if (progress >= target) return t("challenge.reachedMessage", { total });
     if (!ownPace) return t("challenge.missedMessage", { remainder });
     if (ownPace.daysLeft === 0) return t("challenge.lastDayMessage", { remainder });
+    // `requiredPerDay` is rounded up, so it overstates a pace of less than one a day.
+    if (target - progress <= ownPace.daysLeft)
+      return t("challenge.remainderMessage", { remainder, date });
     return t("challenge.paceMessage", {
       amount: formatAmount(metric, ownPace.requiredPerDay),
       date,

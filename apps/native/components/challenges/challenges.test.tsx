@@ -141,6 +141,7 @@ describe("A challenge", () => {
 
   test.each<[string, Partial<Challenge>]>([
     ["6 tasks a day gets you there by 31 Jan.", {}],
+    ["4 tasks to go by 31 Jan.", { target: 150 }],
     [
       "54 tasks to go, and today is the last day.",
       { ownPace: { status: "behind", daysLeft: 0, requiredPerDay: 54 } },

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { QueryView } from "@/components/social/query-views";
 import { RequestConfirmation } from "@/components/social/request-confirmation";
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
-import { ListCard, ListRow } from "@/components/ui/list";
+import { ListCard } from "@/components/ui/list";
 import { Screen } from "@/components/ui/screen";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { EmptyView } from "@/components/ui/state-views";
@@ -54,19 +55,18 @@ function BlockedUserList({ blockedUsers }: Schemas["BlockedUserList"]): ReactNod
     <>
       <ListCard>
         {blockedUsers.map((user) => (
-          <ListRow
-            key={user.userId}
-            title={user.displayName}
-            leading={<Avatar name={user.displayName} color="muted" />}
-            trailing={
-              <Button
-                variant="secondary"
-                size="small"
-                label={t("unblock")}
-                onPress={() => confirmUnblock(user)}
-              />
-            }
-          />
+          <View key={user.userId} className="flex-row items-center gap-3 py-2.5">
+            <Avatar name={user.displayName} color="muted" />
+            <Text variant="row" numberOfLines={1} className="flex-1">
+              {user.displayName}
+            </Text>
+            <Button
+              variant="secondary"
+              size="small"
+              label={t("unblock")}
+              onPress={() => confirmUnblock(user)}
+            />
+          </View>
         ))}
       </ListCard>
       <Text variant="caption" color="muted" className="px-1">

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 import { createErrorResponse } from "@/dev/backend/memory-backend";
 import { buildFriend, buildLeaderboard } from "@/dev/backend/social-samples";
@@ -7,6 +8,7 @@ import { enterText, pressButton, pressControl } from "@/tests/interactions";
 import { advanceTimers, renderApp } from "@/tests/render-app";
 import { createSignedInDevice, TODAY } from "@/tests/test-device";
 
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 const CODE_FIELD = "Add a friend by code";
 const SCHEDULE: Schemas["FriendSchedule"] = {
   routines: [
@@ -82,10 +84,10 @@ describe("Friends", () => {
   test("refetches when the tab regains focus", async () => {
     const { friends } = await renderFriends([]);
     await screen.findByText("Add your first friend");
-    await pressButton(/Today/);
+    await pressControl(TAB_ROLE, /Today/);
     friends.push(buildFriend());
 
-    await pressButton(/Social/);
+    await pressControl(TAB_ROLE, /Social/);
 
     expect(await screen.findByText("Jun")).toBeOnTheScreen();
   });

@@ -55,7 +55,8 @@ function Ranking({ leaderboard: { entries, resetsAt } }: { leaderboard: Leaderbo
   const timezone = useAccountState((state) => state.profile.timezone);
   const users = useRankedUsers(entries, (entry) => t("common:xp", { xp: entry.weeklyXp }));
   const podiumUsers = users.slice(0, PODIUM_SIZE).filter((user) => user.weeklyXp > 0);
-  const listedUsers = users.slice(podiumUsers.length);
+  // The user's own row is pinned below the list.
+  const listedUsers = users.slice(podiumUsers.length).filter((user) => !user.isOwn);
 
   return (
     <>

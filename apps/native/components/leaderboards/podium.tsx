@@ -13,7 +13,7 @@ const STEP_HEIGHTS = [88, 62, 48];
 /** Shows the first three of `users`. Tied users get steps of equal height. */
 export function Podium({ users }: { users: RankedUser[] }): ReactNode {
   return (
-    <View className="flex-row items-end gap-2">
+    <View className="flex-row items-end gap-2 pb-1.5">
       {COLUMN_INDEXES.map((index) => {
         const user = users[index];
         return (

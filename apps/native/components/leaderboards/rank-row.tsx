@@ -9,23 +9,19 @@ export function RankRow({ user, caption }: { user: RankedUser; caption: string }
   const { t } = useTranslation("social");
   return (
     <View className="min-h-[60px] flex-row items-center gap-2.5 py-2.5">
-      <Text weight="bold" color={user.isOwn ? "accent" : "muted"} className="min-w-6 text-center">
+      <Text weight="bold" color={user.isOwn ? "accent" : "muted"} className="min-w-7 text-center">
         {t("leaderboard.rank", { rank: user.rank })}
       </Text>
       <UserAvatar user={user} />
       <View className="flex-1">
-        <View className="flex-row items-center gap-2">
-          <Text variant="row" numberOfLines={1} className="flex-1">
-            {user.label}
-          </Text>
-          <Text weight="bold" color={user.isOwn ? "accent" : "foreground"}>
-            {user.score}
-          </Text>
-        </View>
-        <Text variant="caption" color="muted" numberOfLines={1}>
+        <Text variant="row" numberOfLines={1}>
+          {user.label}
+        </Text>
+        <Text variant="caption" color="muted" numberOfLines={2}>
           {caption}
         </Text>
       </View>
+      <Text weight="bold">{user.score}</Text>
     </View>
   );
 }

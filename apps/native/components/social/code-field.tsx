@@ -44,7 +44,7 @@ export function CodeField<Result>({ kind, initialCode, mutation }: Props<Result>
   return (
     <TextField
       label={t(`${kind}.label`)}
-      placeholder={t(`${kind}.placeholder`)}
+      placeholder={t("placeholder")}
       value={text}
       error={getErrorMessage()}
       onChangeText={handleChange}
