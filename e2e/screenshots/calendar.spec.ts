@@ -82,6 +82,7 @@ test("Calendar and a task's page", async ({ page, createAccount }) => {
   await captureScreen(page, "calendar/repaired-offline");
 
   await openTaskPage(page, "Stretch");
+  await page.getByText(/-day streak\.$/).waitFor({ state: "hidden" });
   await captureScreen(page, "calendar/task");
   await scrollToHeading(page, "Notes");
   await captureScreen(page, "calendar/task-notes");

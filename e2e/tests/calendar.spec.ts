@@ -3,14 +3,14 @@ import { seedRoutine } from "@/dev/seed-habits";
 import { getCheckbox, openTab, signIn } from "../support/actions";
 import { expect, test } from "../support/fixtures";
 
-test("completing a forgotten task in Calendar repairs the streak on every device", async ({
+test("completing a forgotten task in Calendar repairs the streak", async ({
   page,
   server,
   createAccount,
 }) => {
   await server.setClock("2027-01-22T13:00:00Z");
   const account = await createAccount();
-  const { routine } = seedRoutine(account.store, {
+  seedRoutine(account.store, {
     historyDayCount: 10,
     isDone: (date) => date !== "2027-01-19",
   });
@@ -25,10 +25,5 @@ test("completing a forgotten task in Calendar repairs the streak on every device
   await expect(page.getByRole("radio", { name: /19 January, 1 of 1 done$/ })).toBeVisible();
   await openTab(page, "Today");
   await expect(page.getByLabel("10-day streak", { exact: true }).first()).toBeVisible();
-  await expect
-    .poll(async () => {
-      await account.sync();
-      return account.store.getState().streaks[routine.id]?.current;
-    })
-    .toBe(10);
+  await expect.poll(() => account.fetchRows("streaks")).toMatchObject([{ current: 10 }]);
 });

@@ -16,6 +16,10 @@ export function getMonthEnd(month: IsoMonth): IsoDate {
   return addDays(getMonthStart(addMonths(month, 1)), -1);
 }
 
+export function getYear(date: IsoDate): string {
+  return date.slice(0, 4);
+}
+
 export function getDayOfMonth(date: IsoDate): number {
   return Number(date.slice(8));
 }

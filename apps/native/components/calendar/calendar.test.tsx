@@ -3,9 +3,10 @@ import { screen } from "@testing-library/react-native";
 import { seedRoutine } from "@/dev/seed-habits";
 import { completeTask } from "@/stores/completion-writes";
 import { pauseRoutines, deleteRoutine } from "@/stores/routine-writes";
+import { createSession } from "@/sync/session";
 import { pressButton, pressControl } from "@/tests/interactions";
 import { renderApp } from "@/tests/render-app";
-import { createSignedInDevice, TODAY } from "@/tests/test-device";
+import { createDevice, createSignedInDevice, TODAY } from "@/tests/test-device";
 
 const TUESDAY = "2027-01-19";
 const MISSED_TUESDAY = { historyDayCount: 10, isDone: (date: string) => date !== TUESDAY };
@@ -207,4 +208,14 @@ describe("The selected day", () => {
 
     expect(await screen.findByLabelText("Best run: 10")).toBeOnTheScreen();
   });
+});
+
+test("Calendar waits for the first sync", async () => {
+  const device = createDevice(await createSignedInDevice());
+  device.backend.stubRoute("GET /sync/pull", () => new Promise(() => {}));
+  await createSession(device.coreServices).signIn("dev:Maya");
+
+  await renderApp(device, { path: "/calendar" });
+
+  expect(screen.getByLabelText("Loading")).toBeOnTheScreen();
 });

@@ -16,7 +16,7 @@ import { useOpenOverlay } from "@/contexts/overlay-context";
 import { useFormatters } from "@/contexts/services-context";
 import { getCalendarMonth, getFirstMonth } from "@/domain/calendar";
 import { getEarlierDate, getMonth, type IsoDate } from "@/domain/dates";
-import { addMonths, getMonthEnd } from "@/domain/months";
+import { addMonths, getMonthEnd, getYear } from "@/domain/months";
 import { useHabitHistory } from "@/hooks/use-habit-history";
 
 import { DayDetails } from "./day-details";
@@ -42,7 +42,7 @@ export function MonthScreen(): ReactNode {
   const isNarrow = width / fontScale < MIN_FULL_TITLE_WIDTH;
 
   function getOverline(): string {
-    const year = month.slice(0, 4);
+    const year = getYear(selectedDate);
     const { percent } = rate;
     if (!hasSynced || percent === null) return year;
     return t(isCurrentMonth ? "currentMonthRate" : "pastMonthRate", { year, percent });

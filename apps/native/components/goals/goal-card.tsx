@@ -43,14 +43,14 @@ export function GoalCard({ goal, tasks, recentDays }: Props): ReactNode {
         {rate.percent !== null && (
           <ProgressBar label={recentPeriodLabel} fraction={rate.percent / 100} />
         )}
-        <View className="flex-row items-center gap-2">
+        <View className="flex-row flex-wrap items-center gap-2">
           {rate.percent !== null && <Text variant="row">{formatPercent(rate)}</Text>}
           {tasks.length > 0 ? (
-            <Text variant="caption" color="muted" className="flex-1">
+            <Text variant="caption" color="muted" className="grow">
               {rateCaption}
             </Text>
           ) : (
-            <Text variant="caption" weight="bold" color="accent" className="flex-1">
+            <Text variant="caption" weight="bold" color="accent" className="grow">
               {t("linkPrompt")}
             </Text>
           )}

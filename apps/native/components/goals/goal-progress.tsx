@@ -9,6 +9,8 @@ import { RecentRateHero } from "@/components/task-history/recent-rate-hero";
 import { useRateText } from "@/components/task-history/use-rate-text";
 import { TaskEditor } from "@/components/tasks/task-editor";
 import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { IconTile } from "@/components/ui/icon";
 import { ListCard, ListRow } from "@/components/ui/list";
 import { TitledSection } from "@/components/ui/section";
 import { EmptyView } from "@/components/ui/state-views";
@@ -86,15 +88,18 @@ function TargetDateCard({ goal: { targetDate, archived } }: { goal: Goal }): Rea
   const { formatDate } = useFormatters();
   if (targetDate === null) return null;
   return (
-    <ListCard>
-      <ListRow
-        icon="flag"
-        iconColor="success"
-        title={formatDate(targetDate, "shortFullDate")}
-        subtitle={t("page.targetDate")}
-        trailing={!archived && <CountdownBadge targetDate={targetDate} />}
-      />
-    </ListCard>
+    <Card className="flex-row items-center gap-3 py-3.5">
+      <IconTile name="flag" color="success" />
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-1.5">
+        <View accessible>
+          <Text variant="row">{formatDate(targetDate, "shortFullDate")}</Text>
+          <Text variant="caption" color="muted">
+            {t("page.targetDate")}
+          </Text>
+        </View>
+        {!archived && <CountdownBadge targetDate={targetDate} />}
+      </View>
+    </Card>
   );
 }
 

@@ -3,9 +3,10 @@ import { screen } from "@testing-library/react-native";
 import { seedRoutine } from "@/dev/seed-habits";
 import { createGoal, setGoalArchived } from "@/stores/goal-writes";
 import { deleteRoutine } from "@/stores/routine-writes";
+import { createSession } from "@/sync/session";
 import { enterText, pressButton, pressControl } from "@/tests/interactions";
 import { renderApp } from "@/tests/render-app";
-import { createSignedInDevice } from "@/tests/test-device";
+import { createDevice, createSignedInDevice } from "@/tests/test-device";
 
 /** In four days, Stretch was done four times and Jog once. Read is not linked. */
 async function seedGoal(targetDate: string | null = null) {
@@ -238,4 +239,14 @@ describe("A goal's page", () => {
 
     expect(screen.getByText("Nothing here")).toBeOnTheScreen();
   });
+});
+
+test.each(["/goals", "/goals/unsynced"])("%s waits for the first sync", async (path) => {
+  const device = createDevice(await createSignedInDevice());
+  device.backend.stubRoute("GET /sync/pull", () => new Promise(() => {}));
+  await createSession(device.coreServices).signIn("dev:Maya");
+
+  await renderApp(device, { path });
+
+  expect(screen.getByLabelText("Loading")).toBeOnTheScreen();
 });

@@ -5,9 +5,10 @@ import { addDays, listDates } from "@/domain/dates";
 import { reopenTasks, saveCompletionNote, skipTasks } from "@/stores/completion-writes";
 import { pauseRoutines } from "@/stores/routine-writes";
 import { deleteTask } from "@/stores/task-writes";
+import { createSession } from "@/sync/session";
 import { enterText, pressButton } from "@/tests/interactions";
 import { renderApp } from "@/tests/render-app";
-import { createSignedInDevice, TODAY } from "@/tests/test-device";
+import { createDevice, createSignedInDevice, TODAY } from "@/tests/test-device";
 
 const TUESDAY = "2027-01-19";
 const MISSED_TUESDAY = { historyDayCount: 14, isDone: (date: string) => date !== TUESDAY };
@@ -154,4 +155,14 @@ describe("A task's notes", () => {
 
     expect(await screen.findByText("Felt loose")).toBeOnTheScreen();
   });
+});
+
+test("a link to a task waits for the first sync", async () => {
+  const device = createDevice(await createSignedInDevice());
+  device.backend.stubRoute("GET /sync/pull", () => new Promise(() => {}));
+  await createSession(device.coreServices).signIn("dev:Maya");
+
+  await renderApp(device, { path: "/tasks/unsynced" });
+
+  expect(screen.getByLabelText("Loading")).toBeOnTheScreen();
 });

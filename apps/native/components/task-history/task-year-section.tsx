@@ -8,7 +8,7 @@ import { TitledSection } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useFormatters } from "@/contexts/services-context";
 import { getMonth } from "@/domain/dates";
-import { addMonths } from "@/domain/months";
+import { addMonths, getYear } from "@/domain/months";
 import type { Task } from "@/domain/rows";
 import { getTaskYear, MONTHS_PER_YEAR } from "@/domain/task-history";
 import { useHabitHistory } from "@/hooks/use-habit-history";
@@ -29,15 +29,19 @@ export function TaskYearSection({ task }: { task: Task }): ReactNode {
   const year = getTaskYear(history, task, lastMonth);
   const hasEarlierYear = task.startDate < year.startDate;
   const hasLaterYear = yearOffset < 0;
-  const start = formatDate(year.startDate, "monthAndYear");
-  const end = formatDate(year.endDate, "monthAndYear");
+  const rangeTitle = t("pastYear", {
+    startMonth: formatDate(year.startDate, "shortMonth"),
+    startYear: getYear(year.startDate),
+    endMonth: formatDate(year.endDate, "shortMonth"),
+    endYear: getYear(year.endDate),
+  });
 
   return (
     <>
       <View className="flex-row items-center gap-2 pt-1 pl-1">
         <View className="flex-1">
           <Text role="heading" variant="section">
-            {hasLaterYear ? t("pastYear", { start, end }) : t("currentYear")}
+            {hasLaterYear ? rangeTitle : t("currentYear")}
           </Text>
           <Text variant="caption" color="muted">
             {joinDetails([

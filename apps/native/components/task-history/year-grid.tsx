@@ -17,7 +17,7 @@ import { ChartLabel } from "./rate-chart";
 const COLUMN_COUNT = 31;
 const COLUMN_WIDTH = 9;
 const ROW_HEIGHT = 17;
-const LEGEND_OUTCOMES = ["complete", ...MARKED_OUTCOMES] as const;
+const COLUMN_LABELS = ["1", "11", "21", "31"];
 
 // SVG path commands from the centre of a cell. Shapes differ, so colour is not the only difference.
 const MARKS: Record<TaskOutcome, { commands: string; strokeWidth: number }> = {
@@ -46,14 +46,21 @@ export function YearGrid({ year }: { year: TaskYear }): ReactNode {
       className="gap-3"
     >
       <View className="flex-row gap-1.5">
-        <View className="justify-around">
+        <View className="justify-around self-end" style={{ height }}>
           {year.months.map((month) => (
             <ChartLabel key={month} color="muted">
               {formatDate(getMonthStart(month), "shortMonth")}
             </ChartLabel>
           ))}
         </View>
-        <View className="flex-1">
+        <View className="flex-1 gap-1">
+          <View className="flex-row justify-between pl-0.5">
+            {COLUMN_LABELS.map((label) => (
+              <ChartLabel key={label} color="muted">
+                {label}
+              </ChartLabel>
+            ))}
+          </View>
           <Svg
             width="100%"
             height={height}
@@ -66,18 +73,24 @@ export function YearGrid({ year }: { year: TaskYear }): ReactNode {
           </Svg>
         </View>
       </View>
-      <View className="flex-row flex-wrap justify-center gap-x-3 gap-y-1">
-        {LEGEND_OUTCOMES.filter((name) => name === "complete" || outcomes.includes(name)).map(
-          (outcome) => (
-            <LegendItem key={outcome} label={t(`outcomes.${outcome}`)}>
-              <Svg width={COLUMN_WIDTH} height={ROW_HEIGHT}>
-                <OutcomeMarks outcome={outcome} cells={[{ column: 0, row: 0 }]} />
-              </Svg>
-            </LegendItem>
-          ),
-        )}
-      </View>
+      <YearLegend outcomes={outcomes} />
     </Card>
+  );
+}
+
+function YearLegend({ outcomes }: { outcomes: TaskOutcome[] }): ReactNode {
+  const { t } = useTranslation("calendar");
+  const markedOutcomes = MARKED_OUTCOMES.filter((outcome) => outcomes.includes(outcome));
+  return (
+    <View className="flex-row flex-wrap justify-center gap-x-3 gap-y-1">
+      {["complete" as const, ...markedOutcomes].map((outcome) => (
+        <LegendItem key={outcome} label={t(`outcomes.${outcome}`)}>
+          <Svg width={COLUMN_WIDTH} height={ROW_HEIGHT}>
+            <OutcomeMarks outcome={outcome} cells={[{ column: 0, row: 0 }]} />
+          </Svg>
+        </LegendItem>
+      ))}
+    </View>
   );
 }
 
