@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/components/shell/fallback-screens";
+export { CapsuleListScreen as default } from "@/components/capsules/capsule-list-screen";

@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ChipGroup } from "@/components/ui/chip-group";
+import { DateTimeRow } from "@/components/ui/date-time-row";
+import { ListCard } from "@/components/ui/list";
+import { TitledSection } from "@/components/ui/section";
+import { FieldError } from "@/components/ui/text-field";
+import { useAccountState } from "@/contexts/account-context";
+import { addInterval, QUICK_INTERVALS } from "@/domain/capsules";
+import { addDays, type IsoDate } from "@/domain/dates";
+
+type Props = { value: IsoDate; error: string | undefined; onChange: (date: IsoDate) => void };
+
+export function OpenDateField({ value, error, onChange }: Props): ReactNode {
+  const { t } = useTranslation("capsules");
+  const today = useAccountState((state) => state.today);
+  const choices = QUICK_INTERVALS.map((interval) => ({
+    value: addInterval(today, interval),
+    label: t(`interval.${interval.unit}`, { count: interval.count }),
+  }));
+  return (
+    <TitledSection title={t("editor.quickDates")}>
+      <ChipGroup
+        label={t("editor.quickDates")}
+        choices={choices}
+        value={value}
+        onChange={onChange}
+      />
+      <ListCard>
+        <DateTimeRow
+          mode="date"
+          title={t("editor.openOn")}
+          value={value}
+          minDate={addDays(today, 1)}
+          onChange={onChange}
+        />
+      </ListCard>
+      <FieldError message={error} />
+    </TitledSection>
+  );
+}

@@ -1,0 +1,102 @@
+import { seedRoutine } from "@/dev/seed-habits";
+import { createSignedInDevice, TODAY } from "@/tests/test-device";
+
+import {
+  addInterval,
+  calculateElapsedFraction,
+  createLetterPreview,
+  getSealedPeriod,
+  groupCapsules,
+  measureInterval,
+  restoreDraft,
+  summarizeSealedPeriod,
+  type TimeCapsule,
+} from "./capsules";
+
+function buildCapsule(openOn: string, fields: Partial<TimeCapsule> = {}): TimeCapsule {
+  const createdAt = "2027-01-01T03:00:00Z";
+  const defaults = { body: null, opened: false, createdAt, updatedAt: createdAt, deletedAt: null };
+  return { ...defaults, id: openOn, openOn, ...fields };
+}
+
+test.each([
+  ["2027-12-28", 1, "week", "2028-01-04"],
+  ["2027-01-22", 6, "month", "2027-07-22"],
+  ["2027-01-31", 1, "month", "2027-02-28"],
+  ["2028-02-29", 1, "year", "2029-02-28"],
+] as const)("%s plus %d %s is %s", (date, count, unit, expected) => {
+  expect(addInterval(date, { unit, count })).toBe(expected);
+});
+
+test.each([
+  ["2027-01-22", 1, "day"],
+  ["2027-01-16", 6, "day"],
+  ["2027-01-15", 1, "week"],
+  ["2026-12-23", 4, "week"],
+  ["2026-12-22", 1, "month"],
+  ["2026-01-23", 11, "month"],
+  ["2022-01-22", 5, "year"],
+])("the interval from %s to 2027-01-22 is %d %s", (startDate, count, unit) => {
+  expect(measureInterval(startDate, "2027-01-22")).toEqual({ unit, count });
+});
+
+describe("groupCapsules", () => {
+  test("makes a capsule ready on openOn and not before", () => {
+    const due = buildCapsule(TODAY);
+    const tomorrow = buildCapsule("2027-01-23");
+
+    expect(groupCapsules({ due, tomorrow }, TODAY)).toEqual({
+      ready: [due],
+      sealed: [tomorrow],
+      opened: [],
+    });
+  });
+
+  test("lists the nearest sealed capsule first", () => {
+    const april = buildCapsule("2027-04-01");
+    const march = buildCapsule("2027-03-01");
+
+    expect(groupCapsules({ april, march }, TODAY).sealed).toEqual([march, april]);
+  });
+
+  test("lists the latest opened capsule first", () => {
+    const earlier = buildCapsule("2027-01-02", { opened: true });
+    const later = buildCapsule("2027-01-09", { opened: true });
+
+    expect(groupCapsules({ earlier, later }, TODAY).opened).toEqual([later, earlier]);
+  });
+});
+
+test("a draft whose date has arrived keeps its body and gets the default date", () => {
+  expect(restoreDraft({ body: "Hello", openOn: TODAY }, TODAY)).toEqual({
+    body: "Hello",
+    openOn: "2027-02-22",
+  });
+});
+
+test("the written date is in the profile's time zone", () => {
+  expect(getSealedPeriod(buildCapsule(TODAY), "America/New_York").writtenOn).toBe("2026-12-31");
+});
+
+test.each([
+  ["2027-01-21", "2027-01-25", 0.25],
+  [TODAY, TODAY, 0],
+])("the elapsed fraction from %s to %s is %d", (writtenOn, openOn, expected) => {
+  expect(calculateElapsedFraction({ writtenOn, openOn }, TODAY)).toBe(expected);
+});
+
+test("a preview joins the letter's lines", () => {
+  expect(createLetterPreview("Dear me,\n\nWell done.\n")).toBe("Dear me, Well done.");
+});
+
+test("the summary counts the completions from the written date through openOn", async () => {
+  const { store } = await createSignedInDevice();
+  seedRoutine(store, { tasks: ["Stretch"], historyDayCount: 40 });
+  const period = { writtenOn: "2026-12-30", openOn: "2027-01-02" };
+
+  expect(summarizeSealedPeriod(period, store.getState().completions)).toEqual({
+    dayCount: 3,
+    completionCount: 4,
+    xp: 40,
+  });
+});
