@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/components/shell/fallback-screens";
+export { SettingsScreen as default } from "@/components/settings/settings-screen";

@@ -1,0 +1,20 @@
+import { useAccount } from "@/contexts/account-context";
+import { useServices } from "@/contexts/services-context";
+import { useSession } from "@/contexts/session-context";
+import { BACKGROUND_PHOTO } from "@/stores/device-settings";
+import type { SignOutReason } from "@/sync/session";
+
+/**
+ * Also deletes the background photo, which is a file outside the account's storage.
+ * `useNotificationScheduler` cancels the notifications, however a session ends.
+ */
+export function useSignOut(): (reason?: SignOutReason) => Promise<void> {
+  const { photos } = useServices();
+  const session = useSession();
+  const { deviceValues } = useAccount();
+  return async (reason) => {
+    const photoName = deviceValues.getValue(BACKGROUND_PHOTO);
+    await session.signOut(reason);
+    if (photoName) photos.deletePhoto(photoName);
+  };
+}

@@ -1,0 +1,19 @@
+import { useTranslation } from "react-i18next";
+
+import { useAccountState } from "@/contexts/account-context";
+import { MINUTE_MS } from "@/domain/dates";
+import { roundDuration } from "@/domain/durations";
+import { useSyncStatus } from "@/hooks/use-sync-status";
+
+export function useSyncSummary(): string {
+  const { t } = useTranslation("settings", { keyPrefix: "sync" });
+  const failure = useSyncStatus("failure");
+  const lastSyncedAt = useSyncStatus("lastSyncedAt");
+  const now = useAccountState((state) => state.minuteTimestamp);
+
+  if (failure) return t(failure);
+  if (lastSyncedAt === null) return t("syncing");
+  if (now - lastSyncedAt < MINUTE_MS) return t("justNow");
+  const { unit, count } = roundDuration(now - lastSyncedAt);
+  return t(unit, { count });
+}
