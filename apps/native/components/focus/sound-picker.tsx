@@ -46,7 +46,13 @@ export function SoundPicker(): ReactNode {
             className="min-h-[84px] flex-1 items-center justify-center gap-1.5 p-0"
           >
             <Icon name={SOUNDS[sound].icon} color={SOUNDS[sound].color} size={28} />
-            <Text variant="caption" weight="bold" numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="caption"
+              weight="bold"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              className="text-[12px] leading-[18px]"
+            >
               {t(`sounds.${sound}`)}
             </Text>
           </OptionCard>

@@ -49,10 +49,7 @@ export function TimerDial({ timer, onSkipBreak }: Props): ReactNode {
       <Text aria-live="polite" variant="overline" color="muted" maxFontSizeMultiplier={1.2}>
         {overline}
       </Text>
-      <Countdown
-        remainingMs={timer?.remainingMs ?? workMin * MINUTE_MS}
-        fontSize={diameter * 0.215}
-      />
+      <Countdown remainingMs={timer?.remainingMs ?? workMin * MINUTE_MS} diameter={diameter} />
       {isBreak ? (
         <Button
           variant="text"
@@ -79,16 +76,17 @@ function DialHint({ text }: { text: string }): ReactNode {
 /** The font has no tabular digits, so each character gets a cell of fixed width. */
 function Countdown({
   remainingMs,
-  fontSize,
+  diameter,
 }: {
   remainingMs: number;
-  fontSize: number;
+  diameter: number;
 }): ReactNode {
   const { t } = useTranslation("focus");
   const secondCount = Math.ceil(remainingMs / 1_000);
   const time = [Math.floor(secondCount / 60), secondCount % 60]
     .map((part) => String(part).padStart(2, "0"))
     .join(":");
+  const fontSize = (1.08 * diameter) / time.length;
   return (
     <View accessible role="timer" aria-label={t("dial.remaining", { time })} className="flex-row">
       {Array.from(time, (character, index) => (
@@ -100,7 +98,7 @@ function Countdown({
           style={{
             fontSize,
             lineHeight: fontSize * 1.2,
-            width: fontSize * (character === ":" ? 0.28 : 0.68),
+            width: fontSize * (character === ":" ? 0.28 : 0.66),
           }}
         >
           {character}
