@@ -9,6 +9,8 @@ import { getButton, getCheckbox, openTab, resumeApp, signIn } from "../support/a
 import { captureScreen, LONGEST_TITLE, SMALL_VIEWPORT } from "../support/capture";
 import { test } from "../support/fixtures";
 
+const CONFETTI_MS = 2_000;
+
 async function seedStreaks({ store, sync }: TestAccount) {
   seedRoutine(store, { tasks: ["Water", "Make the bed", "Stretch", "Plan"], historyDayCount: 23 });
   seedRoutine(store, {
@@ -45,6 +47,7 @@ async function captureOverlay(page: Page, buttonName: RegExp, name: string) {
 
 async function captureCelebration(page: Page, name: string) {
   await getButton(page, "Keep going").waitFor();
+  await page.waitForTimeout(CONFETTI_MS);
   await captureScreen(page, `progress/celebration-${name}`);
   await getButton(page, "Keep going").click();
 }

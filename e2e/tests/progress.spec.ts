@@ -43,10 +43,7 @@ test("an achievement earned offline on two devices unlocks once", async ({
       await openTab(page, "Progress");
       await expect(getButton(page, "First task, unlocked")).toBeVisible();
     }
-    await account.sync();
-    expect(Object.values(account.store.getState().userAchievements)).toMatchObject([
-      { code: "first_task" },
-    ]);
+    expect(await account.fetchRows("userAchievements")).toMatchObject([{ code: "first_task" }]);
   });
 
   await test.step("the next celebration, after a restart, does not repeat it", async () => {
@@ -58,4 +55,21 @@ test("an achievement earned offline on two devices unlocks once", async ({
       await expect(getCelebration(page)).not.toContainText("First task");
     }
   });
+});
+
+test("Done on a reminder completes its task", async ({ page, createAccount, server }) => {
+  await server.setClock("2027-01-22T10:00:00Z");
+  const account = await createAccount();
+  const { tasks } = seedRoutine(account.store, {
+    tasks: [{ title: "Read", reminderTime: "18:00" }],
+  });
+  await account.sync();
+  await signIn(page, account.name);
+
+  await getButton(page, "Dev panel").click();
+  await getButton(page, "Done").first().click();
+
+  await expect
+    .poll(() => account.fetchRows("completions"))
+    .toMatchObject([{ taskId: tasks[0].id, date: "2027-01-22", status: "done" }]);
 });

@@ -4,7 +4,7 @@ export type Achievement = Schemas["AchievementProgress"];
 
 /**
  * Marks the synced unlocks in `catalogue`, which may be an older cached copy. Unlocked achievements
- * come first, in catalogue order, and then the others, nearest to unlocking first.
+ * come first, and then the others, nearest to unlocking first.
  */
 export function mergeAchievements(
   catalogue: readonly Achievement[],
@@ -17,7 +17,7 @@ export function mergeAchievements(
         ? { ...achievement, progress: achievement.target, unlockedAt: unlock.unlockedAt }
         : achievement;
     })
-    .sort((a, b) => getAchievementFraction(b) - getAchievementFraction(a));
+    .sort((a, b) => getAchievementFraction(b) - getAchievementFraction(a) || a.target - b.target);
 }
 
 export function getAchievementFraction({ progress, target }: Achievement): number {

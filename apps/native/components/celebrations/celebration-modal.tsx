@@ -41,7 +41,7 @@ export function CelebrationModal({ milestone, otherMilestones }: Props): ReactNo
       <ModalScreen>
         <DawnBackdrop />
         <ScrollBody footer={<Button label={t("celebration.continue")} onPress={closeOverlay} />}>
-          <View className="grow items-center justify-center gap-5 pt-5">
+          <View className="grow items-center justify-center gap-5 pt-8">
             <MedalEntrance medal={medal} />
             <View className="items-center gap-2">
               <Text variant="overline" className="text-center">
@@ -73,7 +73,7 @@ function MedalEntrance({ medal }: { medal: MedalDesign }): ReactNode {
 
   return (
     <View style={{ marginBottom: size / 7 }}>
-      <Confetti />
+      <Confetti radius={size * 1.15} />
       <Glow size={size * 2.1}>
         <Animated.View style={animatedStyle}>
           <Medal {...medal} size={size} />

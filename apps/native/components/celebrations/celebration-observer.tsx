@@ -23,16 +23,17 @@ export function CelebrationObserver(): null {
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
   const hasSynced = useAccountState((state) => state.hasSynced);
   const catalogue = useAchievementCatalogue().data?.achievements;
-  const [record, setRecord] = useDeviceValue(CELEBRATION_RECORD);
+  const [storedRecord, setRecord] = useDeviceValue(CELEBRATION_RECORD);
 
   useEffect(() => {
-    if (hasSynced && !record) {
+    if (hasSynced && !storedRecord) {
       deviceValues.setValue(CELEBRATION_RECORD, createCelebrationRecord(store.getState()));
     }
-  }, [deviceValues, hasSynced, record, store]);
+  }, [deviceValues, hasSynced, storedRecord, store]);
 
   const celebrateNewMilestones = useEffectEvent(() => {
     const state = store.getState();
+    const record = deviceValues.getValue(CELEBRATION_RECORD);
     if (!record || state.areStreaksSuspended) return;
 
     // Achievements wait for a complete sync, because an import unlocks them over several.

@@ -9,6 +9,8 @@ import { pressButton, pressControl } from "@/tests/interactions";
 import { advanceTimers, renderApp } from "@/tests/render-app";
 import { createDevice, createSignedInDevice, TODAY } from "@/tests/test-device";
 
+const SETTLE_MS = 800;
+
 /** Opens Today with one task, "Stretch", done on each of the previous `streakDayCount` days. */
 async function renderStreak(streakDayCount: number, seed = {}) {
   const device = await createSignedInDevice();
@@ -24,15 +26,15 @@ async function toggleTask() {
   await pressControl("checkbox", "Stretch");
 }
 
-/** Waits past every delay, and returns the title of the celebration on screen, if any. */
+/** Waits past the idle delay, and returns the title of the celebration on screen, if any. */
 async function findCelebrationTitle() {
-  await advanceTimers(5_000);
+  await advanceTimers(SETTLE_MS);
   const isOpen = screen.queryByRole("button", { name: "Keep going" }) !== null;
   return isOpen ? screen.getByRole("heading").props.children : null;
 }
 
 async function dismissCelebration() {
-  await advanceTimers(5_000);
+  await advanceTimers(SETTLE_MS);
   await pressButton("Keep going");
 }
 
@@ -50,6 +52,7 @@ describe("A level", () => {
     device.backend.stubRoute("POST /sync/push", () => new Promise(() => {}));
 
     await toggleTask();
+    await advanceTimers(4_000);
 
     expect(await findCelebrationTitle()).toBe("Level 1");
   });
@@ -104,7 +107,7 @@ describe("Nothing is celebrated twice", () => {
     await dismissCelebration();
 
     await toggleTask();
-    await advanceTimers(5_000);
+    await advanceTimers(SETTLE_MS);
     await toggleTask();
 
     expect(await findCelebrationTitle()).toBeNull();

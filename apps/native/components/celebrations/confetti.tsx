@@ -14,10 +14,10 @@ import { usePalette } from "@/contexts/palette-context";
 const COLORS = ["morning", "daily", "weekly", "success", "accent", "streak", "night"] as const;
 const PIECES_PER_COLOR = 10;
 const START_DELAY_MS = 180;
-const DURATION_MS = 3_200;
-// Half the width of the burst, and its reach above and below its origin.
-const SPREAD = { horizontal: 205, up: 235, down: 100 };
-const FALL_DISTANCE = 620;
+const DURATION_MS = 2_400;
+// Multiples of the radius. The burst is shallow below its origin, to keep the text clear.
+const VERTICAL_REACH = { up: 0.95, down: 0.42 };
+const FALL_FACTOR = 3;
 
 /** Returns a fraction from 0 to 1. Multiples of a prime's root spread evenly and look random. */
 function getScatter(index: number, prime: number): number {
@@ -28,7 +28,7 @@ function getScatter(index: number, prime: number): number {
  * Bursts once from the centre of its parent. Half of the pieces fall away and half stay, so with
  * reduced motion it is a still picture.
  */
-export function Confetti(): ReactNode {
+export function Confetti({ radius }: { radius: number }): ReactNode {
   const palette = usePalette();
   const progress = useSharedValue(0);
   useEffect(() => {
@@ -40,19 +40,26 @@ export function Confetti(): ReactNode {
   return (
     <View aria-hidden className="absolute top-1/2 left-1/2" style={{ pointerEvents: "none" }}>
       {pieceColors.map((color, index) => (
-        <ConfettiPiece key={index} index={index} color={color} progress={progress} />
+        <ConfettiPiece
+          key={index}
+          index={index}
+          color={color}
+          radius={radius}
+          progress={progress}
+        />
       ))}
     </View>
   );
 }
 
-type PieceProps = { index: number; color: string; progress: SharedValue<number> };
+type PieceProps = { index: number; color: string; radius: number; progress: SharedValue<number> };
 
-function ConfettiPiece({ index, color, progress }: PieceProps): ReactNode {
+function ConfettiPiece({ index, color, radius, progress }: PieceProps): ReactNode {
   const angle = 2 * Math.PI * getScatter(index, 2);
-  const distance = 0.6 + 0.4 * getScatter(index, 3);
-  const x = Math.cos(angle) * distance * SPREAD.horizontal;
-  const y = Math.sin(angle) * distance * (angle > Math.PI ? SPREAD.up : SPREAD.down);
+  const distance = radius * (0.6 + 0.4 * getScatter(index, 3));
+  const x = Math.cos(angle) * distance;
+  const y =
+    Math.sin(angle) * distance * (angle > Math.PI ? VERTICAL_REACH.up : VERTICAL_REACH.down);
   const spinDegrees = 1_400 * (getScatter(index, 7) - 0.5);
   const isFalling = index % 2 === 0;
 
@@ -61,10 +68,10 @@ function ConfettiPiece({ index, color, progress }: PieceProps): ReactNode {
     const burst = 1 - (1 - time) ** 12;
     const fall = isFalling ? time ** 2 : 0;
     return {
-      opacity: 1 - fall ** 2,
+      opacity: 1 - fall,
       transform: [
         { translateX: x * burst },
-        { translateY: y * burst + FALL_DISTANCE * distance * fall },
+        { translateY: y * burst + FALL_FACTOR * distance * fall },
         { rotate: `${spinDegrees * (1 - (1 - time) ** 3)}deg` },
         { scale: burst },
       ],

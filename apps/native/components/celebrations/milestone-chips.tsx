@@ -42,7 +42,7 @@ function MilestoneChip({ milestone }: { milestone: Milestone }): ReactNode {
   const { title, medal } = useMilestoneDescription(milestone);
   return (
     <View className={`${CHIP_CLASS_NAME} pr-3.5 pl-2`}>
-      <Medal {...medal} size={28} />
+      <Medal gradient={medal.gradient} emblem={medal.emblem} size={28} />
       <Text variant="caption" weight="bold" numberOfLines={1} className="shrink">
         {joinDetails([title, milestone.kind === "streak" && milestone.routine.name])}
       </Text>

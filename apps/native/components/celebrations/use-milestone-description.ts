@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { getMedalDesign, type MedalDesign } from "@/components/progress/medal";
 import { useAccountState } from "@/contexts/account-context";
 import type { Milestone } from "@/domain/milestones";
+import { calculateLevelProgress } from "@/domain/xp";
 
 type MilestoneDescription = {
   overline: string;
@@ -27,15 +28,17 @@ export function useMilestoneDescription(milestone: Milestone): MilestoneDescript
           dayCount: milestone.value,
           routine: milestone.routine.name,
         }),
-        medal: getMedalDesign("streak"),
+        medal: getMedalDesign({ metric: "streak", target: milestone.value }),
       };
-    case "level":
+    case "level": {
+      const { level, earnedXp, requiredXp } = calculateLevelProgress(totalXp);
       return {
         overline,
         title: t("common:level", { level: milestone.value }),
-        message: t("celebration.levelMessage", { xp: totalXp }),
+        message: t("celebration.levelMessage", { totalXp, nextLevel: level + 1, remainingXp: requiredXp - earnedXp }),
         medal: { gradient: "ember", emblem: milestone.value },
       };
+    }
     case "achievement": {
       const { title, metric, target, rule } = milestone.achievement;
       const messageKey = metric === "completions" && target === 1 ? "firstCompletion" : metric;
@@ -43,7 +46,7 @@ export function useMilestoneDescription(milestone: Milestone): MilestoneDescript
         overline,
         title,
         message: t(`celebration.achievementMessages.${messageKey}`, { defaultValue: rule }),
-        medal: getMedalDesign(metric),
+        medal: getMedalDesign(milestone.achievement),
       };
     }
   }

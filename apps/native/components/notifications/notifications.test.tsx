@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import { createFakePush, type FakePush } from "@/dev/fakes/fake-push";
 import { seedRoutine } from "@/dev/seed-habits";
@@ -338,6 +339,16 @@ describe("Responses", () => {
     await runAction(() => push.emitResponse({ action: "open", url: "/progress" }));
 
     expect(screen.getByRole("heading", { name: "Progress" })).toBeOnTheScreen();
+  });
+
+  test("a tap leaves a pushed screen and does not stack the tabs over it", async () => {
+    const { push, task } = await renderReminder();
+    await runAction(() => router.push(`/tasks/${task.id}`));
+
+    await runAction(() => push.emitResponse({ action: "open", url: "/progress" }));
+
+    expect(screen.getByRole("heading", { name: "Progress" })).toBeOnTheScreen();
+    expect(router.canDismiss()).toBe(false);
   });
 
   test("a tap that launches the app opens the notification's screen", async () => {

@@ -34,7 +34,7 @@ export function AchievementGridSkeleton(): ReactNode {
       {Array.from({ length: SKELETON_CELL_COUNT }, (_, index) => (
         <View key={index} className={CELL_CLASS_NAME}>
           <Skeleton variant="pulse" className="size-16 rounded-full" />
-          <Skeleton variant="pulse" className="my-1 h-2.5 w-3/5 rounded-full" />
+          <Skeleton variant="pulse" className="my-1 h-2.5 w-16 rounded-full" />
         </View>
       ))}
     </Card>
@@ -44,7 +44,7 @@ export function AchievementGridSkeleton(): ReactNode {
 function AchievementCell({ achievement }: { achievement: Achievement }): ReactNode {
   const { t } = useTranslation("progress", { keyPrefix: "achievements" });
   const openOverlay = useOpenOverlay();
-  const { title, metric, progress, target } = achievement;
+  const { title, progress, target } = achievement;
   const isLocked = achievement.unlockedAt === null;
   return (
     <Touchable
@@ -52,7 +52,7 @@ function AchievementCell({ achievement }: { achievement: Achievement }): ReactNo
       onPress={() => openOverlay(<AchievementSheet achievement={achievement} />)}
       className={CELL_CLASS_NAME}
     >
-      <Medal {...getMedalDesign(metric)} size={64} isLocked={isLocked} />
+      <Medal {...getMedalDesign(achievement)} size={64} isLocked={isLocked} />
       <Text
         variant="caption"
         weight="bold"

@@ -12,7 +12,7 @@ import { mergeAchievements } from "@/domain/achievements";
 import { useSyncStatus } from "@/hooks/use-sync-status";
 
 import { AchievementGrid, AchievementGridSkeleton } from "./achievement-grid";
-import { getMedalDesign, Medal } from "./medal";
+import { Medal } from "./medal";
 import { useAchievementCatalogue } from "./use-achievement-catalogue";
 
 export function AchievementSection(): ReactNode {
@@ -41,7 +41,7 @@ export function AchievementSection(): ReactNode {
     <TitledSection title={t("achievements.title")}>
       {error ? (
         <Card className="items-center gap-3 py-6">
-          <Medal {...getMedalDesign("challenges")} size={64} isLocked />
+          <Medal gradient="gold" emblem="trophy" size={64} isLocked />
           <Text color="muted" className="text-center">
             {t(isConnectionError(error) ? "achievements.offline" : "achievements.failed")}
           </Text>

@@ -19,7 +19,7 @@ export function AchievementSheet({ achievement }: { achievement: Achievement }):
   return (
     <Sheet title={achievement.title}>
       <Card tone={isLocked ? "plain" : "accent"} className="items-center gap-4 py-7">
-        <Medal {...getMedalDesign(achievement.metric)} size={132} isLocked={isLocked} />
+        <Medal {...getMedalDesign(achievement)} size={132} isLocked={isLocked} />
         <Text variant="section" className="text-center">
           {achievement.rule}
         </Text>

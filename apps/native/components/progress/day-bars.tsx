@@ -12,7 +12,7 @@ import type { ColorName } from "@/theme/palette";
 const BAR_SHAPES = {
   complete: { height: 20, isHollow: false, opacity: 1 },
   open: { height: 20, isHollow: true, opacity: 0.6 },
-  rest: { height: 13, isHollow: false, opacity: 1 },
+  rest: { height: 13, isHollow: false, opacity: 0.6 },
   paused: { height: 13, isHollow: true, opacity: 1 },
   missed: { height: 7, isHollow: false, opacity: 1 },
   notDue: { height: 3, isHollow: false, opacity: 0.4 },

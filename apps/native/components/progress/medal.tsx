@@ -6,6 +6,7 @@ import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { usePalette } from "@/contexts/palette-context";
 import type { Achievement } from "@/domain/achievements";
+import type { ColorName } from "@/theme/palette";
 
 const GRADIENTS = {
   ember: ["#ffb14a", "#f0386b"],
@@ -16,8 +17,8 @@ const GRADIENTS = {
   rose: ["#ff8fbf", "#cc1460"],
 } as const;
 
-/** A medal shows an icon or a number. */
-export type MedalDesign = { gradient: keyof typeof GRADIENTS; emblem: IconName | number };
+/** `tier` is a number on the lower edge, which tells the medals of one metric apart. */
+export type MedalDesign = { gradient: keyof typeof GRADIENTS; emblem: IconName | number; tier?: number };
 
 const DESIGN_BY_METRIC: Record<Achievement["metric"], MedalDesign> = {
   completions: { gradient: "mint", emblem: "checkmark-done" },
@@ -35,13 +36,15 @@ const OUTER_POINTS = "50,6 88,28 88,72 50,94 12,72 12,28";
 const INNER_POINTS = "50,12 83,31 83,69 50,88 17,69 17,31";
 
 /** A `metric` from a newer server gets the star. */
-export function getMedalDesign(metric: Achievement["metric"]): MedalDesign {
-  return DESIGN_BY_METRIC[metric] ?? DESIGN_BY_METRIC.level;
+export function getMedalDesign({ metric, target }: Pick<Achievement, "metric" | "target">): MedalDesign {
+  const design = DESIGN_BY_METRIC[metric] ?? DESIGN_BY_METRIC.level;
+  return target > 1 ? { ...design, tier: target } : design;
 }
 
 export function Medal({
   gradient,
   emblem,
+  tier,
   size,
   isLocked,
 }: MedalDesign & { size: number; isLocked?: boolean }): ReactNode {
@@ -76,18 +79,34 @@ export function Medal({
       </Svg>
       <View className="absolute inset-0 items-center justify-center">
         {typeof emblem === "number" ? (
-          <Text
-            weight="extrabold"
-            color={color}
-            allowFontScaling={false}
-            style={{ fontSize: size * 0.38, lineHeight: size * 0.48 }}
-          >
-            {emblem}
-          </Text>
+          <MedalNumber value={emblem} fontSize={size * 0.38} color={color} />
         ) : (
           <Icon name={emblem} color={color} size={size * 0.42} />
         )}
       </View>
+      {tier !== undefined && (
+        <View
+          className="absolute bottom-0 self-center rounded-full"
+          style={{
+            backgroundColor: isLocked ? palette.surface : palette.white,
+            borderColor: isLocked ? palette.border : GRADIENTS[gradient][1],
+            borderWidth: size / 42,
+            paddingHorizontal: size * 0.09,
+          }}
+        >
+          <MedalNumber value={tier} fontSize={size * 0.16} color={isLocked ? "muted" : "onWhite"} />
+        </View>
+      )}
     </View>
+  );
+}
+
+type NumberProps = { value: number; fontSize: number; color: ColorName };
+
+function MedalNumber({ value, fontSize, color }: NumberProps): ReactNode {
+  return (
+    <Text weight="extrabold" color={color} allowFontScaling={false} style={{ fontSize, lineHeight: fontSize * 1.3 }}>
+      {value}
+    </Text>
   );
 }

@@ -100,8 +100,8 @@ describe("Achievements", () => {
       "First task, unlocked",
       "7-day streak, locked, 5 of 7",
       "50 tasks, locked, 12 of 50",
-      "Level 5, locked, 0 of 5",
       "First friend, locked, 0 of 1",
+      "Level 5, locked, 0 of 5",
     ]);
   });
 
