@@ -31,6 +31,7 @@ class CoachContext:
     local_now: datetime
     history: HabitHistory
     goals: list[GoalRow]
+    total_xp: int
     # The local time, as HH:MM, at which a task is usually completed, by task id.
     usual_times: dict[UUID, str]
     recent_turns: list[ChatTurn]

@@ -50,6 +50,7 @@ async def fetch_coach_context(rows: UserRows) -> CoachContext:
         local_now=rows.now.astimezone(ZoneInfo(rows.profile.timezone)),
         history=histories[rows.user_id],
         goals=[goal for goal in goals if not goal.archived and goal.deleted_at is None],
+        total_xp=rows.profile.xp,
         usual_times=await _fetch_usual_times(rows),
         recent_turns=await _fetch_recent_turns(rows),
     )

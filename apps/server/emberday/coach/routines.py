@@ -30,11 +30,13 @@ class RoutineChoice(NamedTuple):
 
 
 def choose_routine(context: CoachContext, recurrence: Recurrence, task_title: str) -> RoutineChoice:
-    """Return the first routine that has `recurrence`, or a new one."""
+    """Return the first routine with `recurrence`, or a new one, named `task_title` if weekly."""
     new_routine = define_routine(recurrence)
+    if new_routine.kind == "weekly":
+        new_routine = new_routine.model_copy(update={"name": task_title})
     if new_routine.rest_days_per_week:
         # Tasks in one routine must be done on the same days, so a flexible task gets its own.
-        return RoutineChoice(uuid4(), new_routine.model_copy(update={"name": task_title}))
+        return RoutineChoice(uuid4(), new_routine)
     for routine in context.routines.values():
         if _has_same_schedule(routine, new_routine):
             return RoutineChoice(routine.id)

@@ -26,6 +26,7 @@ def create_context(routines=(), tasks=(), statuses=(), **fields):
         "local_now": NOW,
         "history": HabitHistory(TODAY, list(routines), list(tasks), statuses=dict(statuses)),
         "goals": [],
+        "total_xp": 0,
         "usual_times": {},
         "recent_turns": [],
     }

@@ -59,10 +59,52 @@ async def send_turns(context, *texts):
         ("what do I have on sunday", "- **Sunday reset**: Do the laundry and Plan the week"),
         ("what's my best habit", "done 14 of 14 times"),
         ("how is keep moving going", "**95%** of the tasks in **Keep moving**"),
+        ("how was last week", "Last week you completed 57 of 58 tasks"),
+        ("how did I do this week", "This week so far you completed 32 of 32 tasks"),
+        ("why do I keep failing", "one task: **Walk after lunch** accounts for 2 of them"),
+        ("why do I keep failing", "2 fell on Fridays"),
+        ("motivate me", "today to take **Slow start** to 15 days"),
     ],
 )
 async def test_reply_states_the_users_figures(text, expected):
     assert expected in (await send_turns(CONTEXT, text)).text
+
+
+async def test_level_reply_states_the_xp_to_the_next_level():
+    reply = await send_turns(replace(CONTEXT, total_xp=1240), "how many xp until next level")
+
+    assert "**level 4** with 1,240 XP. Level 5 is **260 XP** away" in reply.text
+
+
+async def test_misses_in_every_routine_are_explained_by_the_length_of_the_list():
+    context = create_sample_context(last_done_date=TODAY - timedelta(days=5))
+
+    assert "spread over your list" in (await send_turns(context, "why do I keep failing")).text
+
+
+async def test_history_lists_the_undone_tasks():
+    reply = await send_turns(CONTEXT, "what did I miss last friday")
+
+    assert reply.text.endswith("Not checked off on Friday:\n\n- **Keep moving**: Walk after lunch")
+
+
+@pytest.mark.parametrize("text", ["gym mon wed fri at 6am", "gym twice a week"])
+async def test_new_weekly_routine_is_named_after_its_task(text):
+    [action] = (await send_turns(CONTEXT, text)).actions
+
+    assert action.new_routine.name == "Gym"
+
+
+async def test_lapse_does_not_complete_a_habit_to_avoid():
+    assert (await send_turns(create_context_with_tasks("No sugar"), "ate some sugar")).actions == []
+
+
+async def test_command_completes_a_habit_to_avoid():
+    context = create_context_with_tasks("No sugar")
+
+    [action] = (await send_turns(context, "mark no sugar as done")).actions
+
+    assert (action.type, action.task_id) == ("complete_task", get_named_id("No sugar"))
 
 
 async def test_advice_moves_a_reminder_to_the_usual_time():
@@ -174,7 +216,8 @@ async def test_report_is_the_draft():
 PHRASES = (
     "add|remind me|move|rename|change|did|not|to|my|walk|stretch|it|and|but|,|?|“|”|every|at|7|"
     "99:99|night|routine|sunday|weekdays|weekends|except|twice a week|yesterday|tomorrow|all|"
-    "streak|goal|what's left|help|how am I doing|worst day|what did I do|give up|best habit"
+    "streak|goal|what's left|help|how am I doing|worst day|what did I do|give up|best habit|"
+    "last week|this week|why do I|motivate|xp|an hour later|quarter to|should be|call the|task"
 )
 
 

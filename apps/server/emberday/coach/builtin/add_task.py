@@ -25,9 +25,9 @@ from emberday.habits.schemas import DisplayGroup
 
 MORNING_END_TIME = "11:00"
 NIGHT_START_TIME = "20:00"
+MAX_IMPLICIT_TITLE_WORD_COUNT = 7
 
-# "Put" also begins titles, as in "put the bins out".
-_PUT_VERB = "put(?= .* my .*(?:routine|list))"
+_PUT_VERB = f"{vocabulary.PUT_VERB}(?= .* my .*(?:routine|list))"
 _COMMAND_VERB = (
     f"^(?:(?P<remind>{vocabulary.REMIND_VERB})|{vocabulary.ADD_VERB}"
     f"|(?P<only_if_new>{vocabulary.START_VERB}|{_PUT_VERB}))"
@@ -56,7 +56,8 @@ def answer_implicit_add(context: CoachContext, words: Words) -> Reply | None:
     request = trim_request(words)
     schedule, title_words = _parse_request(context, request)
     is_sentence = (
-        title_words.starts_with(vocabulary.QUESTION_OPENING)
+        len(title_words) > MAX_IMPLICIT_TITLE_WORD_COUNT
+        or title_words.starts_with(f"{vocabulary.QUESTION_OPENING}|{vocabulary.LIGHT_PAST_VERB}")
         or title_words.contains(vocabulary.SENTENCE_MARKER)
         or any(is_past_form(value) for value in title_words[:1].values)
     )
@@ -74,7 +75,9 @@ def _parse_request(context: CoachContext, request: Words) -> tuple[Schedule, Wor
         schedule, _ = extract_schedule(context, before + after)
         return schedule, request[len(before) : len(request) - len(after)]
     schedule, remainder = extract_schedule(context, request)
-    title_words = remainder.remove_prefix(vocabulary.TITLE_PREFIX)
+    title_words, _, _ = remainder.remove_prefix(vocabulary.TITLE_PREFIX).partition(
+        vocabulary.REASON
+    )
     return schedule, title_words.remove_suffix(f"{vocabulary.CLOSING}|{vocabulary.TITLE_SUFFIX}")
 
 

@@ -1,11 +1,11 @@
-"""Advice on weak points, weekdays, single tasks and low motivation."""
+"""Advice on weak points, weekdays, routines and single tasks."""
 
 from functools import partial
 
 from emberday.coach.actions import COMPLETABLE_DAY_COUNT
 from emberday.coach.builtin import statistics, topics, vocabulary
 from emberday.coach.builtin.clarification import resolve_task
-from emberday.coach.builtin.matching import match_routines, match_tasks
+from emberday.coach.builtin.matching import list_mentioned_tasks, match_routines, match_tasks
 from emberday.coach.builtin.replies import (
     Reply,
     format_time,
@@ -13,13 +13,12 @@ from emberday.coach.builtin.replies import (
     join_sentences,
     render_reply,
 )
-from emberday.coach.builtin.reports import describe_top_streak, report_little_data
+from emberday.coach.builtin.reports import report_little_data
 from emberday.coach.builtin.schedules import extract_weekdays
 from emberday.coach.builtin.statements import Statement, parse_statements
 from emberday.coach.builtin.steps import suggest_improvement, suggest_next_task
 from emberday.coach.builtin.words import Words
 from emberday.coach.context import CoachContext
-from emberday.coach.markdown import format_count
 from emberday.coach.routines import format_weekdays
 from emberday.habits.schemas import ALL_WEEKDAYS, RoutineRow, TaskRow
 from emberday.progress.history import calculate_rate
@@ -46,22 +45,6 @@ def report_strongest_task(context: CoachContext) -> Reply:
     return join_paragraphs(summary, suggest_next_task(context))
 
 
-def encourage_user(context: CoachContext) -> Reply:
-    opening = render_reply(context, "discouraged.opening")
-    if not context.tasks:
-        return join_paragraphs(opening, render_reply(context, "discouraged.first_task"))
-    done_count = calculate_rate(context.past_days).done_count + statistics.count_done_today(context)
-    evidence = render_reply(context, "discouraged.evidence", tasks=format_count(done_count, "task"))
-    summary = join_sentences(
-        opening, evidence if done_count else None, describe_top_streak(context)
-    )
-    undone_tasks = context.list_undone_tasks(context.today)
-    if not undone_tasks:
-        return join_paragraphs(summary, render_reply(context, "step.rest"))
-    task = max(undone_tasks, key=lambda task: context.calculate_task_rate([task]).done_count)
-    return join_paragraphs(summary, render_reply(context, "discouraged.step", task=task))
-
-
 def answer_weekday_question(context: CoachContext, words: Words) -> Reply | None:
     weekdays = extract_weekdays(words)[0].weekdays
     if not weekdays and not words.contains(topics.WORST_DAY):
@@ -74,8 +57,12 @@ def answer_weekday_question(context: CoachContext, words: Words) -> Reply | None
 
 
 def answer_routine_question(context: CoachContext, words: Words) -> Reply | None:
+    # "Morning!" and "good night" do not name a routine.
+    if not words.remove_prefix(topics.PLEASANTRY):
+        return None
     for statement in parse_statements(words, context.today):
-        if routines := match_routines(context, statement.name):
+        subject, _, _ = statement.words.partition("is|are")
+        if routines := match_routines(context, statement.name) or match_routines(context, subject):
             return _advise_on_routine(context, routines[0])
     return None
 
@@ -83,8 +70,12 @@ def answer_routine_question(context: CoachContext, words: Words) -> Reply | None
 def answer_task_statement(context: CoachContext, words: Words) -> Reply | None:
     """Reply to a question, a negation or a plan about a task. It never proposes a completion."""
     for statement in parse_statements(words, context.today):
-        if statement.mood != "done" and match_tasks(context, statement.name):
+        if statement.mood == "done":
+            continue
+        if match_tasks(context, statement.name):
             return resolve_task(context, statement.name, partial(_discuss_task, context, statement))
+        if len(tasks := list_mentioned_tasks(context, statement.name)) == 1:
+            return _discuss_task(context, statement, tasks[0])
     return None
 
 

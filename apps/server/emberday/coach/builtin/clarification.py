@@ -2,7 +2,12 @@
 
 from collections.abc import Callable
 
-from emberday.coach.builtin.matching import list_similar_tasks, match_routines, match_tasks
+from emberday.coach.builtin.matching import (
+    list_mentioned_tasks,
+    list_similar_tasks,
+    match_routines,
+    match_tasks,
+)
 from emberday.coach.builtin.replies import MAX_LISTED_TASK_COUNT, Reply, render_reply
 from emberday.coach.builtin.vocabulary import (
     CANDIDATE_INDEXES,
@@ -11,8 +16,9 @@ from emberday.coach.builtin.vocabulary import (
     PLAN_MARKER,
     PRONOUN,
     QUESTION_OPENING,
+    REMINDER,
 )
-from emberday.coach.builtin.words import Words
+from emberday.coach.builtin.words import Words, parse_words
 from emberday.coach.context import CoachContext
 from emberday.coach.markdown import escape_markdown, format_bold, join_items
 from emberday.habits.schemas import TaskRow
@@ -39,6 +45,18 @@ def resolve_task(context: CoachContext, words: Words, handle_task: TaskHandler) 
     else:
         question = render_reply(context, "clarify.no_match", tasks=list(context.tasks.values()))
     return question.expect_answer(handle_answer)
+
+
+def expand_pronoun(context: CoachContext, command: Words, previous_clause: Words) -> Words:
+    """Replace "it" after the verb of `command` with the one task in `previous_clause`."""
+    verb, pronoun, remainder = command.partition("it")
+    if pronoun is None or len(verb) != 1:
+        return command
+    tasks = list_mentioned_tasks(context, previous_clause)
+    if len(tasks) != 1:
+        return command
+    noun = "reminder" if previous_clause.contains(REMINDER) else "task"
+    return verb + parse_words(f"{tasks[0].title} {noun}") + remainder
 
 
 def _resolve_pronoun(context: CoachContext, words: Words) -> list[TaskRow]:

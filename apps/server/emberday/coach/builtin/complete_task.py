@@ -4,7 +4,7 @@ from collections import defaultdict
 from datetime import date, timedelta
 
 from emberday.coach.actions import COMPLETABLE_DAY_COUNT, MAX_ACTION_COUNT
-from emberday.coach.builtin import vocabulary
+from emberday.coach.builtin import topics, vocabulary
 from emberday.coach.builtin.clarification import resolve_task
 from emberday.coach.builtin.matching import list_similar_tasks, match_routines, match_tasks
 from emberday.coach.builtin.replies import (
@@ -14,7 +14,7 @@ from emberday.coach.builtin.replies import (
     render_reply,
 )
 from emberday.coach.builtin.statements import Statement, is_past_form, parse_statements
-from emberday.coach.builtin.words import Words
+from emberday.coach.builtin.words import Words, parse_words
 from emberday.coach.context import CoachContext
 from emberday.coach.markdown import format_count
 from emberday.coach.schemas import CompleteTaskAction
@@ -26,11 +26,14 @@ LAST_NIGHT_END_HOUR = 4
 
 def answer_completion(context: CoachContext, words: Words) -> Reply | None:
     """Reply if a clause reports a task or a routine that the user has."""
+    # In a discouraged message, "done with" means giving up.
+    if words.contains("done with") and words.contains(topics.DISCOURAGED):
+        return None
     statements = parse_statements(words, context.today)
     actions: list[CompleteTaskAction] = []
     unclear_statements = []
     for statement in statements:
-        if statement.mood != "done":
+        if not _is_completion(context, statement):
             continue
         tasks = match_tasks(context, statement.name)
         if len(tasks) != 1:
@@ -49,10 +52,23 @@ def answer_unclear_completion(context: CoachContext, words: Words) -> Reply | No
     for statement in parse_statements(words, context.today):
         marker = f"{vocabulary.DONE_MARKER}|{vocabulary.COMPLETE_VERB}"
         verbs = Words(tuple(word for word in statement.words.items if _may_be_past(word.value)))
-        is_report = statement.words.contains(marker) or list_similar_tasks(context, verbs)
-        if statement.mood == "done" and is_report:
+        is_report = (
+            statement.words.contains(marker)
+            or list_similar_tasks(context, verbs)
+            or match_tasks(context, statement.name)
+        )
+        if is_report and _is_completion(context, statement):
             return _ask_for_task(context, statement)
     return None
+
+
+def _is_completion(context: CoachContext, statement: Statement) -> bool:
+    """A habit to avoid needs an explicit word, because "had sugar" is a lapse of "No sugar"."""
+    if statement.mood != "done":
+        return False
+    tasks = match_tasks(context, statement.name)
+    is_avoidance = any(parse_words(task.title).starts_with(vocabulary.AVOIDANCE) for task in tasks)
+    return not is_avoidance or statement.words.contains(f"{vocabulary.COMPLETE_VERB}|done")
 
 
 def _may_be_past(word: str) -> bool:
@@ -73,7 +89,11 @@ def _list_group_tasks(
     """Expand "my night routine" or "everything", without the tasks that other clauses name."""
     routines = match_routines(context, statement.name)
     if statement.name.remove_prefix("i|have|with").starts_with(f"{vocabulary.EVERYTHING}$"):
-        routines = list(context.routines.values())
+        routines = [
+            routine
+            for routine in context.routines.values()
+            if statement.day_part in (None, routine.display_group or routine.kind)
+        ]
     excluded_tasks = [
         task
         for other in statements

@@ -5,7 +5,9 @@ from datetime import date, timedelta
 from emberday.coach.builtin.vocabulary import COUNTS, DAY_PARTS, TODAY, YESTERDAY
 from emberday.coach.builtin.words import Words
 from emberday.coach.routines import WEEKDAY_NAMES
+from emberday.habits.schemas import DisplayGroup
 
+_DATE_DAY_PARTS: dict[str, DisplayGroup] = DAY_PARTS | {"tonight": "night"}
 _WEEKDAY_BY_NAME = {name.lower(): weekday for weekday, name in WEEKDAY_NAMES.items()}
 _DATE = (
     "(?P<two_days_ago>(?:the )?day before yesterday)"
@@ -24,6 +26,12 @@ def extract_date(words: Words, today: date) -> tuple[date | None, Words]:
     if match is None:
         return None, words
     return today - timedelta(days=_count_days_ago(match.groupdict(), today)), remainder
+
+
+def find_day_part(words: Words) -> DisplayGroup | None:
+    """Return the day part within a date, as in "this morning" or "last night"."""
+    match = words.search(_DATE)
+    return _DATE_DAY_PARTS.get(match[0].split()[-1]) if match else None
 
 
 def _count_days_ago(groups: dict[str, str], today: date) -> int:

@@ -1,86 +1,85 @@
-"""Parses a request to rename, retime or move a task."""
+"""Parses a request to retime or move a task, or to turn off its reminder."""
 
 from functools import partial
-from typing import NamedTuple
 
 from emberday.coach.actions import build_update_action
 from emberday.coach.builtin import vocabulary
-from emberday.coach.builtin.clarification import resolve_task
+from emberday.coach.builtin.clarification import TaskHandler, resolve_task
 from emberday.coach.builtin.matching import match_tasks
 from emberday.coach.builtin.proposals import ask_destination, parse_destination, propose_schedule
+from emberday.coach.builtin.rename_task import answer_rename_command
 from emberday.coach.builtin.replies import Reply, render_reply
-from emberday.coach.builtin.titles import MAX_TITLE_LENGTH, format_title
+from emberday.coach.builtin.schedules import Schedule
+from emberday.coach.builtin.times import extract_offset, parse_time
 from emberday.coach.builtin.words import Words
 from emberday.coach.context import CoachContext
-from emberday.coach.markdown import format_bold
+from emberday.coach.routines import Recurrence
 from emberday.habits.schemas import TaskRow
 
 MAX_NAME_WORD_COUNT = 16
 
 
-class RenameRequest(NamedTuple):
-    name: Words
-    new_title: str
-
-
 def answer_edit_command(context: CoachContext, words: Words) -> Reply | None:
-    verb, request = words.extract(
-        f"^(?:(?P<rename>{vocabulary.RENAME_VERB})|(?P<remove>{vocabulary.REMOVE_VERB})"
-        f"|(?P<move>{vocabulary.MOVE_VERB})|{vocabulary.EDIT_VERB})"
+    # "Set the walk to done" starts with an edit verb.
+    if words.starts_with(vocabulary.COMPLETE_VERB):
+        return None
+    return (
+        answer_rename_command(context, words)
+        or _answer_reminder_removal(context, words)
+        or _answer_move(context, words)
+        or _answer_preference(context, words)
     )
+
+
+def _answer_reminder_removal(context: CoachContext, words: Words) -> Reply | None:
+    verb, request = words.extract(f"^(?:{vocabulary.REMOVE_VERB}|(?:turn|switch)(?= .* off$))")
+    reminder, name = request.extract(vocabulary.REMINDER)
+    if verb is None or reminder is None:
+        return None
+    return resolve_task(context, name, partial(_remove_reminder, context))
+
+
+def _answer_move(context: CoachContext, words: Words) -> Reply | None:
+    """After a verb of `EDIT_VERB`, reply only if the request names one of the user's tasks."""
+    verb, request = words.extract(f"^(?:(?P<move>{vocabulary.MOVE_VERB})|{vocabulary.EDIT_VERB})")
     if verb is None:
         return None
-    if verb["rename"]:
-        return _answer_rename(context, request)
-    if verb["remove"]:
-        reminder, name = request.extract(vocabulary.REMINDER)
-        return resolve_task(context, name, partial(_remove_reminder, context)) if reminder else None
-    return _answer_move(context, request, verb[0], is_explicit=bool(verb["move"]))
+    name, handle_task = _parse_move(context, request)
+    if handle_task is None and verb[0] == "make":
+        return None
+    if not verb["move"] and not match_tasks(context, name):
+        return None
+    return resolve_task(context, name, handle_task or partial(ask_destination, context))
 
 
-def _answer_move(
-    context: CoachContext, request: Words, verb: str, *, is_explicit: bool
-) -> Reply | None:
-    """Unless `is_explicit`, reply only if the request names one of the user's tasks."""
+def _parse_move(context: CoachContext, request: Words) -> tuple[Words, TaskHandler | None]:
+    """Return the task's name, and the change if `request` states one."""
+    minute_count, name = extract_offset(request)
+    if minute_count is not None:
+        return name, partial(_shift_reminder, context, minute_count=minute_count)
     for index in range(1, min(len(request), MAX_NAME_WORD_COUNT + 1)):
         if schedule := parse_destination(context, request[index:]):
-            name = request[:index]
-            if not (is_explicit or match_tasks(context, name)):
-                return None
-            return resolve_task(
-                context, name, partial(propose_schedule, context, schedule=schedule)
-            )
-    name, _, new_name = request.partition("to")
-    is_rename = verb == "change" and new_name and not request.contains(vocabulary.SCHEDULE_WORD)
-    if is_rename and match_tasks(context, name):
-        return _answer_rename(context, request)
-    name, _, _ = name.partition(vocabulary.RELATIVE_TIME)
-    if is_explicit or (verb != "make" and match_tasks(context, name)):
-        return resolve_task(context, name, partial(ask_destination, context))
-    return None
+            return request[:index], partial(propose_schedule, context, schedule=schedule)
+    name, _, _ = request.partition(f"to|{vocabulary.RELATIVE_TIME}")
+    return name, None
 
 
-def _answer_rename(context: CoachContext, request: Words) -> Reply:
-    readings = [
-        RenameRequest(request[:index], format_title(request[index + 1 :].source))
-        for index, value in enumerate(request.values)
-        if value in ("to", "as")
-    ] or [RenameRequest(request, "")]
-    # Either title may contain "to", so prefer the reading that starts with a whole title.
-    titles = {task.title.casefold() for task in context.tasks.values()}
-    name, title = max(readings, key=lambda reading: reading.name.source.casefold() in titles)
-    return resolve_task(context, name, partial(_propose_title, context, title=title))
+def _answer_preference(context: CoachContext, words: Words) -> Reply | None:
+    name, preference, destination = words.partition(vocabulary.PREFERENCE)
+    if preference is None or not match_tasks(context, name):
+        return None
+    schedule = parse_destination(context, destination)
+    if schedule is None:
+        return None
+    return resolve_task(context, name, partial(propose_schedule, context, schedule=schedule))
 
 
-def _propose_title(context: CoachContext, task: TaskRow, title: str) -> Reply:
-    if not title or title == task.title:
-        return render_reply(context, "edit.ask_title", task=task).expect_answer(
-            lambda answer: _propose_title(context, task, format_title(answer.source))
-        )
-    if len(title) > MAX_TITLE_LENGTH:
-        return render_reply(context, "clarify.long_title", max_length=MAX_TITLE_LENGTH)
-    reply = render_reply(context, "edit.rename", task=task, title=format_bold(title))
-    return reply.add_actions(build_update_action(task, title=title))
+def _shift_reminder(context: CoachContext, task: TaskRow, minute_count: int) -> Reply:
+    if task.reminder_time is None:
+        return ask_destination(context, task)
+    time = parse_time(task.reminder_time).add_minutes(minute_count)
+    schedule = Schedule(time, Recurrence(), routine=None, new_routine_name=None)
+    return propose_schedule(context, task, schedule)
 
 
 def _remove_reminder(context: CoachContext, task: TaskRow) -> Reply:

@@ -2,8 +2,9 @@
 
 from collections.abc import Callable
 
-from emberday.coach.builtin import advice, agenda, reports, topics
+from emberday.coach.builtin import advice, agenda, causes, encouragement, reports, topics, weeks
 from emberday.coach.builtin.add_task import answer_add_command, answer_implicit_add
+from emberday.coach.builtin.clarification import expand_pronoun
 from emberday.coach.builtin.complete_task import answer_completion, answer_unclear_completion
 from emberday.coach.builtin.edit_task import answer_edit_command
 from emberday.coach.builtin.replies import Reply, render_reply
@@ -20,10 +21,12 @@ def _match_command(handler: IntentHandler) -> IntentHandler:
     """Try `handler` from the start of each early clause, because a reason may precede a command."""
 
     def handle_words(context: CoachContext, words: Words) -> Reply | None:
+        previous_clause = words[:0]
         for _ in range(MAX_COMMAND_CLAUSE_COUNT):
-            if reply := handler(context, trim_request(words)):
+            command = expand_pronoun(context, trim_request(words), previous_clause)
+            if reply := handler(context, command):
                 return reply
-            _, _, words = words.partition("[,.;!?]|so")
+            previous_clause, _, words = words.partition("[,.;!?]|so")
         return None
 
     return handle_words
@@ -57,17 +60,23 @@ def _match_whole_message(pattern: str, key: str) -> IntentHandler:
 INTENT_HANDLERS: dict[str, IntentHandler] = {
     "new_goal": _match_template(topics.NEW_GOAL, "guide.new_goal"),
     "new_routine": _match_template(topics.NEW_ROUTINE, "guide.new_routine"),
-    "restart": _match_topic(topics.RESTART, advice.encourage_user),
+    "social": _match_template(topics.SOCIAL, "guide.social"),
+    "focus_timer": _match_template(topics.FOCUS_TIMER, "guide.focus_timer"),
+    "restart": _match_topic(topics.RESTART, encouragement.encourage_user),
     "add": _match_command(answer_add_command),
     "edit": _match_command(answer_edit_command),
     "sick": _match_template(topics.SICK, "care.sick"),
     "undo": _match_template(topics.UNDO, "guide.undo"),
     "complete": answer_completion,
-    "discouraged": _match_topic(topics.DISCOURAGED, advice.encourage_user),
+    "motivation": _match_topic(topics.MOTIVATION, encouragement.motivate_user),
+    "discouraged": _match_topic(topics.DISCOURAGED, encouragement.encourage_user),
     "pause": _match_template(topics.PAUSE, "guide.pause"),
+    "settings": _match_template(topics.SETTINGS, "guide.settings"),
     "delete": _match_template(topics.DELETE, "guide.delete"),
     "implicit_add": answer_implicit_add,
     "streak": _match_report(topics.STREAK, reports.report_streaks),
+    "skip": _match_template(topics.SKIP, "guide.skip"),
+    "level": _match_topic(topics.LEVEL, reports.report_level),
     "goal": _match_topic(topics.GOAL, reports.report_goals),
     "agenda": agenda.answer_agenda_question,
     "history": agenda.answer_history_question,
@@ -76,20 +85,19 @@ INTENT_HANDLERS: dict[str, IntentHandler] = {
     "weekday": advice.answer_weekday_question,
     "routine": advice.answer_routine_question,
     "named_goal": reports.answer_named_goal,
-    "level": _match_template(topics.LEVEL, "guide.level"),
+    "cause": _match_report(topics.CAUSE, causes.explain_misses),
     "tone": _match_template(topics.TONE, "guide.tone"),
     "upbeat": _match_template(topics.UPBEAT, "general.upbeat"),
     "refusal": _match_whole_message(topics.REFUSAL, "general.refusal"),
     "missed": _match_report(topics.MISSED, advice.advise_on_misses),
-    "skip": _match_template(topics.SKIP, "guide.skip"),
     "strongest": _match_report(topics.STRONGEST, advice.report_strongest_task),
-    "progress": _match_report(topics.PROGRESS, reports.report_progress),
+    "progress": weeks.answer_progress_question,
     "advice": _match_report(topics.ADVICE, advice.advise_on_misses),
     "unclear_completion": answer_unclear_completion,
     "help": _match_template(topics.HELP, "general.help"),
     "thanks": _match_template(topics.THANKS, "general.thanks"),
     "agreement": _match_whole_message(topics.AGREEMENT, "general.agreement"),
-    "greeting": _match_whole_message(OPENING, "general.greeting"),
+    "greeting": _match_whole_message(f"{topics.GREETING}|{OPENING}", "general.greeting"),
 }
 # A message with one of these intents may instead answer the coach's last question.
 ANSWER_INTENTS = {"task", "routine", "weekday", "agreement", "unknown"}

@@ -18,7 +18,7 @@ from emberday.coach.builtin.lexicon import (
     SYNONYMS,
 )
 from emberday.coach.builtin.spelling import correct_spelling
-from emberday.coach.builtin.vocabulary import DAY_PARTS
+from emberday.coach.builtin.vocabulary import DAY_PARTS, NUMBERS
 from emberday.coach.builtin.words import Words, parse_words
 from emberday.coach.context import CoachContext
 from emberday.habits.schemas import RoutineRow, TaskRow
@@ -52,6 +52,16 @@ def match_tasks(context: CoachContext, words: Words) -> list[TaskRow]:
     return []
 
 
+def list_mentioned_tasks(context: CoachContext, words: Words) -> list[TaskRow]:
+    """Match without the words before the name or after "is". Too loose for a completion."""
+    subject, _, _ = words.partition("(?<!^)(?:is|are|was|feels|keeps|does)")
+    stems = {stem for task in context.tasks.values() for stem in _analyze_title(task.title)[1]}
+    for index in range(len(subject)):
+        if _collect_terms(subject[index : index + 1]).stems & stems:
+            return match_tasks(context, subject[index:])
+    return []
+
+
 def list_similar_tasks(context: CoachContext, words: Words) -> list[TaskRow]:
     """Return the tasks that share a key word with the phrase, to offer them in a question."""
     stems = _collect_terms(words).stems
@@ -77,7 +87,11 @@ def mentions_title(words: Words, title: str) -> bool:
 
 def _collect_terms(words: Words) -> Terms:
     text = _IDIOM_PATTERN.sub(lambda match: IDIOMS[match[0]], words.text)
-    values = {value for value in text.split() if value[0].isalnum() and value not in FILLER_WORDS}
+    values = {
+        str(NUMBERS.get(value, value))
+        for value in text.split()
+        if value[0].isalnum() and value not in FILLER_WORDS
+    }
     numbers = {value for value in values if value[0].isdigit()}
     day_parts = {value for value in values if value.removesuffix("s") in _DAY_PART_WORDS}
     stems = {_stem_word(value) for value in values - numbers - day_parts}

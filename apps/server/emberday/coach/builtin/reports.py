@@ -12,13 +12,14 @@ from emberday.coach.builtin.replies import (
     render_reply,
     render_task_list,
 )
-from emberday.coach.builtin.steps import suggest_improvement, suggest_next_task
+from emberday.coach.builtin.steps import suggest_improvement, suggest_next_task, suggest_streak_step
 from emberday.coach.builtin.vocabulary import QUESTION_OPENING
 from emberday.coach.builtin.words import Words
 from emberday.coach.context import CoachContext
 from emberday.coach.markdown import format_count
 from emberday.habits.schemas import GoalRow, RoutineRow
 from emberday.progress.history import calculate_rate
+from emberday.progress.xp import calculate_level, calculate_level_threshold
 
 HIGH_RATE_PERCENT = 75
 MIN_TREND_PERCENT = 5
@@ -73,7 +74,21 @@ def report_streaks(context: CoachContext) -> Reply:
     summary = describe_top_streak(context) or render_reply(context, "streak.none")
     lines = [_describe_streak(context, row) for row in routines if context.streaks[row.id].best]
     table = join_lines(*lines) if lines else None
-    return join_paragraphs(summary, table, _suggest_streak_step(context, routines))
+    return join_paragraphs(summary, table, suggest_streak_step(context))
+
+
+def report_level(context: CoachContext) -> Reply:
+    level = calculate_level(context.total_xp)
+    summary = render_reply(
+        context,
+        "level.summary",
+        level=level,
+        next_level=level + 1,
+        total_xp=f"{context.total_xp:,}",
+        missing_xp=f"{calculate_level_threshold(level + 1) - context.total_xp:,}",
+    )
+    overview = join_sentences(summary, render_reply(context, "level.rule"))
+    return join_paragraphs(overview, suggest_next_task(context) if context.tasks else None)
 
 
 def report_goals(context: CoachContext) -> Reply:
@@ -123,15 +138,6 @@ def _describe_streak(context: CoachContext, routine: RoutineRow) -> Reply:
     key = "streak.line_at_best" if streak.current == streak.best else "streak.line"
     days = format_count(streak.current, "day")
     return render_reply(context, key, routine=routine, days=days, best=streak.best)
-
-
-def _suggest_streak_step(context: CoachContext, routines: list[RoutineRow]) -> Reply:
-    undone_tasks = context.list_undone_tasks(context.today)
-    for routine in routines:
-        if tasks := [task for task in undone_tasks if task.routine_id == routine.id]:
-            days = format_count(context.streaks[routine.id].current + 1, "day")
-            return render_reply(context, "streak.step", routine=routine, tasks=tasks, days=days)
-    return render_reply(context, "step.rest")
 
 
 def _describe_goal(context: CoachContext, goal: GoalRow) -> Reply:

@@ -22,15 +22,19 @@ from emberday.habits.schemas import ALL_WEEKDAYS, DisplayGroup, RoutineRow
 
 _WEEKDAY_BY_PREFIX = {name[:3].lower(): weekday for weekday, name in WEEKDAY_NAMES.items()}
 _FULL_DAY = f"(?:{'|'.join([*WEEKDAY_NAMES.values(), *WEEKDAY_GROUPS]).lower()})s?"
-_DAY = f"(?:{_FULL_DAY}|mon|tues?|weds?|thu|thurs?|fri|sat|sun)"
+_UNAMBIGUOUS_DAY = f"(?:{_FULL_DAY}|mon|tues?|weds?|thu|thurs?|fri)"
+_DAY = f"(?:{_UNAMBIGUOUS_DAY}|sat|sun)"
 _RANGE_SEPARATOR = "(?:to|through|thru|-|–)"
 _MORE_DAYS = f"(?: (?:(?:,|and|&|/|{_RANGE_SEPARATOR}) )*{_DAY})"
-# An abbreviation needs a preposition or a second day, because "sun" and "sat" are also words.
-_DAY_LIST = f"(?:(?:on|every|each|at)(?: the)? {_DAY}|{_FULL_DAY}|{_DAY}{_MORE_DAYS}){_MORE_DAYS}*"
+# "Sat" and "sun" are also words, so they need a preposition or a second day.
+_FIRST_DAY = f"(?:on|every|each|at)(?: the)? {_DAY}|{_UNAMBIGUOUS_DAY}|{_DAY}{_MORE_DAYS}"
+_DAY_LIST = f"(?:{_FIRST_DAY}){_MORE_DAYS}*"
 _DAY_PART = f"(?P<day_part>{'|'.join(DAY_PARTS)})"
 _WEEKDAYS = f"(?P<except>(?:except|but not|apart from) )?{_DAY_LIST}(?: {_DAY_PART}s?)?"
 _FREQUENCY = (
-    f"(?P<count>[1-7]|{'|'.join(COUNTS)})(?: ?x| times?| days?| nights?| mornings?)?"
+    # Of a range such as "3-4 times a week", the lower count is the commitment.
+    f"(?P<count>[1-7]|{'|'.join(COUNTS)})(?: (?:-|to|or) [2-7])?"
+    "(?: ?x| times?| days?| nights?| mornings?| evenings?)?"
     " (?:(?:a|per|each|every|/) week|weekly)|weekly|(?:every|each) week"
 )
 _INTO = "(?:to|in|into|on|under|for)(?: (?:my|the|a|a new))?"
@@ -38,6 +42,7 @@ _DAY_PART_PATTERNS = [
     f"{_INTO} {_DAY_PART} (?:routine|list)",
     f"(?:every|each|every single|in the|at|once a) {_DAY_PART}s?",
     f"{_INTO} {_DAY_PART}s?$",
+    "(?<!times )(?:a|per) (?P<day_part>day)$",
     "(?P<day_part>morning|evening|night)(?:s| task| habit| reminder)",
     f"(?:{_INTO} )?(?P<day_part>{'|'.join(DAY_PART_PHRASES)})(?: routine)?",
 ]

@@ -5,11 +5,12 @@ from datetime import date
 from typing import Literal
 
 from emberday.coach.builtin import vocabulary
-from emberday.coach.builtin.dates import extract_date
+from emberday.coach.builtin.dates import extract_date, find_day_part
 from emberday.coach.builtin.lexicon import BASE_FORMS
 from emberday.coach.builtin.words import Words, trim_request
+from emberday.habits.schemas import DisplayGroup
 
-Mood = Literal["question", "negation", "plan", "done"]
+Mood = Literal["question", "negation", "plan", "third_person", "done"]
 
 _MARKER = "|".join(
     [
@@ -21,6 +22,8 @@ _MARKER = "|".join(
         vocabulary.QUESTION_OPENING,
     ]
 )
+# "I forgot to tick my walk" reports the walk as done.
+_FORGOT_TO_MARK = f"(?:i )?forgot to(?= {vocabulary.MARK_VERB})"
 
 
 @dataclass(frozen=True)
@@ -28,6 +31,7 @@ class Statement:
     words: Words
     mood: Mood | None
     day: date | None
+    day_part: DisplayGroup | None
 
     @property
     def name(self) -> Words:
@@ -53,6 +57,7 @@ def _parse_sentence(sentence: Words, today: date, is_question: bool) -> list[Sta
     for group in sentence.split(vocabulary.CONTRAST_SEPARATOR):
         clauses = group.split(f",|{vocabulary.LIST_SEPARATOR}")
         statements += _share_moods_and_dates([_parse_clause(clause, today) for clause in clauses])
+    statements = _share_exception_date(statements)
     is_command = trim_request(sentence).starts_with(vocabulary.COMPLETE_VERB)
     has_question_clause = any(statement.mood == "question" for statement in statements)
     if is_question and not is_command and not has_question_clause:
@@ -62,20 +67,28 @@ def _parse_sentence(sentence: Words, today: date, is_question: bool) -> list[Sta
 
 def _parse_clause(clause: Words, today: date) -> Statement:
     day, words = extract_date(clause, today)
+    words = _remove_past_time_clause(words).remove(_FORGOT_TO_MARK)
     mood = _detect_mood(words)
     # "Read" is its own past form, so only the date shows its tense.
     if mood is None and day and day < today and words.starts_with("read"):
         mood = "done"
     if mood is None and clause.contains(vocabulary.PRESENT_MARKER):
         mood = "plan"
-    return Statement(words, mood, day)
+    return Statement(words, mood, day, find_day_part(clause))
+
+
+def _remove_past_time_clause(words: Words) -> Words:
+    """Remove "when I woke up", but keep "when I wake up", which makes the clause a plan."""
+    main_clause, _, time_clause = words.partition(vocabulary.TIME_CLAUSE)
+    return main_clause if main_clause and _has_past_verb(time_clause) else words
 
 
 def _detect_mood(words: Words) -> Mood | None:
     request = words.remove_prefix(vocabulary.OPENING)
     if request.starts_with(vocabulary.QUESTION_OPENING):
         return "question"
-    if words.contains(vocabulary.NEGATION):
+    # In "mark no sugar as done", "no" belongs to the title.
+    if words.remove(f"{vocabulary.MARK_VERB}(?: off)? no").contains(vocabulary.NEGATION):
         return "negation"
     if words.contains(vocabulary.CONDITION) or request.starts_with(vocabulary.IMPERATIVE):
         return "plan"
@@ -85,8 +98,26 @@ def _detect_mood(words: Words) -> Mood | None:
         return "done"
     if words.contains(vocabulary.PLAN_MARKER):
         return "plan"
+    subject, predicate = request.extract(f"^(?:my )?{vocabulary.OTHER_PERSON}")
+    if subject and _has_past_verb(predicate):
+        return "third_person"
+    return "done" if _has_past_verb(words.remove(vocabulary.NON_REPORT)) else None
+
+
+def _has_past_verb(words: Words) -> bool:
     has_marker = words.contains(f"{vocabulary.DONE_MARKER}|{vocabulary.LIGHT_PAST_VERB}")
-    return "done" if has_marker or any(map(is_past_form, words.values)) else None
+    return has_marker or any(map(is_past_form, words.values))
+
+
+def _share_exception_date(statements: list[Statement]) -> list[Statement]:
+    """In "did everything but the walk last night", the date belongs to the whole sentence."""
+    exception = next((item for item in statements if item.day and item.mood is None), None)
+    if exception is None:
+        return statements
+    return [
+        item if item.day else replace(item, day=exception.day, day_part=exception.day_part)
+        for item in statements
+    ]
 
 
 def _share_moods_and_dates(statements: list[Statement]) -> list[Statement]:
@@ -102,5 +133,5 @@ def _share_moods_and_dates(statements: list[Statement]) -> list[Statement]:
         if statement.mood and not is_bare_verb:
             mood = statement.mood
         day = statement.day or day
-        shared.append(Statement(statement.words, mood, day))
+        shared.append(replace(statement, mood=mood, day=day))
     return shared

@@ -16,6 +16,11 @@ def has_enough_data(days: list[RoutineDay]) -> bool:
     return count_tracked_dates(days) >= MIN_PATTERN_DAY_COUNT
 
 
+def count_misses(days: list[RoutineDay], task: TaskRow | None = None) -> int:
+    rate = calculate_rate(days, {task.id} if task else None)
+    return rate.due_count - rate.done_count
+
+
 def rank_tasks(
     context: CoachContext, days: list[RoutineDay]
 ) -> list[tuple[TaskRow, CompletionRate]]:

@@ -3,8 +3,10 @@
 from emberday.coach.actions import build_update_action
 from emberday.coach.builtin.proposals import get_expected_time
 from emberday.coach.builtin.replies import Reply, format_time, render_reply
+from emberday.coach.builtin.statistics import list_routines_by_streak
 from emberday.coach.builtin.times import count_minutes_between
 from emberday.coach.context import CoachContext
+from emberday.coach.markdown import format_count
 from emberday.habits.schemas import TaskRow
 
 MIN_REMINDER_GAP_MINUTES = 30
@@ -35,3 +37,13 @@ def suggest_next_task(context: CoachContext) -> Reply:
     now = f"{context.local_now:%H:%M}"
     task = min(tasks, key=lambda task: count_minutes_between(get_expected_time(context, task), now))
     return render_reply(context, "step.next_task", task=task)
+
+
+def suggest_streak_step(context: CoachContext) -> Reply:
+    """Suggest finishing the unfinished routine that has the longest streak."""
+    undone_tasks = context.list_undone_tasks(context.today)
+    for routine in list_routines_by_streak(context):
+        if tasks := [task for task in undone_tasks if task.routine_id == routine.id]:
+            days = format_count(context.streaks[routine.id].current + 1, "day")
+            return render_reply(context, "streak.step", routine=routine, tasks=tasks, days=days)
+    return render_reply(context, "step.rest")

@@ -10,6 +10,7 @@ from emberday.coach.builtin.spelling import correct_spelling
 from emberday.coach.builtin.vocabulary import CLOSING, OPENING, PUNCTUATION, WISH
 
 _TOKEN_PATTERN = re.compile(r"\s*(?:\d+[:.]\d+\w*|[ap]\.m\b\.?|\w+(?:['’]\w+)*|\S)", re.IGNORECASE)
+_ELONGATION_PATTERN = re.compile(r"([a-z])\1{2,}")
 
 
 class Word(NamedTuple):
@@ -95,6 +96,7 @@ def parse_words(text: str, known_words: Collection[str] = ()) -> Words:
     words = []
     for source in _TOKEN_PATTERN.findall(f" {text}"):
         token = source.strip().casefold().replace("’", "'")
+        token = _ELONGATION_PATTERN.sub(r"\1", token)
         if token not in EXPANSIONS and token != "'":
             token = token.replace("'", "")
         if token not in EXPANSIONS and token not in known_words:
