@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { ApiError, type ErrorCode } from "@/api/errors";
+import { createErrorResponse } from "@/dev/backend/memory-backend";
 import type { EventStreamOptions } from "@/services/event-stream";
 import type { CoachRequest } from "@/sync/coach-messages";
 import { enterText, pressButton, pressControl } from "@/tests/interactions";
@@ -21,7 +22,7 @@ async function renderCoach({ isPro = false, remainingMessageCount = 3 } = {}) {
   };
   device.backend.stubRoute("GET /coach/allowance", () => allowance);
   const closeStream = jest.fn();
-  const openEventStream = jest.fn((_: EventStreamOptions) => closeStream);
+  const openEventStream = jest.fn((_options: EventStreamOptions) => closeStream);
   const startApp = () => renderApp(device, { path: "/coach", services: { openEventStream } });
   const getStream = () => openEventStream.mock.lastCall![0];
 
@@ -130,6 +131,20 @@ describe("sending", () => {
 
     expect(device.database.listRows("profiles")).toMatchObject([{ coachPersonality: "tough" }]);
   });
+
+  test("pushes queued writes before the coach answers", async () => {
+    const { device, getState } = await renderCoach();
+    device.backend.stubRoute("POST /sync/push", () =>
+      createErrorResponse(503, "service_unavailable"),
+    );
+    await pressButton("Coach personality: Balanced");
+    await pressControl("radio", "Tough love");
+    device.backend.restoreRoute("POST /sync/push");
+
+    await sendMessage("Hello");
+
+    expect(getState().pendingOperationCount).toBe(0);
+  });
 });
 
 describe("a failed message", () => {
@@ -179,7 +194,17 @@ describe("a failed message", () => {
     expect(screen.queryByText("Hello")).toBeNull();
   });
 
-  test("gives way to an exchange that the server did store", async () => {
+  test("leads to Sign-in if the session has expired", async () => {
+    const coach = await renderCoach();
+    await sendMessage("Hello");
+    coach.device.backend.expireSessions();
+
+    await coach.refuseRequest(401, "unauthorized");
+
+    expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
+  });
+
+  test("is replaced by an exchange that the server did store", async () => {
     const coach = await renderCoach();
     await sendMessage("Hello");
     coach.storeExchange("Hi");

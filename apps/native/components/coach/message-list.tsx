@@ -27,11 +27,12 @@ type Props = {
 
 export function MessageList({ messages, sender, onStartReached }: Props): ReactNode {
   const listRef = useRef<FlashListRef<ListedMessage>>(null);
-  const sendingId = sender.reply?.messageId;
+  const replyText = sender.reply?.text;
 
+  // Keeps a sent message and its growing reply in view, from any scroll position.
   useEffect(() => {
-    if (sendingId) listRef.current?.scrollToEnd({ animated: false });
-  }, [sendingId]);
+    if (replyText !== undefined) listRef.current?.scrollToEnd({ animated: false });
+  }, [replyText]);
 
   return (
     <FlashList

@@ -99,10 +99,7 @@ function PlanOption({
         </Text>
       </OptionCard>
       {savingPercent > 0 && (
-        <View
-          className="absolute -top-2.5 right-3 rounded-full bg-background"
-          style={{ pointerEvents: "none" }}
-        >
+        <View className="absolute -top-2.5 right-3" style={{ pointerEvents: "none" }}>
           <Badge color="success" text={t("saving", { percent: savingPercent })} />
         </View>
       )}
