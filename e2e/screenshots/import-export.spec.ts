@@ -70,13 +70,12 @@ test("Export", async ({ page, createAccount }) => {
   await openDataScreen(page, await createAccount());
   await captureScreen(page, "import-export/start");
 
-  let failRequest = async () => {};
-  await page.route("**/blocks", (route) => {
-    failRequest = () => route.abort();
-  });
+  await page.route("**/blocks", (route) => route.abort());
+  await setYieldDelay(page, 500);
   await getButton(page, "Export my data").click();
+  await expect(page.getByText(/ \d\d%$/)).toBeVisible({ timeout: 30_000 });
   await captureScreen(page, "import-export/export-progress");
-  await failRequest();
+  await setYieldDelay(page, 0);
   await expect(getButton(page, "Share")).toBeVisible();
   await captureScreen(page, "import-export/export-offline");
 
@@ -116,14 +115,14 @@ test("Import", async ({ page, createAccount, viewport }) => {
 
   await chooseImportFile(page, await createLoopFile());
   await captureState(page, "Ready to import", "preview");
+  await getButton(page, /^Run/).click();
+  await captureState(page, "Run", "schedule");
+  await getButton(page, "Done").click();
   await page.setViewportSize(SMALL_VIEWPORT);
   await captureScreen(page, "import-export/preview-small");
   await page.getByText("Cold shower").scrollIntoViewIfNeeded();
   await captureScreen(page, "import-export/preview-routines-small");
   await page.setViewportSize(viewport!);
-  await getButton(page, /^Run/).click();
-  await captureState(page, "Run", "schedule");
-  await getButton(page, "Done").click();
 
   await setYieldDelay(page, 900);
   await getButton(page, "Import").click();

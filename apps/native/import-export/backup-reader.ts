@@ -23,14 +23,14 @@ import {
 import { ImportError } from "./import-error";
 import type { TextFile } from "./text-file";
 
-// The schemas hold the server's limits, so that no imported row is rejected by a later push.
+// The schemas follow the server's, so that an invalid row is refused here and not by a later push.
 const idSchema = z.uuid().lowercase();
 const dateSchema = z.iso.date().refine((date) => date >= MIN_DATE && date <= MAX_DATE);
 const timestampSchema = z.iso.datetime({ offset: true });
 const titleSchema = createRequiredTextSchema(TEXT_LIMITS.title);
 const rowSchema = z.object({ id: idSchema, deletedAt: timestampSchema.nullable() });
 const scheduleSchema = z.object({
-  weekdays: z.array(z.int().min(1).max(7)).min(1).max(7),
+  weekdays: z.array(z.int().min(1).max(7)).max(7),
   restDaysPerWeek: z.int().min(0).max(6),
 });
 
@@ -42,6 +42,7 @@ const goalSchema = rowSchema.extend({
 
 const routineSchema = rowSchema.extend({
   ...scheduleSchema.shape,
+  weekdays: scheduleSchema.shape.weekdays.min(1),
   name: titleSchema,
   kind: z.enum(ROUTINE_KINDS),
   scheduleHistory: z.array(scheduleSchema.extend({ endDate: dateSchema })),

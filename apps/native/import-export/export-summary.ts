@@ -1,5 +1,6 @@
 import type { TFunction } from "i18next";
 
+import { calculateCompletionRate, RECENT_DAY_COUNT } from "@/domain/completion-rate";
 import { addDays } from "@/domain/dates";
 import { listActiveRoutines, listActiveTasks } from "@/domain/habits";
 import type { HtmlContent } from "@/domain/html";
@@ -10,7 +11,7 @@ import {
   renderSection,
   renderTable,
 } from "@/domain/printable-page";
-import { countTasks, listRoutineDays } from "@/domain/routine-days";
+import { listRoutineDays } from "@/domain/routine-days";
 import { listUndeleted, type Completion, type Routine } from "@/domain/rows";
 import { calculateLevelProgress } from "@/domain/xp";
 import type { Formatters } from "@/locales/formatters";
@@ -25,8 +26,6 @@ type DoneCounts = {
   byTaskId: Record<string, number>;
   byYear: Record<string, number>;
 };
-
-const RATE_DAY_COUNT = 30;
 
 /** Returns the HTML of the export's PDF. */
 export async function renderSummaryPage(
@@ -50,7 +49,7 @@ export async function renderSummaryPage(
       t("summary.routine"),
       t("summary.streak"),
       t("summary.best"),
-      t("summary.rate", { count: RATE_DAY_COUNT }),
+      t("summary.rate", { count: RECENT_DAY_COUNT }),
     ],
     listActiveRoutines(state.routines).map((routine) => [
       routine.name,
@@ -95,16 +94,12 @@ function renderTableSection(title: string, headings: string[], rows: HtmlContent
   return rows.length > 0 ? renderSection(title, renderTable(headings, rows)) : null;
 }
 
-/** The period ends yesterday, because today's open tasks are not missed yet. */
 function renderRecentRate(state: AccountState, routine: Routine): HtmlContent {
-  const days = listRoutineDays(
-    state,
-    routine,
-    addDays(state.today, -RATE_DAY_COUNT),
-    addDays(state.today, -1),
+  const startDate = addDays(state.today, 1 - RECENT_DAY_COUNT);
+  const { percent } = calculateCompletionRate(
+    listRoutineDays(state, routine, startDate, state.today),
   );
-  const { doneCount, dueCount } = countTasks(days);
-  return dueCount > 0 ? renderRateBar(doneCount / dueCount) : null;
+  return percent === null ? null : renderRateBar(percent / 100);
 }
 
 async function countDoneCompletions(completions: readonly Completion[]): Promise<DoneCounts> {

@@ -1,3 +1,5 @@
+import JSZip from "jszip";
+
 import { createPickedFile, createZipFile, HABITBULL_HEADER } from "@/dev/import-export-tools";
 import { seedRoutine } from "@/dev/seed-habits";
 import type { PickedFile } from "@/services/files";
@@ -47,6 +49,16 @@ test("rejects a zip whose compressed data is corrupt", async () => {
   (await file.readBytes()).fill(0xff, dataOffset, dataOffset + 8);
 
   await expect(readFile(file)).rejects.toMatchObject({ code: "corruptZip" });
+});
+
+test("rejects a zip entry that does not match its checksum", async () => {
+  const zip = new JSZip().file("Habits.csv", "Position,Name\n001,Run");
+  const bytes = await zip.generateAsync({ type: "nodebuffer", compression: "STORE" });
+  bytes.write("Sun", bytes.indexOf("Run"));
+
+  await expect(
+    readFile(createPickedFile("loop.zip", Uint8Array.from(bytes))),
+  ).rejects.toMatchObject({ code: "corruptZip" });
 });
 
 test("rejects a file above the limit without reading it", async () => {

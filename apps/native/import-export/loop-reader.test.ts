@@ -58,6 +58,15 @@ test("history is matched by position, also inside a parent directory", async () 
   expect(completions).toMatchObject([{ taskId: tasks[1].id, date: "2027-01-01" }]);
 });
 
+test("history in a directory without a position is rejected", async () => {
+  const result = readZip({
+    "Habits.csv": "Position,Name\n001,Run",
+    "Run/Checkmarks.csv": "2027-01-01,2",
+  });
+
+  await expect(result).rejects.toMatchObject({ code: "unmatchedHistory" });
+});
+
 test("two habits with one name stay separate", async () => {
   const { tasks } = await readZip({ "Habits.csv": "Position,Name\n001,Run\n002,Run" });
 

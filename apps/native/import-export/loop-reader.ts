@@ -37,8 +37,9 @@ type CheckmarkRow = CsvRow<"Date" | "Value" | "Notes">;
 type Target = { minAmount: number; maxAmount: number };
 type LoopHabit = ExternalHabit & { unit: string; target: Target };
 
+const CHECKMARKS_PATH_PATTERN = /[/\\]Checkmarks\.csv$/i;
 // Only the position identifies a directory, because its name drops non-ASCII characters.
-const CHECKMARKS_PATH_PATTERN = /(?:^|[/\\])(\d{3})(?: [^/\\]*)?[/\\]Checkmarks\.csv$/i;
+const POSITION_PATTERN = /(?:^|[/\\])(\d{3})(?: [^/\\]*)?[/\\][^/\\]+$/;
 
 const CHECKMARK_VALUES = { UNKNOWN: -1, NO: 0, YES_AUTO: 1, YES_MANUAL: 2, SKIP: 3 };
 const VALUE_BY_KEYWORD = new Map(Object.entries(CHECKMARK_VALUES));
@@ -60,7 +61,7 @@ export async function readLoopHabits(
   const combinedPath = habitsFile.name.replace(/Habits\.csv$/i, "Checkmarks.csv");
   for (const { path, readText } of zip.listEntries(CHECKMARKS_PATH_PATTERN)) {
     if (path === combinedPath) continue;
-    const habit = habitByPosition.get(Number(CHECKMARKS_PATH_PATTERN.exec(path)?.[1]));
+    const habit = habitByPosition.get(Number(POSITION_PATTERN.exec(path)?.[1]));
     if (!habit) throw new ImportError("unmatchedHistory", { fileName: path });
     const rows = await readCsvRows(await readText(), CHECKMARKS_LAYOUT);
     await forEachInBatches(rows, (row) => habit.entries.push(parseCheckmark(row, habit)));

@@ -4,6 +4,7 @@ import { yieldToEventLoop, type ProgressListener } from "./batches";
 import { MAX_IMPORT_BYTES } from "./import-data";
 import { ImportError } from "./import-error";
 import { decodeTextFile, type TextFile } from "./text-file";
+import { readRecordedChecksums, updateCrc32 } from "./zip-checksums";
 
 type ByteStream = JSZip.JSZipStreamHelper<Uint8Array>;
 
@@ -52,13 +53,17 @@ function countProcessedBytes(entries: readonly ZipEntry[], percent: number): num
 /** The size limit counts bytes as they are unpacked, because a zip can declare false sizes. */
 export async function openZip(zipBytes: Uint8Array): Promise<ZipReader> {
   const zip = await JSZip.loadAsync(zipBytes).catch(throwZipError);
+  const recordedChecksums = readRecordedChecksums(zipBytes);
   let unpackedByteCount = 0;
 
   async function readText(entry: JSZip.JSZipObject): Promise<TextFile> {
+    let checksum = 0;
     const bytes = await readStream(entry.internalStream("uint8array"), (chunk) => {
       unpackedByteCount += chunk.length;
       if (unpackedByteCount > MAX_IMPORT_BYTES) throw new ImportError("tooLarge");
+      checksum = updateCrc32(checksum, chunk);
     }).catch(throwZipError);
+    if (!recordedChecksums.has(checksum)) throw new ImportError("corruptZip");
     return decodeTextFile(entry.name, bytes);
   }
 

@@ -171,8 +171,10 @@ describe("Import", () => {
     expect(screen.getByText("Added 1 task and 1,096 completions.")).toBeOnTheScreen();
   });
 
-  test("leads to Today, which has the new task", async () => {
-    await chooseFile(await renderScreen(), RUN_FILE);
+  test("leads from Settings to Today, which has the new task", async () => {
+    const app = await renderApp(await createSignedInDevice(), { path: "/settings" });
+    await pressAndSettle(/Export and import/);
+    await chooseFile(app, RUN_FILE);
     await pressAndSettle("Import");
 
     await pressAndSettle("Go to Today");
