@@ -31,6 +31,7 @@ test("Settings and its screens", async ({ page, createAccount }) => {
 test("signing out and deletion", async ({ page, createAccount }) => {
   await signIn(page, (await createAccount({ isPro: true })).name);
   await openDrawerItem(page, "Settings");
+  await captureScreen(page, "settings/pro");
   await page.context().setOffline(true);
   await page.getByRole("radio", { name: "Sky" }).click();
   await page.getByRole("radio", { name: "Violet" }).click();

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { ChipGroup } from "@/components/ui/chip-group";
 import { DateTimeRow } from "@/components/ui/date-time-row";
 import { ListCard } from "@/components/ui/list";
-import { TitledSection } from "@/components/ui/section";
 import { FieldError } from "@/components/ui/text-field";
 import { useAccountState } from "@/contexts/account-context";
 import { addInterval, QUICK_INTERVALS } from "@/domain/capsules";
@@ -20,13 +20,7 @@ export function OpenDateField({ value, error, onChange }: Props): ReactNode {
     label: t(`interval.${interval.unit}`, { count: interval.count }),
   }));
   return (
-    <TitledSection title={t("editor.quickDates")}>
-      <ChipGroup
-        label={t("editor.quickDates")}
-        choices={choices}
-        value={value}
-        onChange={onChange}
-      />
+    <View className="gap-2.5">
       <ListCard>
         <DateTimeRow
           mode="date"
@@ -37,6 +31,12 @@ export function OpenDateField({ value, error, onChange }: Props): ReactNode {
         />
       </ListCard>
       <FieldError message={error} />
-    </TitledSection>
+      <ChipGroup
+        label={t("editor.quickDates")}
+        choices={choices}
+        value={value}
+        onChange={onChange}
+      />
+    </View>
   );
 }
