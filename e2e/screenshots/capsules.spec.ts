@@ -66,7 +66,9 @@ test("waiting for a letter and opening it", async ({ page, createAccount }) => {
   await getButton(page, "Done").waitFor();
   await captureScreen(page, "capsules/revealed");
   await getButton(page, "Done").click();
-  await getButton(page, /Dear me/).first().click();
+  await getButton(page, /Dear me/)
+    .first()
+    .click();
   await captureScreen(page, "capsules/letter");
 });
 

@@ -18,7 +18,7 @@ export type TestAccount = Account & {
 
 export type AccountOptions = ProfileChanges & { isPro?: boolean };
 
-export async function signInHeadless(serverUrl: string, name: string): Promise<TestAccount> {
+async function signInHeadless(serverUrl: string, name: string): Promise<TestAccount> {
   const session = createSession({
     ...createMemoryStorageServices(),
     transport: { baseUrl: serverUrl, fetch },

@@ -65,7 +65,7 @@ export function isCompleteToday(history: HabitHistory, routine: Routine): boolea
 }
 
 /** Returns the denominator of a completion rate, which omits what a pause or a rest day excuses. */
-export function listCountedTasks(day: RoutineDay): Task[] {
+function listCountedTasks(day: RoutineDay): Task[] {
   const isExcused = day.outcome === "paused" || day.outcome === "rest";
   return isExcused ? day.doneTasks : [...day.doneTasks, ...day.undoneTasks];
 }

@@ -88,6 +88,14 @@ export function createAccountStore({
   const { setState, ...stateApi } = createStore<AccountState>(() => readState());
   const refreshState = (): void => setState(readState);
 
+  /** Walks the history a month at a time, because one walk over years would freeze the screen. */
+  async function rebuildCheckpoints(): Promise<void> {
+    for (const month of stateApi.getState().completions.listMonths()) {
+      progress.calculateStreaks({ ...stateApi.getState(), today: `${month}-01` });
+      await new Promise((resolve) => setTimeout(resolve, 0));
+    }
+  }
+
   return {
     ...stateApi,
     clock,
@@ -107,6 +115,7 @@ export function createAccountStore({
       areStreaksSuspended = true;
       try {
         await task();
+        await rebuildCheckpoints();
       } finally {
         areStreaksSuspended = false;
         setState(readState());

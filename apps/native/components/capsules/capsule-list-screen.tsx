@@ -36,7 +36,10 @@ export function CapsuleListScreen(): ReactNode {
   return (
     <Screen title={t("title")} overline={t("overline")}>
       <FirstSyncGate>
-        <ScrollBody footer={<WriteLetterButton label={t("write")} />} onRefresh={syncEngine.syncNow}>
+        <ScrollBody
+          footer={<WriteLetterButton label={t("write")} />}
+          onRefresh={syncEngine.syncNow}
+        >
           <SyncBanner />
           {firstReady && <ReadyCapsuleHero capsule={firstReady} />}
           <DraftSection />

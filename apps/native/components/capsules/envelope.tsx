@@ -83,7 +83,10 @@ export function Envelope({ width, isOpen }: { width: number; isOpen?: boolean })
         />
       </EnvelopeLayer>
       <EnvelopeLayer>
-        <Path d="M0 14Q0 8 4 4L120 92 236 4q4 4 4 10V146q0 14 -14 14H14Q0 160 0 146Z" fill={COLORS.sides} />
+        <Path
+          d="M0 14Q0 8 4 4L120 92 236 4q4 4 4 10V146q0 14 -14 14H14Q0 160 0 146Z"
+          fill={COLORS.sides}
+        />
         <Path d="M4 156 108 92h24L236 156q-4 4 -10 4H14q-6 0 -10 -4Z" fill={COLORS.base} />
         <Path d="M4 156 108 92M236 156 132 92" stroke={COLORS.crease} />
       </EnvelopeLayer>

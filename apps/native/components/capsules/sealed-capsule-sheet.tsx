@@ -38,7 +38,9 @@ export function SealedCapsuleSheet({ capsule }: { capsule: TimeCapsule }): React
         variant="dangerText"
         size="small"
         label={t("delete.action")}
-        onPress={() => openOverlay(<DeleteCapsuleSheet capsule={capsule} onDeleted={closeOverlay} />)}
+        onPress={() =>
+          openOverlay(<DeleteCapsuleSheet capsule={capsule} onDeleted={closeOverlay} />)
+        }
       />
     </Sheet>
   );

@@ -25,7 +25,15 @@ export function WaxSeal({ size }: { size: number }): ReactNode {
           strokeLinecap="round"
           strokeDasharray={SCALLOP_DASHES}
         />
-        <Circle cx="50" cy="50" r="34" fill={hero[1]} stroke="white" strokeOpacity={0.35} strokeWidth="2" />
+        <Circle
+          cx="50"
+          cy="50"
+          r="34"
+          fill={hero[1]}
+          stroke="white"
+          strokeOpacity={0.35}
+          strokeWidth="2"
+        />
       </Svg>
       <View className="absolute inset-0 items-center justify-center">
         <Icon name="flame" color="white" size={size * 0.4} />

@@ -35,7 +35,11 @@ export function useMilestoneDescription(milestone: Milestone): MilestoneDescript
       return {
         overline,
         title: t("common:level", { level: milestone.value }),
-        message: t("celebration.levelMessage", { totalXp, nextLevel: level + 1, remainingXp: requiredXp - earnedXp }),
+        message: t("celebration.levelMessage", {
+          totalXp,
+          nextLevel: level + 1,
+          remainingXp: requiredXp - earnedXp,
+        }),
         medal: { gradient: "ember", emblem: milestone.value },
       };
     }

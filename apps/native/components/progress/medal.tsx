@@ -18,7 +18,11 @@ const GRADIENTS = {
 } as const;
 
 /** `tier` is a number on the lower edge, which tells the medals of one metric apart. */
-export type MedalDesign = { gradient: keyof typeof GRADIENTS; emblem: IconName | number; tier?: number };
+export type MedalDesign = {
+  gradient: keyof typeof GRADIENTS;
+  emblem: IconName | number;
+  tier?: number;
+};
 
 const DESIGN_BY_METRIC: Record<Achievement["metric"], MedalDesign> = {
   completions: { gradient: "mint", emblem: "checkmark-done" },
@@ -36,7 +40,10 @@ const OUTER_POINTS = "50,6 88,28 88,72 50,94 12,72 12,28";
 const INNER_POINTS = "50,12 83,31 83,69 50,88 17,69 17,31";
 
 /** A `metric` from a newer server gets the star. */
-export function getMedalDesign({ metric, target }: Pick<Achievement, "metric" | "target">): MedalDesign {
+export function getMedalDesign({
+  metric,
+  target,
+}: Pick<Achievement, "metric" | "target">): MedalDesign {
   const design = DESIGN_BY_METRIC[metric] ?? DESIGN_BY_METRIC.level;
   return target > 1 ? { ...design, tier: target } : design;
 }
@@ -105,7 +112,12 @@ type NumberProps = { value: number; fontSize: number; color: ColorName };
 
 function MedalNumber({ value, fontSize, color }: NumberProps): ReactNode {
   return (
-    <Text weight="extrabold" color={color} allowFontScaling={false} style={{ fontSize, lineHeight: fontSize * 1.3 }}>
+    <Text
+      weight="extrabold"
+      color={color}
+      allowFontScaling={false}
+      style={{ fontSize, lineHeight: fontSize * 1.3 }}
+    >
       {value}
     </Text>
   );

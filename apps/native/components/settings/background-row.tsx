@@ -52,7 +52,12 @@ export function BackgroundRow(): ReactNode {
   const menu = (
     <MenuSheet title={t("title")} subtitle={t("chosen")}>
       <MenuItem icon="images" iconColor="daily" title={t("replace")} onPress={choosePhoto} />
-      <MenuItem icon="trash" iconColor="danger" title={t("remove")} onPress={() => replacePhoto(null)} />
+      <MenuItem
+        icon="trash"
+        iconColor="danger"
+        title={t("remove")}
+        onPress={() => replacePhoto(null)}
+      />
     </MenuSheet>
   );
   return (

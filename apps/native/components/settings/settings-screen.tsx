@@ -74,7 +74,11 @@ function AccountSection(): ReactNode {
           iconColor="morning"
           title={t("links.subscription")}
           trailing={
-            isPro ? <Badge text={t("common:pro")} /> : <Badge color="muted" text={t("links.freePlan")} />
+            isPro ? (
+              <Badge text={t("common:pro")} />
+            ) : (
+              <Badge color="muted" text={t("links.freePlan")} />
+            )
           }
           onPress={() => router.push("/settings/subscription")}
         />

@@ -134,7 +134,9 @@ describe("The sync status", () => {
 
   test("shows the failure of Sync now in the header and the row", async () => {
     const { device } = await openSettings();
-    device.backend.stubRoute("GET /sync/pull", () => createErrorResponse(503, "service_unavailable"));
+    device.backend.stubRoute("GET /sync/pull", () =>
+      createErrorResponse(503, "service_unavailable"),
+    );
 
     await pressButton("Sync now");
 

@@ -21,7 +21,10 @@ export function SyncStatusRow(): ReactNode {
       icon={failure ? "cloud-offline" : "cloud-done"}
       iconColor={failure ? "muted" : "daily"}
       title={t("title")}
-      subtitle={joinDetails([isSyncing ? t("syncing") : summary, count > 0 && t("pending", { count })])}
+      subtitle={joinDetails([
+        isSyncing ? t("syncing") : summary,
+        count > 0 && t("pending", { count }),
+      ])}
       trailing={
         <IconButton
           icon="refresh"

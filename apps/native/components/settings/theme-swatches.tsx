@@ -51,7 +51,13 @@ export function ThemeSwatches({ value, onChange }: Props): ReactNode {
   );
 }
 
-function GradientCircle({ startColor, endColor }: { startColor: string; endColor: string }): ReactNode {
+function GradientCircle({
+  startColor,
+  endColor,
+}: {
+  startColor: string;
+  endColor: string;
+}): ReactNode {
   const id = useId();
   return (
     <Svg width="100%" height="100%" viewBox="0 0 100 100">

@@ -1,5 +1,6 @@
 import { useDrawerStatus, type DrawerContentComponentProps } from "@react-navigation/drawer";
 import { clsx } from "clsx";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
@@ -34,7 +35,8 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): 
   const { isPro, hasLapsed, requirePro } = useProGate();
 
   function openDestination(destination: (typeof DESTINATIONS)[number]): void {
-    const navigate = (): void => navigation.navigate(destination.route);
+    const navigate = (): void =>
+      router.navigate(destination.route === "(tabs)" ? "/" : `/${destination.route}`);
     navigation.closeDrawer();
     // After a lapse the screens open, so that past data stays readable.
     if (destination.needsPro && !hasLapsed) requirePro(destination.name, navigate);

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { usePalette } from "@/contexts/palette-context";
-import { applyOpacity } from "@/theme/palette";
+import { getBadgeFill } from "@/theme/palette";
 
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
@@ -33,7 +33,7 @@ export function Badge({
         "flex-row items-center gap-1 rounded-full",
         isLarge ? "min-h-11 px-3.5" : "px-2.5 py-1",
       )}
-      style={{ backgroundColor: color === "muted" ? palette.fill : applyOpacity(palette[color]) }}
+      style={{ backgroundColor: getBadgeFill(palette, color) }}
     >
       {icon && <Icon name={icon} color={color} size={isLarge ? 19 : 13} />}
       <Text

@@ -6,7 +6,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { BackgroundUriContext } from "@/contexts/palette-context";
+import { BackgroundUriContext, PaletteContext, usePalette } from "@/contexts/palette-context";
+import { adaptPaletteToPhoto } from "@/theme/palette";
 
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
@@ -14,6 +15,7 @@ import { Text } from "./text";
 /** The page colour or the user's photo, with content that starts below the status bar. */
 export function ScreenFrame({ children }: { children: ReactNode }): ReactNode {
   const { top } = useSafeAreaInsets();
+  const palette = usePalette();
   const backgroundUri = use(BackgroundUriContext);
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: top }}>
@@ -22,12 +24,15 @@ export function ScreenFrame({ children }: { children: ReactNode }): ReactNode {
           <Image
             source={{ uri: backgroundUri }}
             contentFit="cover"
+            blurRadius={4}
             style={StyleSheet.absoluteFill}
           />
           <View className="flex-1 bg-background/80" />
         </View>
       )}
-      {children}
+      <PaletteContext value={backgroundUri ? adaptPaletteToPhoto(palette) : palette}>
+        {children}
+      </PaletteContext>
     </View>
   );
 }
