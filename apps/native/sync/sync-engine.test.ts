@@ -1,7 +1,7 @@
 import { createErrorResponse } from "@/dev/backend/memory-backend";
 import { seedRoutine } from "@/dev/seed-habits";
 import { updateProfile } from "@/stores/profile-writes";
-import { createSignedInDevice, TODAY } from "@/tests/test-device";
+import { createSignedInDevice } from "@/tests/test-device";
 
 afterEach(() => jest.useRealTimers());
 
