@@ -67,7 +67,7 @@ test("signing out leaves no local data, even with a sync under way", async () =>
   seedRoutine(store);
   const sync = syncEngine.syncNow();
 
-  await session.signOut();
+  await session.signOut(session.getState().account!);
   await sync;
 
   expect(coreServices.openStorage(`account.${userId}`).getAllKeys()).toEqual([]);
@@ -76,11 +76,23 @@ test("signing out leaves no local data, even with a sync under way", async () =>
 test("a sign-out made offline ends the server's session later", async () => {
   const { session, network, backend } = await createSignedInDevice();
   network.isOnline = false;
-  await session.signOut();
+  await session.signOut(session.getState().account!);
   await session.revokeRetiredTokens();
   network.isOnline = true;
 
   await session.revokeRetiredTokens();
 
   expect(backend.countSessions()).toBe(0);
+});
+
+test("a late sign-out of an expired account leaves the next sign-in open", async () => {
+  const { session, syncEngine, backend, userId } = await createSignedInDevice();
+  const expiredAccount = session.getState().account!;
+  backend.expireSessions();
+  await syncEngine.syncNow();
+  await signInAndSync(session, "Maya");
+
+  await session.signOut(expiredAccount, "deletionRequested");
+
+  expect(session.getState().account?.userId).toBe(userId);
 });

@@ -15,8 +15,8 @@ type SessionState = { account: Account | null; signOutReason: SignOutReason | nu
 
 export type Session = Omit<StoreApi<SessionState>, "setState"> & {
   signIn: (idToken: string) => Promise<{ deletionCancelled: boolean }>;
-  /** Erases the account's local data, queued writes included. It works offline. */
-  signOut: (reason?: SignOutReason) => Promise<void>;
+  /** Erases the local data of `account`, queued writes included, even offline or once expired. */
+  signOut: (account: Account, reason?: SignOutReason) => Promise<void>;
   revokeRetiredTokens: () => Promise<void>;
 };
 
@@ -38,13 +38,14 @@ export function createSession(services: CoreServices): Session {
       clock,
       readToken: () => tokens.readToken(userId),
       // The local data and the queue stay for this account's next sign-in.
-      onUnauthorized: () => closeAccount(account, "expired"),
+      onUnauthorized() {
+        if (stateApi.getState().account === account) closeAccount(account, "expired");
+      },
     });
     return account;
   }
 
   function closeAccount(account: Account, signOutReason: SignOutReason | null): void {
-    if (stateApi.getState().account !== account) return;
     deviceStorage.removeValue(ACTIVE_USER_ID_KEY);
     account.storage.close();
     setState({ account: null, signOutReason });
@@ -72,9 +73,10 @@ export function createSession(services: CoreServices): Session {
       return { deletionCancelled };
     },
 
-    async signOut(reason) {
-      const { account } = stateApi.getState();
-      if (!account) return;
+    async signOut(account, reason) {
+      // A later sign-in owns the token and the storage.
+      const activeAccount = stateApi.getState().account;
+      if (activeAccount !== null && activeAccount !== account) return;
       await tokens.retireToken(account.userId);
       closeAccount(account, reason ?? null);
       account.eraseLocalData();

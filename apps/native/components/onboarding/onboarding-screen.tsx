@@ -28,7 +28,8 @@ export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation(["onboarding", "common"]);
   const { device } = useServices();
   const session = useSession();
-  const { store } = useAccount();
+  const account = useAccount();
+  const { store } = account;
   const { displayName, coachPersonality, shareSchedule, showOnGlobalLeaderboard } = useAccountState(
     (state) => state.profile,
   );
@@ -54,7 +55,7 @@ export function OnboardingScreen(): ReactNode {
 
   function handleBack(): void {
     if (stepIndex > 0) setStepIndex(stepIndex - 1);
-    else void session.signOut();
+    else void session.signOut(account);
   }
   useAndroidBack(handleBack, stepIndex > 0);
 

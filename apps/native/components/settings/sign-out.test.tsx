@@ -122,6 +122,31 @@ describe("A deletion request", () => {
     expect(await screen.findByText(/^Your data will be deleted within 30 days/)).toBeOnTheScreen();
   });
 
+  describe("whose response arrives after another request's 401", () => {
+    async function requestDeletionDuringSync() {
+      const { device, getAccount } = await openSettings();
+      const { syncEngine } = getAccount();
+      device.backend.stubRoute("POST /account/deletion-request", async () => {
+        device.backend.expireSessions();
+        await syncEngine.syncNow();
+      });
+      await requestDeletion();
+      return device;
+    }
+
+    test("signs out with its message", async () => {
+      await requestDeletionDuringSync();
+
+      expect(await screen.findByText(/^Your data will be deleted/)).toBeOnTheScreen();
+    });
+
+    test("erases the account's storage", async () => {
+      const { coreServices, userId } = await requestDeletionDuringSync();
+
+      expect(coreServices.openStorage(`account.${userId}`).getAllKeys()).toEqual([]);
+    });
+  });
+
   test("is not sent without confirmation", async () => {
     const { device } = await openSettings();
     const handleRequest = jest.fn();

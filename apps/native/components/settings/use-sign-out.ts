@@ -11,10 +11,10 @@ import type { SignOutReason } from "@/sync/session";
 export function useSignOut(): (reason?: SignOutReason) => Promise<void> {
   const { photos } = useServices();
   const session = useSession();
-  const { deviceValues } = useAccount();
+  const account = useAccount();
   return async (reason) => {
-    const photoName = deviceValues.getValue(BACKGROUND_PHOTO);
-    await session.signOut(reason);
+    const photoName = account.deviceValues.getValue(BACKGROUND_PHOTO);
+    await session.signOut(account, reason);
     if (photoName) photos.deletePhoto(photoName);
   };
 }
