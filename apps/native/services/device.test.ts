@@ -1,5 +1,5 @@
 import { addNetworkStateListener } from "expo-network";
-import { AppState } from "react-native";
+import { AppState, Linking } from "react-native";
 
 import { createNativeDevice } from "./device";
 
@@ -25,4 +25,15 @@ test("only the active state counts as foreground", () => {
   for (const state of ["inactive", "background", "active"] as const) emitState(state);
 
   expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test("links start with the launch URL", async () => {
+  const listener = jest.fn();
+  jest.mocked(Linking.getInitialURL).mockResolvedValue("emberday://launch");
+
+  createNativeDevice().subscribeToLinks(listener);
+  await Linking.getInitialURL();
+  jest.mocked(Linking.addEventListener).mock.calls[0][1]({ url: "emberday://later" });
+
+  expect(listener.mock.calls).toEqual([["emberday://launch"], ["emberday://later"]]);
 });

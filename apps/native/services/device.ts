@@ -1,9 +1,8 @@
 import * as Haptics from "expo-haptics";
-import * as Linking from "expo-linking";
 import { getCalendars, getLocales } from "expo-localization";
 import { addNetworkStateListener } from "expo-network";
 import { openBrowserAsync } from "expo-web-browser";
-import { AppState } from "react-native";
+import { AppState, Linking } from "react-native";
 
 import { createEmitter, type Subscribe } from "./emitter";
 
@@ -18,6 +17,8 @@ export type Device = {
   subscribeToForeground: Subscribe;
   /** A change is only a hint to try a request; the request decides whether the app is online. */
   subscribeToNetworkChange: Subscribe;
+  /** Reports the URL that launched the app, then each URL that is opened while it runs. */
+  subscribeToLinks: Subscribe<string>;
   playHaptic: (kind: "selection" | "success") => void;
   openWebPage: (url: string) => void;
   openSystemSettings: () => void;
@@ -41,6 +42,11 @@ export function createNativeDevice(): Device {
       return () => subscription.remove();
     },
     subscribeToNetworkChange: networkChanges.subscribe,
+    subscribeToLinks(listener) {
+      void Linking.getInitialURL().then((url) => url && listener(url));
+      const subscription = Linking.addEventListener("url", ({ url }) => listener(url));
+      return () => subscription.remove();
+    },
     playHaptic(kind) {
       if (kind === "selection") void Haptics.selectionAsync();
       else void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);

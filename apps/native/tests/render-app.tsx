@@ -28,6 +28,7 @@ export async function renderApp(
 ) {
   const foreground = createEmitter();
   const networkChanges = createEmitter();
+  const links = createEmitter<string>();
   const services = {
     ...device.coreServices,
     device: {
@@ -35,6 +36,7 @@ export async function renderApp(
       getLocale: () => ({ languageTag: "en-GB", uses24HourClock: true }),
       subscribeToForeground: foreground.subscribe,
       subscribeToNetworkChange: networkChanges.subscribe,
+      subscribeToLinks: links.subscribe,
       playHaptic: jest.fn(),
       openWebPage: jest.fn(),
       openSystemSettings: jest.fn(),
@@ -83,6 +85,7 @@ export async function renderApp(
     /** The running app's own account. `device.store` is only for writes made before rendering. */
     getAccount,
     getState: () => getAccount().store.getState(),
+    emitLink: links.emit,
     async resumeAt(timestamp: string) {
       device.clock.setNow(timestamp);
       act(() => foreground.emit());

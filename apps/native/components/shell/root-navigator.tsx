@@ -8,6 +8,8 @@ import { useOptionalAccount } from "@/contexts/session-context";
 import { useAccountSync } from "@/hooks/use-account-sync";
 import { useProfileField } from "@/hooks/use-profile-field";
 
+import { useDeferredCodeLink } from "./use-deferred-code-link";
+
 export function RootNavigator(): ReactNode {
   const account = useOptionalAccount();
   const isOnboarded = Boolean(useProfileField("onboardedAt"));
@@ -21,6 +23,7 @@ export function RootNavigator(): ReactNode {
     notification: palette.danger,
   };
   useAccountSync(account);
+  useDeferredCodeLink(isOnboarded);
 
   return (
     <ThemeProvider value={{ ...DefaultTheme, dark: palette.scheme === "dark", colors }}>

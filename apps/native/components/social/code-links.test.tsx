@@ -4,7 +4,7 @@ import { router } from "expo-router";
 import { buildChallenge } from "@/dev/backend/social-samples";
 import { pressButton, pressControl } from "@/tests/interactions";
 import { renderApp } from "@/tests/render-app";
-import { createSignedInDevice } from "@/tests/test-device";
+import { createDevice, createSignedInDevice } from "@/tests/test-device";
 
 // Jest has no app manifest, from which expo-linking reads the scheme.
 jest.mock("expo-constants", () => ({
@@ -61,4 +61,47 @@ test("a linked friend code is not carried into Challenges", async () => {
   await pressControl("tab", "Challenges");
 
   expect(screen.getByLabelText("Join with an invite code")).toHaveDisplayValue("");
+});
+
+describe("a link opened while signed out", () => {
+  const INVITE_URL = "emberday://social?section=challenges&code=ABC234";
+
+  async function signInAfterLinks(urls: string[]) {
+    const app = await renderApp(createDevice(await createSignedInDevice()));
+    for (const url of urls) app.emitLink(url);
+    await pressButton("Continue with Google");
+  }
+
+  test("opens after sign-in", async () => {
+    await signInAfterLinks([INVITE_URL]);
+
+    expect(await screen.findByLabelText("Join with an invite code")).toHaveDisplayValue("ABC234");
+  });
+
+  test("opens after onboarding", async () => {
+    const app = await renderApp(createDevice());
+    app.emitLink("emberday://social?section=friends&code=ABC234");
+
+    await pressButton("Continue with Google");
+    for (const name of ["Continue", "Continue", "Continue", "Get started"]) await pressButton(name);
+
+    expect(await screen.findByLabelText("Add a friend by code")).toHaveDisplayValue("ABC234");
+  });
+
+  test("is not replaced by the identity provider's redirect", async () => {
+    await signInAfterLinks([INVITE_URL, "app.emberday:/sign-in?code=XYZ789"]);
+
+    expect(await screen.findByDisplayValue("ABC234")).toBeOnTheScreen();
+  });
+
+  test("does not open again at the next sign-in", async () => {
+    await signInAfterLinks([INVITE_URL]);
+    await screen.findByDisplayValue("ABC234");
+    act(() => router.navigate("/settings"));
+    await pressButton("Sign out");
+
+    await pressButton("Continue with Google");
+
+    expect(await screen.findByRole("heading", { name: "Today" })).toBeOnTheScreen();
+  });
 });
