@@ -35,6 +35,8 @@ export type ExternalHabit = {
   timesPerWeek: number;
   isArchived: boolean;
   hasDescription: boolean;
+  /** False if the export lacks the file that holds `entries`. */
+  hasHistoryFile: boolean;
   entries: ExternalEntry[];
 };
 
@@ -114,6 +116,7 @@ async function convertHabit(
   const restDaysPerWeek = ALL_WEEKDAYS.length - timesPerWeek;
   if (name !== habit.name) countAdjustment(adjustmentCounts, "truncatedName");
   if (timesPerWeek !== habit.timesPerWeek) countAdjustment(adjustmentCounts, "roundedFrequency");
+  if (!habit.hasHistoryFile) countAdjustment(adjustmentCounts, "missingHistory");
   if (habit.hasDescription) countAdjustment(adjustmentCounts, "omittedDescription");
 
   const completions = await mapInBatches(await mergeEntries(habit.entries, conversion), (entry) =>

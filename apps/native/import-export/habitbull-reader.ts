@@ -25,6 +25,7 @@ export async function readHabitBullHabits(file: TextFile): Promise<ExternalHabit
       timesPerWeek: ALL_WEEKDAYS.length,
       isArchived: false,
       hasDescription: cells.HabitDescription !== "",
+      hasHistoryFile: true,
       entries: [],
     };
     // HabitBull writes 1 for a tick, and a large negative number for a day without a value.

@@ -24,6 +24,7 @@ type ImportedRows = { [Table in DefinitionTable]: ImportedRow<Table>[] } & {
 
 /** The ways in which an import shortens or omits something, in the order of the preview. */
 export const ADJUSTMENTS = [
+  "missingHistory",
   "existingCompletion",
   "duplicateRow",
   "dateOutOfRange",

@@ -67,6 +67,15 @@ test("history in a directory without a position is rejected", async () => {
   await expect(result).rejects.toMatchObject({ code: "unmatchedHistory" });
 });
 
+test("a missing history file is counted for the preview, and an empty one is not", async () => {
+  const { adjustmentCounts } = await readZip({
+    "Habits.csv": "Position,Name\n001,Run\n002,Read",
+    "001 Run/Checkmarks.csv": "",
+  });
+
+  expect(adjustmentCounts).toEqual({ missingHistory: 1 });
+});
+
 test("two habits with one name stay separate", async () => {
   const { tasks } = await readZip({ "Habits.csv": "Position,Name\n001,Run\n002,Run" });
 

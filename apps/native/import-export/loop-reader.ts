@@ -63,6 +63,7 @@ export async function readLoopHabits(
     if (path === combinedPath) continue;
     const habit = habitByPosition.get(Number(POSITION_PATTERN.exec(path)?.[1]));
     if (!habit) throw new ImportError("unmatchedHistory", { fileName: path });
+    habit.hasHistoryFile = true;
     const rows = await readCsvRows(await readText(), CHECKMARKS_LAYOUT);
     await forEachInBatches(rows, (row) => habit.entries.push(parseCheckmark(row, habit)));
   }
@@ -79,6 +80,7 @@ function parseHabit(row: HabitRow): LoopHabit {
     hasDescription: cells.Description !== "" || cells.Question !== "",
     unit: cells.Unit,
     target: parseTarget(row, dayCount),
+    hasHistoryFile: false,
     entries: [],
   };
 }

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { createHabitBullFile, createPickedFile } from "@/dev/import-export-tools";
+import { createHabitBullFile, createPickedFile, createZipFile } from "@/dev/import-export-tools";
 import { listDates } from "@/domain/dates";
 import type { PickedFile } from "@/services/files";
 import { createSession } from "@/sync/session";
@@ -15,6 +15,13 @@ const RUN_FILE = createHabitBullFile([
   "Run,Outdoors,,2027-01-20,1,",
   "Run,Outdoors,,2027-01-21,1,",
 ]);
+
+/** JSZip advances on timers, which are fake here. */
+async function createZipFileWithTimers(textByPath: Record<string, string>) {
+  const file = createZipFile(textByPath);
+  await advanceTimers(SETTLE_MS);
+  return file;
+}
 
 async function renderScreen() {
   return renderApp(await createSignedInDevice(), { path: PATH });
@@ -98,6 +105,14 @@ describe("Import preview", () => {
 
     expect(screen.getByText("Daily · 2 completions")).toBeOnTheScreen();
     expect(screen.getByText("1 habit’s description is left out.")).toBeOnTheScreen();
+  });
+
+  test("says that a Loop habit has no history file", async () => {
+    const file = await createZipFileWithTimers({ "Habits.csv": "Position,Name\n001,Run" });
+
+    await chooseFile(await renderScreen(), file);
+
+    expect(screen.getByText(/^1 habit comes without its history/)).toBeOnTheScreen();
   });
 
   test("writes nothing when it is closed", async () => {
