@@ -1,4 +1,5 @@
 import type { IsoDate } from "./dates";
+import { TIMED_PHASES } from "./focus-timer";
 
 export type TaskOccurrence = { taskId: string; date: IsoDate };
 
@@ -16,4 +17,4 @@ export type LocalNotification = {
 
 /** The focus timer schedules its own notifications, and the planner keeps room for them. */
 export const FOCUS_NOTIFICATION_ID_PREFIX = "focus.";
-export const MAX_FOCUS_NOTIFICATION_COUNT = 8;
+export const MAX_FOCUS_NOTIFICATION_COUNT = TIMED_PHASES.length;

@@ -174,15 +174,15 @@ describe("Scheduling", () => {
     };
     device.store.writeRows([buildInsert("timeCapsules", capsule)]);
     const { push, app } = await renderWithPush(device);
-    for (let index = 0; index < 8; index += 1) {
+    for (let index = 0; index < 2; index += 1) {
       await push.sendNotification({ ...FOCUS_NOTIFICATION, id: `focus.other.${index}` });
     }
 
     await app.resumeAt(NOW);
 
-    const expectedUrls = [...Array(8).fill("/focus"), ...Array(55).fill("/"), "/capsules"];
+    const expectedUrls = [...Array(2).fill("/focus"), ...Array(61).fill("/"), "/capsules"];
     expect(listPending(push).map(({ url }) => url)).toEqual(expectedUrls);
-    expect(listPendingTimes(push).slice(-2)).toEqual(["2027-01-26T16:00", "2028-01-01T09:00"]);
+    expect(listPendingTimes(push).slice(-2)).toEqual(["2027-01-27T10:00", "2028-01-01T09:00"]);
   });
 
   test("the device's switch cancels the reminders", async () => {
@@ -217,7 +217,7 @@ describe("Scheduling", () => {
     screen.unmount();
     await advanceTimers(10);
 
-    expect(listPending(push)).toHaveLength(56);
+    expect(listPending(push)).toHaveLength(62);
   });
 });
 
