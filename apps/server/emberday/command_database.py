@@ -2,9 +2,9 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from sqlalchemy.exc import DBAPIError
-from sqlalchemy.ext.asyncio import AsyncEngine
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
-from emberday.database import create_database_engine
+from emberday.database import create_database_engine, create_session_factory
 from emberday.settings import DatabaseSettings
 
 
@@ -17,6 +17,16 @@ async def open_configured_engine() -> AsyncIterator[AsyncEngine]:
         yield engine
     finally:
         await engine.dispose()
+
+
+@asynccontextmanager
+async def open_configured_session() -> AsyncIterator[AsyncSession]:
+    """Run an operator command in one transaction on `DATABASE_URL`."""
+    async with (
+        open_configured_engine() as engine,
+        create_session_factory(engine).begin() as session,
+    ):
+        yield session
 
 
 async def _check_connection(engine: AsyncEngine) -> None:

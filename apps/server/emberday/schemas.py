@@ -7,6 +7,8 @@ from zoneinfo import available_timezones
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
+MAX_TITLE_LENGTH = 80
+
 
 class ApiModel(BaseModel):
     model_config = ConfigDict(
@@ -41,7 +43,7 @@ def _convert_to_utc(timestamp: datetime) -> datetime:
     return timestamp.astimezone(UTC)
 
 
-Title = Annotated[str, limit_text(1, 80)]
+Title = Annotated[str, limit_text(1, MAX_TITLE_LENGTH)]
 Note = Annotated[str, limit_text(0, 500)]
 Timezone = Annotated[str, limit_text(1, 64), AfterValidator(_check_timezone)]
 CalendarDate = Annotated[date, Field(ge=date(2000, 1, 1), le=date(2100, 12, 31))]

@@ -7,8 +7,7 @@ from sqlalchemy import select
 
 from emberday.billing.service import set_pro_until
 from emberday.clock import SystemClock
-from emberday.command_database import open_configured_engine
-from emberday.database import create_session_factory
+from emberday.command_database import open_configured_session
 from emberday.models.accounts import Profile
 
 commands = typer.Typer()
@@ -22,10 +21,7 @@ def grant_pro(friend_code: str, days: Annotated[int, typer.Option(min=1, max=36_
 
 async def _extend_pro(friend_code: str, days: int) -> None:
     now = SystemClock().get_now()
-    async with (
-        open_configured_engine() as engine,
-        create_session_factory(engine).begin() as session,
-    ):
+    async with open_configured_session() as session:
         profile = await session.scalar(select(Profile).filter_by(friend_code=friend_code))
         if profile is None:
             raise typer.BadParameter(f"No account has the friend code {friend_code}.")

@@ -9,9 +9,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from emberday.accounts.codes import generate_code
 from emberday.challenges.membership import lock_joined_challenge, save_membership
 from emberday.challenges.progress import recalculate_progress
-from emberday.challenges.rules import check_dates, check_not_ended, get_end_timestamp, get_status
+from emberday.challenges.rules import check_dates, check_not_ended, get_status
 from emberday.challenges.schemas import CreateChallengeRequest, EditChallengeRequest
-from emberday.clock import get_local_date
+from emberday.clock import (
+    get_day_end,
+    get_local_date,
+)
 from emberday.errors import ConflictError, ErrorCode, ForbiddenError
 from emberday.models.social import Challenge
 from emberday.sync.user_rows import UserRows, edit_user_rows
@@ -60,7 +63,7 @@ async def apply_challenge_edit(
     )
     for field, value in changes.items():
         setattr(challenge, field, value)
-    challenge.ends_at = get_end_timestamp(challenge.end_date, challenge.timezone)
+    challenge.ends_at = get_day_end(challenge.end_date, challenge.timezone)
     await recalculate_progress(session, challenge, now)
 
 
@@ -81,7 +84,7 @@ async def _insert_challenge(rows: UserRows, request: CreateChallengeRequest) -> 
             **request.model_dump(exclude={"task_ids"}, by_alias=False),
             owner_id=rows.user_id,
             timezone=timezone,
-            ends_at=get_end_timestamp(request.end_date, timezone),
+            ends_at=get_day_end(request.end_date, timezone),
         )
         .on_conflict_do_nothing()
         .returning(Challenge)

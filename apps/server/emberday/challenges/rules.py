@@ -1,8 +1,7 @@
 """A challenge's status, limits and pace."""
 
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime
 from math import ceil
-from zoneinfo import ZoneInfo
 
 from emberday.challenges.schemas import ChallengePace, ChallengeStatus, PaceStatus
 from emberday.clock import get_local_date
@@ -18,10 +17,6 @@ def get_status(challenge: Challenge, now: datetime) -> ChallengeStatus:
     if get_local_date(now, challenge.timezone) < challenge.start_date:
         return "upcoming"
     return "active"
-
-
-def get_end_timestamp(end_date: date, timezone: str) -> datetime:
-    return datetime.combine(end_date + timedelta(days=1), time.min, ZoneInfo(timezone))
 
 
 def check_not_ended(challenge: Challenge, now: datetime) -> None:

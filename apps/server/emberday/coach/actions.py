@@ -1,7 +1,6 @@
 """The one validator of proposed actions, whichever engine made them."""
 
 from emberday.coach.context import CoachContext
-from emberday.coach.markdown import format_bold
 from emberday.coach.schemas import (
     ChangedTaskField,
     CoachAction,
@@ -11,6 +10,7 @@ from emberday.coach.schemas import (
     UpdateTaskAction,
 )
 from emberday.habits.schemas import TaskRow
+from emberday.markdown import format_bold
 
 MAX_ACTION_COUNT = 12
 # The dates that Calendar can complete, today included.

@@ -1,13 +1,12 @@
 """The daily message limit."""
 
-from datetime import UTC, datetime, time, timedelta
+from datetime import datetime, timedelta
 from uuid import UUID, uuid5
-from zoneinfo import ZoneInfo
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from emberday.accounts.sessions import Caller
-from emberday.clock import get_local_date
+from emberday.clock import get_day_end, get_local_date
 from emberday.coach.schemas import CoachAllowance, CoachMessageRequest
 from emberday.errors import ErrorCode, RateLimitError
 from emberday.models.coach import CoachUsage
@@ -67,10 +66,9 @@ async def _fetch_current_usage(session: AsyncSession, caller: Caller, now: datet
     if stored:
         # A move to a zone further west repeats a date, which must not get a second allowance.
         local_date = max(local_date, stored.local_date + timedelta(days=1))
-    midnight = datetime.combine(local_date + timedelta(days=1), time(), ZoneInfo(caller.timezone))
     return CoachUsage(
         user_id=caller.user_id,
         local_date=local_date,
-        resets_at=midnight.astimezone(UTC),
+        resets_at=get_day_end(local_date, caller.timezone),
         charge_ids=[],
     )

@@ -8,8 +8,12 @@ from typing import NamedTuple
 from uuid import UUID
 
 from emberday.accounts.schemas import CoachPersonality
+from emberday.habits.active import (
+    list_active_routines,
+)
 from emberday.habits.schemas import GoalRow, RoutineRow, TaskRow
-from emberday.progress.history import CompletionRate, HabitHistory, calculate_rate
+from emberday.progress.history import HabitHistory
+from emberday.progress.rates import CompletionRate, calculate_rate
 from emberday.progress.schedule import RoutineDay, get_routine_id_on, get_schedule_on
 from emberday.progress.schemas import StreakValue
 
@@ -43,19 +47,11 @@ class CoachContext:
     @cached_property
     def routines(self) -> dict[UUID, RoutineRow]:
         """The undeleted routines by id, in display order."""
-        routines = sorted(self.history.routines, key=lambda routine: routine.sort_order)
-        return {routine.id: routine for routine in routines if routine.deleted_at is None}
+        return {routine.id: routine for routine in list_active_routines(self.history.routines)}
 
     @cached_property
     def tasks(self) -> dict[UUID, TaskRow]:
-        """The undeleted tasks by id, in display order."""
-        tasks = [
-            task
-            for task in self.history.tasks
-            if task.deleted_at is None and task.routine_id in self.routines
-        ]
-        tasks.sort(key=lambda task: (self.routines[task.routine_id].sort_order, task.sort_order))
-        return {task.id: task for task in tasks}
+        return self.history.index_active_tasks()
 
     @cached_property
     def streaks(self) -> dict[UUID, StreakValue]:

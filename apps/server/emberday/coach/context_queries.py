@@ -4,10 +4,10 @@ from collections import defaultdict
 from datetime import time, timedelta
 from statistics import median_low
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import bindparam, select
 
+from emberday.clock import get_local_time
 from emberday.coach.context import ChatTurn, CoachContext, get_context_start_date
 from emberday.models.coach import ChatMessage
 from emberday.models.habits import Completion
@@ -47,7 +47,7 @@ async def fetch_coach_context(rows: UserRows) -> CoachContext:
     goals = await GOALS.fetch_rows(rows.session, rows.user_id)
     return CoachContext(
         personality=rows.profile.coach_personality,
-        local_now=rows.now.astimezone(ZoneInfo(rows.profile.timezone)),
+        local_now=get_local_time(rows.now, rows.profile.timezone),
         history=histories[rows.user_id],
         goals=[goal for goal in goals if not goal.archived and goal.deleted_at is None],
         total_xp=rows.profile.xp,
@@ -65,10 +65,9 @@ async def _fetch_recent_turns(rows: UserRows) -> list[ChatTurn]:
 async def _fetch_usual_times(rows: UserRows) -> dict[UUID, str]:
     parameters = {"user_id": rows.user_id, "start_date": get_context_start_date(rows.today)}
     result = await rows.session.execute(_SELECT_COMPLETION_TIMES, parameters)
-    timezone = ZoneInfo(rows.profile.timezone)
     times_by_task_id: defaultdict[UUID, list[time]] = defaultdict(list)
     for task_id, due_date, completed_at in result:
-        local_timestamp = completed_at.astimezone(timezone)
+        local_timestamp = get_local_time(completed_at, rows.profile.timezone)
         # A backfilled completion does not tell when the task was done.
         if local_timestamp.date() == due_date:
             times_by_task_id[task_id].append(local_timestamp.time())

@@ -1,18 +1,15 @@
 """Stores an exchange: one user message and the coach messages that answer it."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID, uuid5
 
 from emberday.coach.actions import MAX_ACTION_COUNT, describe_action
 from emberday.coach.context import CoachContext
 from emberday.coach.engine import ReplyPart
-from emberday.coach.schemas import ChatMessageRow, CoachAction, CoachMessageRequest
+from emberday.coach.schemas import CREATED_AT_STEP, ChatMessageRow, CoachAction, CoachMessageRequest
 from emberday.errors import ErrorCode, InvalidInputError
 from emberday.sync.tables import CHAT_MESSAGES
 from emberday.sync.user_rows import UserRows
-
-# The app orders messages by `createdAt`, which JavaScript reads to the millisecond.
-_CREATED_AT_STEP = timedelta(milliseconds=1)
 
 
 async def load_exchange(rows: UserRows, message_id: UUID) -> list[ChatMessageRow]:
@@ -40,7 +37,7 @@ def build_exchange(
             text=describe_action(context, action) if action and index > 0 else text,
             action=action,
             action_state="proposed" if action else None,
-            created_at=sent_at + _CREATED_AT_STEP * (index + 1),
+            created_at=sent_at + CREATED_AT_STEP * (index + 1),
             updated_at=sent_at,
         )
         for index, action in enumerate(actions or [None])

@@ -5,14 +5,9 @@ from typing import NamedTuple
 from uuid import UUID, uuid4
 
 from emberday.coach.context import CoachContext
-from emberday.coach.markdown import join_items
 from emberday.coach.schemas import NewRoutine
 from emberday.habits.schemas import ALL_WEEKDAYS, DisplayGroup, RoutineRow
-
-WEEKDAY_NAMES = dict(
-    enumerate(["Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday"], 1)
-)
-WEEKDAY_GROUPS = {"weekday": [1, 2, 3, 4, 5], "weekend": [6, 7]}
+from emberday.wording import format_weekdays
 
 
 @dataclass(frozen=True)
@@ -57,13 +52,6 @@ def define_routine(recurrence: Recurrence) -> NewRoutine:
         rest_days_per_week=rest_day_count,
         display_group=recurrence.day_part,
     )
-
-
-def format_weekdays(weekdays: list[int]) -> str:
-    for group_name, group_weekdays in WEEKDAY_GROUPS.items():
-        if sorted(weekdays) == group_weekdays:
-            return f"{group_name}s"
-    return join_items([f"{WEEKDAY_NAMES[weekday]}s" for weekday in sorted(weekdays)])
 
 
 def _has_same_schedule(routine: RoutineRow, expected: NewRoutine) -> bool:

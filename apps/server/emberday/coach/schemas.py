@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -8,6 +8,9 @@ from emberday.errors import ErrorCode
 from emberday.habits.schemas import DisplayGroup, RestDayCount, RoutineKind, Weekdays
 from emberday.schemas import ApiModel, CalendarDate, TimeOfDay, Title, limit_text
 from emberday.sync.base import RowPayload, SyncedRow
+
+# The app orders messages by `createdAt`, which JavaScript reads to the millisecond.
+CREATED_AT_STEP = timedelta(milliseconds=1)
 
 ChangedTaskField = Literal["title", "routineId", "reminderTime"]
 

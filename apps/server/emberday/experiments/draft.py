@@ -3,9 +3,12 @@
 from math import ceil
 
 from emberday.accounts.schemas import CoachPersonality
-from emberday.coach.markdown import format_count
+from emberday.coach.drafts import Draft
 from emberday.experiments.schemas import ExperimentResult, VariantResult, VerdictReason
-from emberday.reviews.wording import Draft, format_name
+from emberday.markdown import format_bold
+from emberday.wording import format_count
+
+MAX_QUOTED_VARIANT_LENGTH = 80
 
 _VERDICT_PHRASES = {"winner": None, "leaning": "leaning", "too_close": "too close to call"}
 
@@ -54,9 +57,9 @@ def _describe_verdict(result: ExperimentResult) -> str:
     leader, _ = _rank_variants(result)
     match result.verdict:
         case "winner":
-            return f"{format_name(leader.description)} is the winner."
+            return f"{_format_variant(leader)} is the winner."
         case "leaning":
-            return f"It’s leaning towards {format_name(leader.description)}."
+            return f"It’s leaning towards {_format_variant(leader)}."
         case "too_close":
             return "It’s too close to call."
 
@@ -67,10 +70,10 @@ def _describe_means(result: ExperimentResult) -> str | None:
     first, second = _rank_variants(result)
     if result.mean_difference == 0:
         return f"Both averaged {first.mean_score}."
-    subject = "It" if result.leading_variant else format_name(first.description)
+    subject = "It" if result.leading_variant else _format_variant(first)
     return (
         f"{subject} averaged {first.mean_score} against {second.mean_score} for "
-        f"{format_name(second.description)}, a gap of {result.mean_difference} points."
+        f"{_format_variant(second)}, a gap of {result.mean_difference} points."
     )
 
 
@@ -94,3 +97,10 @@ def _describe_reason(result: ExperimentResult) -> str:
     frequency = "under 1%" if result.p_value < 0.01 else f"about {ceil(100 * result.p_value)}%"
     conclusion = "is unlikely to be" if result.reason == "significant" else "could still be"
     return f"Chance alone gives a gap that big {frequency} of the time, so this {conclusion} luck."
+
+
+def _format_variant(variant: VariantResult) -> str:
+    description = variant.description
+    if len(description) > MAX_QUOTED_VARIANT_LENGTH:
+        description = f"{description[:MAX_QUOTED_VARIANT_LENGTH].rsplit(maxsplit=1)[0]}…"
+    return format_bold(description)

@@ -1,10 +1,10 @@
 from fastapi import APIRouter
 
 from emberday.accounts.dependencies import ProCaller
+from emberday.coach.drafts import word_draft
 from emberday.dependencies import AppServices, DatabaseSession, Now
 from emberday.experiments.schemas import ExperimentRow, InsightRequest
 from emberday.experiments.service import store_insight, store_result
-from emberday.reviews.wording import word_draft
 
 router = APIRouter(tags=["experiments"])
 

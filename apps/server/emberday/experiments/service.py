@@ -3,11 +3,11 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from emberday.coach.drafts import Draft, has_same_figures
 from emberday.errors import ErrorCode, NotFoundError
 from emberday.experiments.analysis import analyze_experiment
 from emberday.experiments.draft import compose_insight_draft
 from emberday.experiments.schemas import ExperimentRow
-from emberday.reviews.wording import Draft, has_same_figures
 from emberday.sync.tables import EXPERIMENT_LOGS, EXPERIMENTS, TASKS
 from emberday.sync.user_rows import UserRows, edit_user_rows
 

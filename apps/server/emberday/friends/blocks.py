@@ -7,9 +7,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from emberday.friends.queries import fetch_other_user_name
 from emberday.friends.schemas import NamedUser
-from emberday.friends.service import delete_friendship, lock_profiles
-from emberday.models.accounts import Profile
+from emberday.friends.service import delete_friendship
+from emberday.models.accounts import IS_ACTIVE_PROFILE, Profile
 from emberday.models.social import Block
+from emberday.sync.user_rows import lock_profiles
 
 
 async def create_block(
@@ -34,7 +35,7 @@ async def fetch_blocked_users(session: AsyncSession, user_id: UUID) -> list[Name
     rows = await session.execute(
         select(Profile.user_id, Profile.display_name)
         .join(Block, Block.blocked_user_id == Profile.user_id)
-        .where(Block.user_id == user_id, Profile.deletion_requested_at.is_(None))
+        .where(Block.user_id == user_id, IS_ACTIVE_PROFILE)
         .order_by(Block.created_at.desc())
     )
     return [NamedUser(**row._asdict()) for row in rows]

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from emberday.clock import get_week_start
 from emberday.errors import ErrorCode, InvalidInputError, NotFoundError
-from emberday.models.accounts import Profile
+from emberday.models.accounts import IS_ACTIVE_PROFILE, Profile
 from emberday.models.social import Block, Friendship
 
 
@@ -18,7 +18,7 @@ def is_profile_visible(viewer_id: UUID) -> ColumnElement[bool]:
         select(Block.blocked_user_id).filter_by(user_id=viewer_id),
         select(Block.user_id).filter_by(blocked_user_id=viewer_id),
     )
-    return and_(Profile.deletion_requested_at.is_(None), Profile.user_id.not_in(hidden_user_ids))
+    return and_(IS_ACTIVE_PROFILE, Profile.user_id.not_in(hidden_user_ids))
 
 
 def select_public_profiles(now: datetime) -> Select[UUID, str, int, int]:
@@ -43,7 +43,7 @@ async def fetch_other_user_name(session: AsyncSession, user_id: UUID, other_user
     if other_user_id == user_id:
         raise InvalidInputError(ErrorCode.INVALID_REQUEST, "userId must not be the caller's.")
     display_name = await session.scalar(
-        select(Profile.display_name).filter_by(user_id=other_user_id, deletion_requested_at=None)
+        select(Profile.display_name).where(Profile.user_id == other_user_id, IS_ACTIVE_PROFILE)
     )
     if display_name is None:
         raise NotFoundError(ErrorCode.NOT_FOUND, f"User {other_user_id} does not exist.")

@@ -1,6 +1,5 @@
 """A friend's schedule: titles and times, and nothing about what was completed."""
 
-from collections import defaultdict
 from uuid import UUID
 
 from sqlalchemy import select
@@ -9,36 +8,30 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from emberday.errors import ErrorCode, ForbiddenError, NotFoundError
 from emberday.friends.queries import is_profile_visible, select_friendships
 from emberday.friends.schemas import FriendRoutine, FriendSchedule, FriendTask
+from emberday.habits.active import list_active_tasks, list_routines_with_tasks
+from emberday.habits.schemas import RoutineRow, TaskRow
 from emberday.models.accounts import Profile
-from emberday.models.habits import Routine, Task
 from emberday.sync.tables import ROUTINES, TASKS
-
-_KIND_ORDER = ["morning", "daily", "night", "weekly"]
 
 
 async def fetch_friend_schedule(
     session: AsyncSession, user_id: UUID, friend_id: UUID
 ) -> FriendSchedule:
     await _check_schedule_shared(session, user_id, friend_id)
-    routines = await ROUTINES.fetch_rows(session, friend_id, Routine.deleted_at.is_(None))
-    routines.sort(key=lambda routine: (_KIND_ORDER.index(routine.kind), routine.sort_order))
-    tasks = await TASKS.fetch_rows(session, friend_id, Task.deleted_at.is_(None))
-    tasks_by_routine_id = defaultdict(list)
-    for task in sorted(tasks, key=lambda task: task.sort_order):
-        tasks_by_routine_id[task.routine_id].append(
+    tasks = await TASKS.fetch_rows(session, friend_id)
+    routines = list_routines_with_tasks(await ROUTINES.fetch_rows(session, friend_id), tasks)
+    return FriendSchedule(routines=[_build_friend_routine(routine, tasks) for routine in routines])
+
+
+def _build_friend_routine(routine: RoutineRow, tasks: list[TaskRow]) -> FriendRoutine:
+    return FriendRoutine(
+        name=routine.name,
+        kind=routine.kind,
+        weekdays=routine.weekdays,
+        tasks=[
             FriendTask(title=task.title, reminder_time=task.reminder_time)
-        )
-    return FriendSchedule(
-        routines=[
-            FriendRoutine(
-                name=routine.name,
-                kind=routine.kind,
-                weekdays=routine.weekdays,
-                tasks=tasks_by_routine_id[routine.id],
-            )
-            for routine in routines
-            if routine.id in tasks_by_routine_id
-        ]
+            for task in list_active_tasks(routine, tasks)
+        ],
     )
 
 

@@ -13,7 +13,7 @@ from emberday.models.accounts import Profile
 from emberday.models.social import Friendship
 from emberday.progress.achievements import record_achievement_progress
 from emberday.progress.history import HabitHistory, fetch_habit_histories
-from emberday.sync.user_rows import edit_user_rows
+from emberday.sync.user_rows import edit_user_rows, lock_profiles
 
 
 async def create_friendship(
@@ -69,12 +69,6 @@ async def fetch_friends(
         Friend(**row._asdict(), current_streak=_calculate_highest_streak(histories[row.user_id]))
         for row in rows
     ]
-
-
-async def lock_profiles(session: AsyncSession, *user_ids: UUID) -> None:
-    """Lock in ascending id order, so that two users who act on each other cannot deadlock."""
-    statement = select(Profile.user_id).where(Profile.user_id.in_(user_ids))
-    await session.execute(statement.order_by(Profile.user_id).with_for_update())
 
 
 def _get_friendship_key(user_id: UUID, friend_id: UUID) -> dict[str, UUID]:

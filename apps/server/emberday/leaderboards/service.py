@@ -1,10 +1,10 @@
-from datetime import UTC, datetime, time, timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from emberday.clock import get_week_start
+from emberday.clock import get_day_start, get_week_start
 from emberday.friends.queries import is_profile_visible, select_friendships, select_public_profiles
 from emberday.leaderboards.ranking import rank_scores
 from emberday.leaderboards.schemas import Leaderboard, LeaderboardEntry
@@ -81,4 +81,4 @@ async def _fetch_own_global_entry(
 
 
 def _get_next_reset(now: datetime) -> datetime:
-    return datetime.combine(get_week_start(now.date()) + timedelta(weeks=1), time.min, UTC)
+    return get_day_start(get_week_start(now.date()) + timedelta(weeks=1), "UTC")

@@ -49,3 +49,7 @@ class Profile(SyncedModel):
     weekly_xp_start_date: Mapped[date | None]
     achievement_progress: Mapped[dict[str, int]] = mapped_column(JSONB)
     deletion_requested_at: Mapped[datetime | None]
+
+
+# A pending deletion hides a user from everyone, and stops their notifications.
+IS_ACTIVE_PROFILE = Profile.deletion_requested_at.is_(None)

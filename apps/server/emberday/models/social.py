@@ -6,12 +6,10 @@ from uuid import UUID, uuid4
 from sqlalchemy import ARRAY, CheckConstraint, DateTime, ForeignKey, Index, Uuid, and_
 from sqlalchemy.orm import Mapped, mapped_column
 
-from emberday.models.accounts import Profile
+from emberday.models.accounts import IS_ACTIVE_PROFILE, Profile
 from emberday.models.base import Base, UserId, reference_own_row
 
-IS_ON_GLOBAL_LEADERBOARD = and_(
-    Profile.show_on_global_leaderboard, Profile.deletion_requested_at.is_(None)
-)
+IS_ON_GLOBAL_LEADERBOARD = and_(Profile.show_on_global_leaderboard, IS_ACTIVE_PROFILE)
 # Not a covering index: every push rewrites a profile, so an index-only count of higher scores
 # would visit most table pages anyway, and in random order.
 Index(

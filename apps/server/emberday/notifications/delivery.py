@@ -2,11 +2,11 @@
 
 from datetime import datetime
 from typing import NamedTuple
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from emberday.clock import get_local_time
 from emberday.database import SessionFactory
 from emberday.models.accounts import Profile
 from emberday.models.notifications import Notification
@@ -62,7 +62,7 @@ async def _claim_notifications(
     tokens_by_user_id = await fetch_push_tokens(session, user_ids, now)
     deliveries = []
     for notification, profile in due_notifications:
-        local_now = now.astimezone(ZoneInfo(profile.timezone))
+        local_now = get_local_time(now, profile.timezone)
         push_tokens = tokens_by_user_id[profile.user_id]
         if push_tokens and _is_allowed(notification, profile, local_now):
             notification.claimed_at = now

@@ -1,21 +1,23 @@
 """Turns users' progress into chat messages and outbox rows."""
 
 from collections.abc import Collection
-from datetime import datetime, timedelta
+from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID, uuid4
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import Select, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from emberday.accounts.schemas import ProfileRow
-from emberday.clock import get_local_date
-from emberday.coach.markdown import escape_markdown
-from emberday.coach.schemas import ChatMessageRow
+from emberday.clock import (
+    get_local_date,
+    get_local_time,
+)
+from emberday.coach.schemas import CREATED_AT_STEP, ChatMessageRow
 from emberday.database import SessionFactory
-from emberday.models.accounts import Profile
+from emberday.markdown import escape_markdown
+from emberday.models.accounts import IS_ACTIVE_PROFILE, Profile
 from emberday.models.notifications import NotificationState
 from emberday.notifications.events import (
     AnnouncedEvents,
@@ -68,7 +70,7 @@ def _select_due_user_ids(now: datetime) -> Select[UUID]:
         select(Profile.user_id)
         .outerjoin(NotificationState, NotificationState.user_id == Profile.user_id)
         .where(
-            Profile.deletion_requested_at.is_(None),
+            IS_ACTIVE_PROFILE,
             or_(
                 NotificationState.profile_synced_at.is_distinct_from(Profile.synced_at),
                 NotificationState.next_evaluation_at <= now,
@@ -105,7 +107,7 @@ async def _evaluate_batch(session: AsyncSession, user_ids: list[UUID], now: date
 def _evaluate_user(
     profile: ProfileRow, history: HabitHistory, announced: AnnouncedEvents, now: datetime
 ) -> _Evaluation:
-    local_now = now.astimezone(ZoneInfo(profile.timezone))
+    local_now = get_local_time(now, profile.timezone)
     trends = list_streak_trends(history)
     events = collect_events(profile, trends, announced, local_now)
     # Without a streak, only a write can lead to an event.
@@ -124,8 +126,7 @@ async def _write_chat_messages(
             role="coach",
             text=format_body(event, profile.coach_personality, escape_markdown),
             notification_kind="milestone" if isinstance(event, Milestone) else "streak_reset",
-            # Devices order messages by `created_at`, to the millisecond.
-            created_at=now + timedelta(milliseconds=index),
+            created_at=now + CREATED_AT_STEP * index,
             updated_at=now,
         )
         async with edit_user_rows(session, profile.id, now) as rows:

@@ -71,9 +71,8 @@ class ExpoPushSender:
                 first_tickets = await self._send_batch(messages[:middle_index])
                 return first_tickets + await self._send_batch(messages[middle_index:])
             _log_failure(error)
-            return [PushTicket("deferred" if _is_safe_to_resend(error) else "failed")] * len(
-                messages
-            )
+            ticket = PushTicket("deferred" if _is_safe_to_resend(error) else "failed")
+            return [ticket] * len(messages)
         return [PushTicket(_read_status(ticket), ticket.id) for ticket in tickets]
 
     async def _post_json(self, path: str, body: JsonValue) -> bytes:

@@ -1,6 +1,9 @@
 from dataclasses import dataclass, replace
 from datetime import timedelta
 
+from emberday.habits.active import (
+    list_routines_with_tasks,
+)
 from emberday.habits.schemas import RoutineRow
 from emberday.progress.history import HabitHistory
 from emberday.progress.schemas import StreakValue
@@ -33,13 +36,8 @@ class StreakTrend:
 
 
 def list_streak_trends(history: HabitHistory) -> list[StreakTrend]:
-    """Return the trend of each routine that still has tasks, in the user's order."""
-    routine_ids = {task.routine_id for task in history.tasks if task.deleted_at is None}
-    return [
-        _calculate_trend(history, routine)
-        for routine in sorted(history.routines, key=lambda routine: routine.sort_order)
-        if routine.deleted_at is None and routine.id in routine_ids
-    ]
+    routines = list_routines_with_tasks(history.routines, history.tasks)
+    return [_calculate_trend(history, routine) for routine in routines]
 
 
 def _calculate_trend(history: HabitHistory, routine: RoutineRow) -> StreakTrend:

@@ -5,6 +5,7 @@ from typing import NamedTuple
 
 from emberday.accounts.schemas import CoachPersonality
 from emberday.notifications.events import CoachEvent, Milestone, StreakReset, StreakRisk
+from emberday.wording import join_items
 
 MAX_NAMED_ACHIEVEMENT_COUNT = 2
 
@@ -83,5 +84,5 @@ def _summarize_milestone(milestone: Milestone, escape_text: Callable[[str], str]
     if len(titles) > MAX_NAMED_ACHIEVEMENT_COUNT:
         sentences.append(f"You unlocked {len(milestone.achievements)} achievements.")
     elif titles:
-        sentences.append(f"You unlocked {' and '.join(titles)}.")
+        sentences.append(f"You unlocked {join_items(titles)}.")
     return " ".join(sentences)

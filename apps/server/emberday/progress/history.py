@@ -1,15 +1,15 @@
 """A user's habits with the outcome of each date, for every feature that reads them."""
 
-from collections.abc import Iterable, Mapping
+from collections.abc import Mapping
 from dataclasses import dataclass, field
 from datetime import date
-from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Date, Uuid, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from emberday.clock import get_week_start
+from emberday.habits.active import list_active_routines, list_active_tasks, list_routines_with_tasks
 from emberday.habits.schemas import RoutineRow, TaskRow
 from emberday.progress.schedule import RoutineDay, walk_routine_days
 from emberday.progress.schemas import StreakCheckpoint, StreakValue
@@ -36,24 +36,6 @@ _SELECT_STATUSES = (
 )
 
 
-class CompletionRate(NamedTuple):
-    done_count: int
-    due_count: int
-
-    @property
-    def percent(self) -> int | None:
-        return round(100 * self.done_count / self.due_count) if self.due_count else None
-
-
-def calculate_rate(days: Iterable[RoutineDay], task_ids: set[UUID] | None = None) -> CompletionRate:
-    """Count done and due tasks over `days`, only those in `task_ids` if it is given."""
-    done_count = due_count = 0
-    for day in days:
-        done_count += sum(task_ids is None or task.id in task_ids for task in day.done_tasks)
-        due_count += sum(task_ids is None or task.id in task_ids for task in day.counted_tasks)
-    return CompletionRate(done_count, due_count)
-
-
 @dataclass
 class HabitHistory:
     """`routines` and `tasks` include deleted rows, because they were due in the past."""
@@ -63,6 +45,14 @@ class HabitHistory:
     tasks: list[TaskRow]
     checkpoints: dict[UUID, StreakCheckpoint] = field(default_factory=dict)
     statuses: dict[tuple[UUID, date], str] = field(default_factory=dict)
+
+    def index_active_tasks(self) -> dict[UUID, TaskRow]:
+        """Return the undeleted tasks of undeleted routines by id, in display order."""
+        return {
+            task.id: task
+            for routine in list_active_routines(self.routines)
+            for task in list_active_tasks(routine, self.tasks)
+        }
 
     def list_routine_tasks(self, routine: RoutineRow) -> list[TaskRow]:
         """Return the tasks that are or were in `routine`."""
@@ -81,6 +71,10 @@ class HabitHistory:
             )
         )
 
+    def list_all_days(self, start_date: date, end_date: date) -> list[RoutineDay]:
+        """Include deleted routines, because deleting one does not rewrite the past."""
+        return [day for row in self.routines for day in self.list_days(row, start_date, end_date)]
+
     def walk_streak(self, routine: RoutineRow) -> tuple[StreakValue, StreakCheckpoint]:
         """Return the streak as of `today`, and its next checkpoint."""
         tasks = self.list_routine_tasks(routine)
@@ -89,11 +83,9 @@ class HabitHistory:
 
     def calculate_streaks(self) -> dict[UUID, StreakValue]:
         """Return the streak of each routine that still has tasks, by routine id."""
-        routine_ids = {task.routine_id for task in self.tasks if task.deleted_at is None}
         return {
             routine.id: self.walk_streak(routine)[0]
-            for routine in self.routines
-            if routine.deleted_at is None and routine.id in routine_ids
+            for routine in list_routines_with_tasks(self.routines, self.tasks)
         }
 
     def keep_valid_checkpoints(self, checkpoints: Mapping[UUID, StreakCheckpoint | None]) -> None:

@@ -6,8 +6,7 @@ from typing import Annotated
 import typer
 
 from emberday.clock import SystemClock
-from emberday.command_database import open_configured_engine
-from emberday.database import create_session_factory
+from emberday.command_database import open_configured_session
 from emberday.models.social import Report
 from emberday.reports.service import fetch_reports
 
@@ -22,7 +21,7 @@ def list_reports(days: Annotated[int, typer.Option(min=1, max=36_500)] = 30) -> 
 
 
 async def _fetch_recent_reports(days: int) -> Sequence[Report]:
-    async with open_configured_engine() as engine, create_session_factory(engine)() as session:
+    async with open_configured_session() as session:
         return await fetch_reports(session, SystemClock().get_now() - timedelta(days=days))
 
 

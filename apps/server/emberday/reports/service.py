@@ -7,10 +7,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from emberday.errors import ErrorCode, NotFoundError, RateLimitError
 from emberday.friends.queries import fetch_other_user_name
-from emberday.friends.service import lock_profiles
 from emberday.models.coach import ChatMessage
 from emberday.models.social import Report
 from emberday.reports.schemas import ReportRequest
+from emberday.sync.user_rows import lock_profiles
 
 MAX_DAILY_REPORT_COUNT = 20
 

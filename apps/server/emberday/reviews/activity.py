@@ -1,13 +1,13 @@
 """Reads what a review's stats are calculated from."""
 
-from datetime import date, datetime, time, timedelta
+from datetime import date
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from emberday.accounts.schemas import ProfileRow
+from emberday.clock import get_day_end, get_day_start
 from emberday.models.habits import Completion
 from emberday.models.tools import FocusSession
 from emberday.progress.history import fetch_habit_histories
@@ -44,13 +44,10 @@ async def _sum_focus_minutes(
     session: AsyncSession, profile: ProfileRow, date_range: DateRange
 ) -> int:
     """Sum the sessions that started on a local date within `date_range`."""
-    midnight = time(tzinfo=ZoneInfo(profile.timezone))
-    start_time = datetime.combine(date_range.start_date, midnight)
-    end_time = datetime.combine(date_range.end_date + timedelta(days=1), midnight)
     statement = select(func.sum(FocusSession.work_min * FocusSession.completed_cycles)).where(
         FocusSession.user_id == profile.id,
-        FocusSession.started_at >= start_time,
-        FocusSession.started_at < end_time,
+        FocusSession.started_at >= get_day_start(date_range.start_date, profile.timezone),
+        FocusSession.started_at < get_day_end(date_range.end_date, profile.timezone),
         FocusSession.deleted_at.is_(None),
     )
     return await session.scalar(statement) or 0

@@ -1,12 +1,12 @@
 """Composes the markdown draft of a review's summary. Every figure comes from the stats."""
 
-from calendar import day_name
 from typing import Literal
 
 from emberday.accounts.schemas import CoachPersonality
-from emberday.coach.markdown import format_count, join_items
+from emberday.coach.drafts import Draft
+from emberday.markdown import format_bold
 from emberday.reviews.schemas import ReviewPeriod, ReviewRate, ReviewStats
-from emberday.reviews.wording import Draft, format_name
+from emberday.wording import WEEKDAY_NAMES, format_count, join_items
 
 Assessment = Literal["unstarted", "strong", "mixed", "weak"]
 AdviceTopic = Literal["nothing_due", "weakest_task", "open_tasks", "missed_tasks", "nothing_missed"]
@@ -137,8 +137,8 @@ def _describe_tasks(stats: ReviewStats) -> str | None:
     if best is None or weakest is None:
         return None
     return (
-        f"{format_name(best.title)} was your most reliable task ({_format_fraction(best)}), "
-        f"while {format_name(weakest.title)} slipped most ({_format_fraction(weakest)})."
+        f"{format_bold(best.title)} was your most reliable task ({_format_fraction(best)}), "
+        f"while {format_bold(weakest.title)} slipped most ({_format_fraction(weakest)})."
     )
 
 
@@ -147,8 +147,8 @@ def _describe_weekdays(stats: ReviewStats) -> str | None:
     if best is None or weakest is None:
         return None
     return (
-        f"{day_name[best.weekday - 1]} was your best day at {best.percent}%, "
-        f"and {day_name[weakest.weekday - 1]} your hardest at {weakest.percent}%."
+        f"{WEEKDAY_NAMES[best.weekday]} was your best day at {best.percent}%, "
+        f"and {WEEKDAY_NAMES[weakest.weekday]} your hardest at {weakest.percent}%."
     )
 
 
@@ -156,13 +156,13 @@ def _describe_goal(stats: ReviewStats) -> str | None:
     goal = max(stats.goals, key=lambda goal: goal.done_count, default=None)
     if goal is None or goal.done_count == 0:
         return None
-    return f"You took {format_count(goal.done_count, 'step')} towards {format_name(goal.title)}."
+    return f"You took {format_count(goal.done_count, 'step')} towards {format_bold(goal.title)}."
 
 
 def _compose_advice(stats: ReviewStats, personality: CoachPersonality) -> str:
     task = stats.weakest_task
     if task and not task.is_deleted:
-        return _ADVICE["weakest_task"][personality].format(task=format_name(task.title))
+        return _ADVICE["weakest_task"][personality].format(task=format_bold(task.title))
     if stats.due_count == 0:
         return _ADVICE["nothing_due"][personality]
     if stats.done_count + stats.open_count < stats.due_count:

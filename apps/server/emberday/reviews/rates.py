@@ -5,15 +5,16 @@ from collections.abc import Mapping, Sequence
 from typing import TypedDict
 from uuid import UUID
 
+from emberday.habits.active import (
+    sort_routines,
+)
 from emberday.habits.schemas import ALL_WEEKDAYS, GoalRow, RoutineRow, TaskRow
-from emberday.progress.history import calculate_rate
+from emberday.progress.rates import calculate_rate
 from emberday.progress.schedule import RoutineDay
 from emberday.progress.schemas import StreakValue
 from emberday.progress.streak import advance_streak
 from emberday.reviews.periods import DateRange
 from emberday.reviews.schemas import DateRangeRate, GoalRate, RoutineRate, TaskRate, WeekdayRate
-
-_KIND_ORDER = ["morning", "daily", "night", "weekly"]
 
 
 class RateFields(TypedDict):
@@ -31,10 +32,7 @@ def calculate_range_rate(days: Sequence[RoutineDay], date_range: DateRange) -> D
 def list_routine_rates(
     days_by_routine_id: Mapping[UUID, Sequence[RoutineDay]], routines: Sequence[RoutineRow]
 ) -> list[RoutineRate]:
-    """Return the routines that had a task due, in the order of the Today screen."""
-    routines = sorted(
-        routines, key=lambda row: (_KIND_ORDER.index(row.kind), row.sort_order, row.id)
-    )
+    """Return the routines that had a task due, in display order."""
     rates = (
         RoutineRate(
             routine_id=routine.id,
@@ -43,7 +41,7 @@ def list_routine_rates(
             best_streak=advance_streak(StreakValue(), days_by_routine_id[routine.id]).best,
             **_calculate_fields(days_by_routine_id[routine.id]),
         )
-        for routine in routines
+        for routine in sort_routines(routines)
     )
     return [rate for rate in rates if rate.due_count]
 

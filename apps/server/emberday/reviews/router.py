@@ -1,10 +1,10 @@
 from fastapi import APIRouter
 
 from emberday.accounts.dependencies import ProCaller
+from emberday.coach.drafts import word_draft
 from emberday.dependencies import AppServices, DatabaseSession, Now
 from emberday.reviews.schemas import ReviewRequest, ReviewRow
 from emberday.reviews.service import store_stats, store_summary
-from emberday.reviews.wording import word_draft
 
 router = APIRouter(tags=["reviews"])
 

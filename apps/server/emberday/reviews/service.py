@@ -3,13 +3,13 @@ from uuid import UUID, uuid5
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from emberday.coach.drafts import Draft, has_same_figures
 from emberday.errors import ErrorCode, InvalidInputError
 from emberday.reviews.activity import fetch_period_activity
 from emberday.reviews.draft import compose_review_draft
 from emberday.reviews.periods import get_period_range
 from emberday.reviews.schemas import ReviewPeriod, ReviewRow
 from emberday.reviews.stats import calculate_stats
-from emberday.reviews.wording import Draft, has_same_figures
 from emberday.sync.tables import REVIEWS
 from emberday.sync.user_rows import edit_user_rows
 

@@ -6,7 +6,8 @@ from fractions import Fraction
 from typing import NamedTuple, TypeVar
 
 from emberday.habits.schemas import GoalRow
-from emberday.progress.history import HabitHistory, calculate_rate
+from emberday.progress.history import HabitHistory
+from emberday.progress.rates import calculate_rate
 from emberday.progress.schedule import RoutineDay
 from emberday.reviews.periods import get_period_range, get_previous_range, list_chart_ranges
 from emberday.reviews.rates import (
@@ -79,8 +80,7 @@ def _calculate_previous_rate(
     history: HabitHistory, period: ReviewPeriod, start_date: date
 ) -> DateRangeRate:
     date_range = get_previous_range(period, start_date)
-    days = [day for routine in history.routines for day in history.list_days(routine, *date_range)]
-    return calculate_range_rate(days, date_range)
+    return calculate_range_rate(history.list_all_days(*date_range), date_range)
 
 
 def _subtract_percents(percent: int | None, previous_percent: int | None) -> int | None:

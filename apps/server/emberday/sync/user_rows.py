@@ -13,6 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from emberday.accounts.schemas import ProfileRow
 from emberday.clock import get_local_date
 from emberday.errors import ErrorCode, NotFoundError
+from emberday.models.accounts import Profile
 from emberday.sync.base import TableName
 from emberday.sync.sync_table import RowT, SyncTable
 from emberday.sync.tables import PROFILES, SYNC_TABLES, TABLE_BY_NAME
@@ -134,7 +135,7 @@ async def edit_user_rows(
 ) -> AsyncIterator[UserRows]:
     """Lock the user's profile until the transaction ends, and save the changes on exit.
 
-    To edit several users in one transaction, lock them in ascending order of `user_id`.
+    To edit several users in one transaction, call `lock_profiles` first.
     """
     connection = await session.connection()
     result = await connection.execute(_LOCK_PROFILE, {"user_id": user_id, "now": now})
@@ -145,3 +146,9 @@ async def edit_user_rows(
     rows = UserRows(session, connection, profile, stored.synced_at, now)
     yield rows
     await rows.save_changes()
+
+
+async def lock_profiles(session: AsyncSession, *user_ids: UUID) -> None:
+    """Lock in ascending id order, so that two users who act on each other cannot deadlock."""
+    statement = select(Profile.user_id).where(Profile.user_id.in_(user_ids))
+    await session.execute(statement.order_by(Profile.user_id).with_for_update())

@@ -9,11 +9,11 @@ from hypothesis import strategies as st
 from scipy.stats import permutation_test
 
 from dev.tool_operations import build_experiment
+from emberday.coach.drafts import validate_wording
 from emberday.experiments.analysis import analyze_experiment
 from emberday.experiments.draft import compose_insight_draft
 from emberday.experiments.permutation import calculate_p_value
 from emberday.experiments.schemas import DailyScore, ExperimentRow
-from emberday.reviews.wording import validate_wording
 from tests.support.account import NOW
 
 SCORES = st.lists(st.integers(1, 5), min_size=2, max_size=6)

@@ -15,13 +15,14 @@ from emberday.coach.builtin.replies import Reply, render_reply
 from emberday.coach.builtin.schedules import Schedule, extract_schedule
 from emberday.coach.builtin.statements import is_past_form
 from emberday.coach.builtin.times import TYPICAL_TIMES, extract_time
-from emberday.coach.builtin.titles import MAX_TITLE_LENGTH, format_title
+from emberday.coach.builtin.titles import format_title
 from emberday.coach.builtin.words import Words, trim_request
 from emberday.coach.context import CoachContext
-from emberday.coach.markdown import format_bold
 from emberday.coach.routines import Recurrence
 from emberday.coach.schemas import CreateTaskAction
 from emberday.habits.schemas import DisplayGroup
+from emberday.markdown import format_bold
+from emberday.schemas import MAX_TITLE_LENGTH
 
 MORNING_END_TIME = "11:00"
 NIGHT_START_TIME = "20:00"
@@ -75,9 +76,8 @@ def _parse_request(context: CoachContext, request: Words) -> tuple[Schedule, Wor
         schedule, _ = extract_schedule(context, before + after)
         return schedule, request[len(before) : len(request) - len(after)]
     schedule, remainder = extract_schedule(context, request)
-    title_words, _, _ = remainder.remove_prefix(vocabulary.TITLE_PREFIX).partition(
-        vocabulary.REASON
-    )
+    title_and_reason = remainder.remove_prefix(vocabulary.TITLE_PREFIX)
+    title_words, _, _ = title_and_reason.partition(vocabulary.REASON)
     return schedule, title_words.remove_suffix(f"{vocabulary.CLOSING}|{vocabulary.TITLE_SUFFIX}")
 
 

@@ -6,22 +6,17 @@ from emberday.coach.actions import COMPLETABLE_DAY_COUNT
 from emberday.coach.builtin import statistics, topics, vocabulary
 from emberday.coach.builtin.clarification import resolve_task
 from emberday.coach.builtin.matching import list_mentioned_tasks, match_routines, match_tasks
-from emberday.coach.builtin.replies import (
-    Reply,
-    format_time,
-    join_paragraphs,
-    join_sentences,
-    render_reply,
-)
+from emberday.coach.builtin.replies import Reply, join_paragraphs, join_sentences, render_reply
 from emberday.coach.builtin.reports import report_little_data
 from emberday.coach.builtin.schedules import extract_weekdays
 from emberday.coach.builtin.statements import Statement, parse_statements
 from emberday.coach.builtin.steps import suggest_improvement, suggest_next_task
+from emberday.coach.builtin.times import format_time
 from emberday.coach.builtin.words import Words
 from emberday.coach.context import CoachContext
-from emberday.coach.routines import format_weekdays
 from emberday.habits.schemas import ALL_WEEKDAYS, RoutineRow, TaskRow
-from emberday.progress.history import calculate_rate
+from emberday.progress.rates import calculate_rate
+from emberday.wording import format_weekdays
 
 
 def advise_on_misses(context: CoachContext) -> Reply:

@@ -20,8 +20,9 @@ from emberday.coach.builtin.vocabulary import (
 )
 from emberday.coach.builtin.words import Words, parse_words
 from emberday.coach.context import CoachContext
-from emberday.coach.markdown import escape_markdown, format_bold, join_items
 from emberday.habits.schemas import TaskRow
+from emberday.markdown import escape_markdown, format_bold
+from emberday.wording import join_items
 
 TaskHandler = Callable[[TaskRow], Reply]
 

@@ -16,9 +16,9 @@ from emberday.coach.builtin.replies import (
 from emberday.coach.builtin.statements import Statement, is_past_form, parse_statements
 from emberday.coach.builtin.words import Words, parse_words
 from emberday.coach.context import CoachContext
-from emberday.coach.markdown import format_count
 from emberday.coach.schemas import CompleteTaskAction
 from emberday.habits.schemas import TaskRow
+from emberday.wording import format_count
 
 # Until this hour, Today shows an unfinished night routine as last night's.
 LAST_NIGHT_END_HOUR = 4
@@ -108,9 +108,8 @@ def _list_group_tasks(
         and task not in excluded_tasks
         and context.is_scheduled(task, day)
     ]
-    return [task for task in tasks if (task.id, day) not in context.history.statuses] or [
-        task for task in tasks if context.is_done(task.id, day)
-    ]
+    open_tasks = [task for task in tasks if (task.id, day) not in context.history.statuses]
+    return open_tasks or [task for task in tasks if context.is_done(task.id, day)]
 
 
 def _build_action(context: CoachContext, task: TaskRow, day: date | None) -> CompleteTaskAction:
@@ -136,9 +135,8 @@ def _propose_completions(context: CoachContext, actions: list[CompleteTaskAction
         render_reply(context, f"complete.{outcome}", tasks=tasks, day=day)
         for (outcome, day), tasks in tasks_by_outcome.items()
     ]
-    return join_sentences(*sentences, _describe_streak_gain(context, proposals)).add_actions(
-        *proposals
-    )
+    reply = join_sentences(*sentences, _describe_streak_gain(context, proposals))
+    return reply.add_actions(*proposals)
 
 
 def _get_outcome(context: CoachContext, action: CompleteTaskAction, proposal_count: int) -> str:

@@ -4,8 +4,8 @@ from datetime import date, timedelta
 
 from emberday.coach.builtin.vocabulary import COUNTS, DAY_PARTS, TODAY, YESTERDAY
 from emberday.coach.builtin.words import Words
-from emberday.coach.routines import WEEKDAY_NAMES
 from emberday.habits.schemas import DisplayGroup
+from emberday.wording import WEEKDAY_NAMES
 
 _DATE_DAY_PARTS: dict[str, DisplayGroup] = DAY_PARTS | {"tonight": "night"}
 _WEEKDAY_BY_NAME = {name.lower(): weekday for weekday, name in WEEKDAY_NAMES.items()}

@@ -5,8 +5,8 @@ from emberday.coach.builtin.replies import Reply, join_paragraphs, join_sentence
 from emberday.coach.builtin.reports import describe_top_streak
 from emberday.coach.builtin.steps import suggest_streak_step
 from emberday.coach.context import CoachContext
-from emberday.coach.markdown import format_count
-from emberday.progress.history import calculate_rate
+from emberday.progress.rates import calculate_rate
+from emberday.wording import format_count
 
 
 def encourage_user(context: CoachContext) -> Reply:

@@ -1,16 +1,16 @@
 """Builds and words the proposals that change a task's schedule."""
 
 from emberday.coach.actions import build_update_action
-from emberday.coach.builtin.replies import Reply, format_time, render_reply
+from emberday.coach.builtin.replies import Reply, render_reply
 from emberday.coach.builtin.schedules import Schedule, extract_schedule
-from emberday.coach.builtin.times import TYPICAL_TIMES
+from emberday.coach.builtin.times import TYPICAL_TIMES, format_time
 from emberday.coach.builtin.vocabulary import DESTINATION_FILLER
 from emberday.coach.builtin.words import Words, parse_words, trim_request
 from emberday.coach.context import CoachContext
-from emberday.coach.markdown import format_count
-from emberday.coach.routines import RoutineChoice, format_weekdays
+from emberday.coach.routines import RoutineChoice
 from emberday.coach.schemas import NewRoutine, TaskAction
 from emberday.habits.schemas import RoutineRow, TaskRow
+from emberday.wording import format_count, format_weekdays
 
 
 def parse_destination(context: CoachContext, words: Words) -> Schedule | None:

@@ -9,11 +9,12 @@ from emberday.coach.builtin.clarification import resolve_task
 from emberday.coach.builtin.matching import match_tasks
 from emberday.coach.builtin.proposals import parse_destination
 from emberday.coach.builtin.replies import Reply, render_reply
-from emberday.coach.builtin.titles import MAX_TITLE_LENGTH, format_title
+from emberday.coach.builtin.titles import format_title
 from emberday.coach.builtin.words import Words
 from emberday.coach.context import CoachContext
-from emberday.coach.markdown import format_bold
 from emberday.habits.schemas import TaskRow
+from emberday.markdown import format_bold
+from emberday.schemas import MAX_TITLE_LENGTH
 
 # Each pair is a verb and what precedes the new title. These forms have other meanings, as in
 # "change the sheets", so they rename only a task that the words between the two match.

@@ -9,11 +9,11 @@ from typing import Self
 
 from emberday.coach.builtin.words import Words
 from emberday.coach.context import CoachContext
-from emberday.coach.markdown import escape_markdown, format_bold, format_count, join_items
-from emberday.coach.routines import WEEKDAY_NAMES
 from emberday.coach.schemas import CoachAction, NewRoutine
 from emberday.habits.schemas import GoalRow, RoutineRow, TaskRow
-from emberday.progress.history import CompletionRate
+from emberday.markdown import escape_markdown, format_bold
+from emberday.progress.rates import CompletionRate
+from emberday.wording import WEEKDAY_NAMES, format_count, join_items
 
 MAX_LISTED_TASK_COUNT = 6
 
@@ -65,11 +65,6 @@ def join_lines(*replies: Reply | None) -> Reply:
 
 def join_sentences(*replies: Reply | None) -> Reply:
     return _join_replies(replies, " ")
-
-
-def format_time(time: str) -> str:
-    hour = int(time[:2])
-    return f"{hour % 12 or 12}:{time[3:]} {'am' if hour < 12 else 'pm'}"
 
 
 def _join_replies(optional_replies: tuple[Reply | None, ...], separator: str) -> Reply:

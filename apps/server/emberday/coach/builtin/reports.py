@@ -16,10 +16,10 @@ from emberday.coach.builtin.steps import suggest_improvement, suggest_next_task,
 from emberday.coach.builtin.vocabulary import QUESTION_OPENING
 from emberday.coach.builtin.words import Words
 from emberday.coach.context import CoachContext
-from emberday.coach.markdown import format_count
 from emberday.habits.schemas import GoalRow, RoutineRow
-from emberday.progress.history import calculate_rate
+from emberday.progress.rates import calculate_rate
 from emberday.progress.xp import calculate_level, calculate_level_threshold
+from emberday.wording import format_count
 
 HIGH_RATE_PERCENT = 75
 MIN_TREND_PERCENT = 5
@@ -97,7 +97,7 @@ def report_goals(context: CoachContext) -> Reply:
     summaries = [_describe_goal(context, goal) for goal in context.goals]
     goal_ids = {goal.id for goal in context.goals}
     for task, rate in statistics.rank_tasks(context, context.past_days):
-        if task.goal_id in goal_ids and rate.done_count < rate.due_count:
+        if task.goal_id in goal_ids and rate.missed_count:
             weakness = render_reply(context, "goal.weakest", task=task, rate=rate)
             step = join_sentences(weakness, suggest_improvement(context, task))
             return join_paragraphs(*summaries, step)

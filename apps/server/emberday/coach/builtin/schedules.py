@@ -10,15 +10,9 @@ from emberday.coach.builtin.titles import format_title
 from emberday.coach.builtin.vocabulary import COUNTS, DAY_PART_PHRASES, DAY_PARTS
 from emberday.coach.builtin.words import Words, parse_words
 from emberday.coach.context import CoachContext
-from emberday.coach.routines import (
-    WEEKDAY_GROUPS,
-    WEEKDAY_NAMES,
-    Recurrence,
-    RoutineChoice,
-    choose_routine,
-    define_routine,
-)
+from emberday.coach.routines import Recurrence, RoutineChoice, choose_routine, define_routine
 from emberday.habits.schemas import ALL_WEEKDAYS, DisplayGroup, RoutineRow
+from emberday.wording import WEEKDAY_GROUPS, WEEKDAY_NAMES
 
 _WEEKDAY_BY_PREFIX = {name[:3].lower(): weekday for weekday, name in WEEKDAY_NAMES.items()}
 _FULL_DAY = f"(?:{'|'.join([*WEEKDAY_NAMES.values(), *WEEKDAY_GROUPS]).lower()})s?"

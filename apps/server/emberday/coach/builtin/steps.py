@@ -2,12 +2,12 @@
 
 from emberday.coach.actions import build_update_action
 from emberday.coach.builtin.proposals import get_expected_time
-from emberday.coach.builtin.replies import Reply, format_time, render_reply
+from emberday.coach.builtin.replies import Reply, render_reply
 from emberday.coach.builtin.statistics import list_routines_by_streak
-from emberday.coach.builtin.times import count_minutes_between
+from emberday.coach.builtin.times import count_minutes_between, format_time
 from emberday.coach.context import CoachContext
-from emberday.coach.markdown import format_count
 from emberday.habits.schemas import TaskRow
+from emberday.wording import format_count
 
 MIN_REMINDER_GAP_MINUTES = 30
 

@@ -1,4 +1,4 @@
-"""Parses times of day such as "7", "7:30pm" and "19:30"."""
+"""Parses and formats times of day such as "7", "7:30pm" and "19:30"."""
 
 from typing import NamedTuple
 
@@ -40,8 +40,12 @@ class ClockTime(NamedTuple):
     def is_valid(self) -> bool:
         return self.hour < 24 and self.minute < 60
 
+    @property
+    def minute_of_day(self) -> int:
+        return self.hour * 60 + self.minute
+
     def add_minutes(self, minute_count: int) -> "ClockTime":
-        total_minutes = (self.hour * 60 + self.minute + minute_count) % _MINUTES_PER_DAY
+        total_minutes = (self.minute_of_day + minute_count) % _MINUTES_PER_DAY
         return self._replace(hour=total_minutes // 60, minute=total_minutes % 60)
 
     def resolve_near(self, reference_time: str) -> str:
@@ -81,9 +85,15 @@ def parse_time(time: str) -> ClockTime:
     return ClockTime(int(time[:2]), int(time[3:]))
 
 
+def format_time(time: str) -> str:
+    """Format HH:MM on the 12-hour clock."""
+    hour, minute, _ = parse_time(time)
+    return f"{hour % 12 or 12}:{minute:02} {'am' if hour < 12 else 'pm'}"
+
+
 def count_minutes_between(first_time: str, second_time: str) -> int:
     """Return the shorter distance, which may cross midnight."""
-    first, second = (int(time[:2]) * 60 + int(time[3:]) for time in (first_time, second_time))
+    first, second = parse_time(first_time).minute_of_day, parse_time(second_time).minute_of_day
     return min((first - second) % _MINUTES_PER_DAY, (second - first) % _MINUTES_PER_DAY)
 
 

@@ -1,6 +1,3 @@
-MAX_TITLE_LENGTH = 80
-
-
 def format_title(text: str) -> str:
     """Remove quotation marks and capitalize, keeping the user's case unless it is all capitals."""
     title = text.strip("\"'“”‘’ ")

@@ -9,7 +9,7 @@ from emberday.coach.builtin.reports import report_progress
 from emberday.coach.builtin.steps import suggest_improvement, suggest_next_task
 from emberday.coach.builtin.words import Words
 from emberday.coach.context import CoachContext
-from emberday.progress.history import calculate_rate
+from emberday.progress.rates import calculate_rate
 from emberday.progress.schedule import RoutineDay
 
 

@@ -5,9 +5,9 @@ from pydantic_core import to_json
 
 from emberday.accounts.schemas import CoachPersonality
 from emberday.coach.context import CONTEXT_DAY_COUNT, CoachContext
-from emberday.coach.routines import WEEKDAY_NAMES
 from emberday.habits.schemas import RoutineRow, TaskRow
-from emberday.progress.history import CompletionRate, calculate_rate
+from emberday.progress.rates import CompletionRate, calculate_rate
+from emberday.wording import WEEKDAY_NAMES
 
 MAX_TASK_COUNT = 25
 MAX_ROUTINE_COUNT = 10

@@ -1,6 +1,6 @@
 import pytest
 
-from emberday.coach.markdown import escape_markdown
+from emberday.markdown import escape_markdown, format_bold
 
 
 @pytest.mark.parametrize(
@@ -15,3 +15,7 @@ from emberday.coach.markdown import escape_markdown
 )
 def test_markdown_syntax_is_escaped(text, expected):
     assert escape_markdown(text) == expected
+
+
+def test_bold_text_stays_literal():
+    assert format_bold("<b>*Run*") == r"**\<b\>\*Run\***"

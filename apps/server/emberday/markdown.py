@@ -1,3 +1,5 @@
+"""Embeds user text in the markdown that the server writes."""
+
 import re
 
 # Inline syntax anywhere, and the markers that open a list or underline a heading at the start.
@@ -13,12 +15,3 @@ def escape_markdown(text: str) -> str:
 
 def format_bold(text: str) -> str:
     return f"**{escape_markdown(text)}**"
-
-
-def join_items(items: list[str], conjunction: str = "and") -> str:
-    *leading_items, last_item = items
-    return f"{', '.join(leading_items)} {conjunction} {last_item}" if leading_items else last_item
-
-
-def format_count(count: int, noun: str) -> str:
-    return f"{count} {noun}" if count == 1 else f"{count} {noun}s"

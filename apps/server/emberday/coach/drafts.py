@@ -9,14 +9,12 @@ from pydantic import TypeAdapter, ValidationError
 
 from emberday.accounts.schemas import CoachPersonality
 from emberday.coach.engine import CoachEngineError, enforce_deadline
-from emberday.coach.markdown import format_bold
 from emberday.errors import ErrorCode, UnavailableError
 from emberday.schemas import ApiModel, limit_text
 from emberday.services import Services
 
 logger = logging.getLogger(__name__)
 
-MAX_NAME_LENGTH = 80
 MAX_WORDING_LENGTH = 5_000
 
 _WORDING_ADAPTER = TypeAdapter[str](Annotated[str, limit_text(1, MAX_WORDING_LENGTH)])
@@ -74,13 +72,6 @@ def has_same_figures(first: ApiModel | None, second: ApiModel | None) -> bool:
     if first is None or second is None:
         return False
     return first.model_dump(exclude={"generated_at"}) == second.model_dump(exclude={"generated_at"})
-
-
-def format_name(name: str) -> str:
-    """Return user text as bold markdown, truncated to `MAX_NAME_LENGTH`."""
-    if len(name) > MAX_NAME_LENGTH:
-        name = f"{name[:MAX_NAME_LENGTH].rsplit(maxsplit=1)[0]}…"
-    return format_bold(name)
 
 
 def _normalize_text(markdown: str) -> str:
