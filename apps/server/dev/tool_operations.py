@@ -1,4 +1,4 @@
-"""Builders of push operations for focus sessions and experiments."""
+"""Builders of push operations for focus sessions, experiments and time capsules."""
 
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4, uuid5
@@ -54,3 +54,13 @@ def build_daily_logs(experiment: OperationJson, entries: str) -> list[OperationJ
         )
         for index, entry in enumerate(entries.split())
     ]
+
+
+def build_time_capsule(created_at: datetime, **fields: object) -> OperationJson:
+    """Build a capsule that by default opens on the day after `created_at`."""
+    defaults = {
+        "body": "Dear future me",
+        "openOn": created_at.date() + timedelta(days=1),
+        "createdAt": created_at,
+    }
+    return build_operation("timeCapsules", uuid4(), created_at, **defaults | fields)

@@ -1,13 +1,22 @@
+import asyncio
+
 import pytest
 from httpx import ASGITransport, AsyncClient
 from hypothesis import settings
+from sqlalchemy import delete
+from typer.testing import CliRunner
 
 from dev.app import create_dev_app
-from dev.clock import AdjustableClock
 from dev.database import open_temporary_database
+from dev.push_sender import RecordingPushSender
+from emberday.cli import cli
+from emberday.clock import SystemClock
 from emberday.database import create_session_factory
-from emberday.models.base import Base
+from emberday.models.accounts import User
+from emberday.models.social import Challenge
+from emberday.worker.jobs import Worker
 from tests.support.account import NOW, Account
+from tests.support.clock import SteppingClock
 
 settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 settings.load_profile("seeded")
@@ -23,16 +32,15 @@ async def engine():
 async def session_factory(engine):
     """Sessions on a migrated database with no rows."""
     async with engine.begin() as connection:
-        for table in reversed(Base.metadata.sorted_tables):
-            await connection.execute(table.delete())
+        # Every other table cascades from one of these two.
+        await connection.execute(delete(User))
+        await connection.execute(delete(Challenge))
     return create_session_factory(engine)
 
 
 @pytest.fixture
 def clock():
-    clock = AdjustableClock()
-    clock.set_now(NOW)
-    return clock
+    return SteppingClock(NOW)
 
 
 @pytest.fixture
@@ -54,3 +62,35 @@ async def account(client):
 @pytest.fixture
 async def other_account(client):
     return await Account.sign_in(client, "bob")
+
+
+@pytest.fixture
+def run_pass(session_factory, clock):
+    async def run_pass_at(now):
+        """Run one pass of a new worker, and return the notifications that it sent."""
+        clock.set_now(now)
+        sender = RecordingPushSender(clock)
+        await Worker(session_factory, clock, sender).run_pass()
+        return sender.notifications
+
+    return run_pass_at
+
+
+@pytest.fixture
+def database_environment(engine, monkeypatch):
+    monkeypatch.setenv("DATABASE_URL", engine.url.render_as_string(hide_password=False))
+
+
+@pytest.fixture
+def system_clock(clock, monkeypatch):
+    """Make the production entry and the commands read the test's clock."""
+    monkeypatch.setattr(SystemClock, "get_now", clock.get_now)
+
+
+@pytest.fixture
+def invoke_command(database_environment, system_clock):
+    async def invoke_in_thread(*arguments):
+        # A command starts its own event loop.
+        return await asyncio.to_thread(CliRunner().invoke, cli, arguments, catch_exceptions=False)
+
+    return invoke_in_thread

@@ -1,6 +1,7 @@
 import pytest
 
 from emberday.body_limit import MAX_BODY_BYTES
+from tests.support.responses import get_error
 
 
 async def test_health_needs_no_token(client):
@@ -21,7 +22,7 @@ async def test_unknown_route_has_the_error_body(client):
 async def test_oversized_body_is_refused(account):
     response = await account.request("POST", "/sync/push", content=b" " * (MAX_BODY_BYTES + 1))
 
-    assert (response.status_code, response.json()["code"]) == (413, "request_too_large")
+    assert get_error(response) == (413, "request_too_large")
 
 
 async def test_oversized_chunked_body_is_refused(account):

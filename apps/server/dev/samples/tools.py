@@ -3,13 +3,18 @@
 from datetime import datetime, timedelta
 from random import Random
 from typing import NamedTuple
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.operations import OperationJson, build_operation
+from dev.operations import OperationJson
 from dev.samples.writer import push_sample_operations
-from dev.tool_operations import build_daily_logs, build_experiment, build_focus_session
+from dev.tool_operations import (
+    build_daily_logs,
+    build_experiment,
+    build_focus_session,
+    build_time_capsule,
+)
 from emberday.experiments.service import store_insight, store_result
 from emberday.sync.tables import TASKS
 
@@ -57,13 +62,10 @@ async def add_tool_samples(
 
 def _build_capsules(now: datetime) -> list[OperationJson]:
     return [
-        build_operation(
-            "timeCapsules",
-            uuid4(),
-            now,
+        build_time_capsule(
+            now - timedelta(days=capsule.age_in_days),
             body=capsule.body,
             openOn=now.date() + timedelta(days=capsule.days_until_open),
-            createdAt=now - timedelta(days=capsule.age_in_days),
         )
         for capsule in SAMPLE_CAPSULES
     ]

@@ -4,10 +4,11 @@ import json
 from dataclasses import dataclass
 from datetime import timedelta
 from pathlib import Path
-from uuid import uuid4
 
-from dev.operations import build_edit, build_operation
-from dev.tool_operations import build_daily_logs, build_experiment
+from dev.operations import build_edit
+from dev.tool_operations import build_daily_logs, build_experiment, build_time_capsule
+from tests.challenges.support import CHALLENGE_FIELDS, create_challenge
+from tests.coach.chat import send_message
 from tests.support.account import NOW
 
 OPENAPI_PATH = Path(__file__).parents[2] / "openapi.json"
@@ -20,15 +21,6 @@ PUBLIC_ROUTES = {"POST /auth/session", "GET /health", "GET /legal/terms", "GET /
 PRIVATE_ROUTES = [route for route in ROUTES if route not in PUBLIC_ROUTES]
 
 PRIVATE_TEXT = "Zanzibar"
-CHALLENGE_BODY = {
-    "title": "Winter walks",
-    "goalText": "",
-    "metric": "completions",
-    "target": 10,
-    "startDate": "2027-01-22",
-    "endDate": "2027-01-31",
-    "scope": "selected",
-}
 
 
 @dataclass
@@ -44,32 +36,25 @@ class Resources:
     reply_id: str
 
 
-def build_capsule(body):
-    """Build a capsule that can be opened today."""
-    created_at = NOW - timedelta(days=1)
-    return build_operation(
-        "timeCapsules", uuid4(), created_at, body=body, openOn=NOW.date(), createdAt=created_at
-    )
-
-
 async def create_resources(account):
     await account.purchase_pro()
     await account.update_profile(shareSchedule=True)
     created_at = NOW - timedelta(days=7)
     task = await account.create_task(created_at, title=PRIVATE_TEXT)
     experiment = build_experiment(task["rowId"], created_at, variantA=PRIVATE_TEXT, days=6)
-    capsule = build_capsule(PRIVATE_TEXT)
+    capsule = build_time_capsule(created_at, body=PRIVATE_TEXT)
     await account.push(experiment, *build_daily_logs(experiment, "A4 B3 A5 B2 A4 B3"), capsule)
-    challenge_fields = {"title": PRIVATE_TEXT, "taskIds": [task["rowId"]]}
-    challenge = await account.post("/challenges", CHALLENGE_BODY | challenge_fields)
-    await account.post("/coach/messages", {"id": str(uuid4()), "text": PRIVATE_TEXT})
+    challenge = await create_challenge(
+        account, title=PRIVATE_TEXT, scope="selected", taskIds=[task["rowId"]]
+    )
+    await send_message(account, PRIVATE_TEXT)
     id_by_role = {row["role"]: row["id"] for row in await account.pull_rows("chatMessages")}
     return Resources(
         user_id=account.user_id,
         task=task,
         experiment_id=experiment["rowId"],
         capsule_id=capsule["rowId"],
-        challenge_id=challenge.raise_for_status().json()["id"],
+        challenge_id=challenge["id"],
         message_id=id_by_role["user"],
         reply_id=id_by_role["coach"],
     )
@@ -91,7 +76,7 @@ def _build_bodies(resources):
         "POST /billing/purchases": {"receipt": "dev:monthly"},
         "POST /coach/messages": {"id": resources.message_id, "text": "How am I doing?"},
         "POST /friends": {"friendCode": "UNUSED"},
-        "POST /challenges": CHALLENGE_BODY | {"taskIds": task_ids},
+        "POST /challenges": CHALLENGE_FIELDS | {"scope": "selected", "taskIds": task_ids},
         "POST /challenges/preview": {"inviteCode": "UNUSED"},
         "POST /challenges/join": {"inviteCode": "UNUSED", "taskIds": task_ids},
         "PATCH /challenges/{id}": {"title": "Renamed"},

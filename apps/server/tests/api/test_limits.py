@@ -11,8 +11,8 @@ from dev.operations import (
     build_routine,
     build_subtask,
 )
-from dev.tool_operations import build_experiment
-from tests.api.routes import CHALLENGE_BODY, build_capsule
+from dev.tool_operations import build_experiment, build_time_capsule
+from tests.challenges.support import CHALLENGE_FIELDS
 from tests.support.account import NOW
 
 # One code point, two UTF-16 units and four bytes.
@@ -26,7 +26,7 @@ SYNCED_TEXT_LIMITS = {
     "note": (500, lambda task, text: build_completion(task, NOW, note=text)),
     "variant A": (500, lambda task, text: build_experiment(task["rowId"], NOW, variantA=text)),
     "variant B": (500, lambda task, text: build_experiment(task["rowId"], NOW, variantB=text)),
-    "capsule body": (5_000, lambda _, text: build_capsule(text)),
+    "capsule body": (5_000, lambda _, text: build_time_capsule(NOW, body=text)),
 }
 
 
@@ -36,7 +36,7 @@ def list_boundary_texts(max_length):
 
 
 @pytest.mark.parametrize("field", SYNCED_TEXT_LIMITS)
-async def test_synced_text_limit(account, field):
+async def test_synced_text_is_rejected_past_its_limit(account, field):
     max_length, build = SYNCED_TEXT_LIMITS[field]
     await account.purchase_pro()
     task = await account.create_task()
@@ -46,7 +46,7 @@ async def test_synced_text_limit(account, field):
     assert [result["status"] for result in results] == ["applied", "rejected", "rejected"]
 
 
-async def test_display_name_limit(account):
+async def test_display_name_is_rejected_past_its_limit(account):
     results = [await account.update_profile(displayName=text) for text in list_boundary_texts(40)]
 
     assert [result["status"] for result in results] == ["applied", "rejected", "rejected"]
@@ -55,12 +55,12 @@ async def test_display_name_limit(account):
 @pytest.mark.parametrize(
     ("path", "body", "field", "max_length"),
     [
-        ("/challenges", CHALLENGE_BODY | {"scope": "all"}, "title", 80),
-        ("/challenges", CHALLENGE_BODY | {"scope": "all"}, "goalText", 500),
+        ("/challenges", CHALLENGE_FIELDS, "title", 80),
+        ("/challenges", CHALLENGE_FIELDS, "goalText", 500),
         ("/coach/messages", {"id": str(uuid4())}, "text", 2_000),
     ],
 )
-async def test_request_text_limit(account, path, body, field, max_length):
+async def test_request_text_is_refused_past_its_limit(account, path, body, field, max_length):
     await account.purchase_pro()
 
     responses = [
@@ -70,7 +70,7 @@ async def test_request_text_limit(account, path, body, field, max_length):
     assert [response.status_code for response in responses] == [200, 422, 422]
 
 
-async def test_date_limits(account):
+async def test_date_outside_2000_to_2100_is_rejected(account):
     dates = ["1999-12-31", "2000-01-01", "2100-12-31", "2101-01-01"]
 
     results = await account.push(*(build_goal(NOW, targetDate=date) for date in dates))
@@ -100,7 +100,7 @@ async def test_pull_page_holds_5000_rows(account):
         ("/challenges/join", "inviteCode"),
     ],
 )
-async def test_failed_code_limit(account, path, field):
+async def test_code_is_refused_after_20_failures(account, path, field):
     responses = [await account.post(path, {field: "UNUSED"}) for _ in range(21)]
 
     assert [response.status_code for response in responses] == [404] * 20 + [429]

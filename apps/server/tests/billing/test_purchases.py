@@ -1,10 +1,11 @@
-from dataclasses import replace
 from datetime import UTC, datetime, timedelta
 
 import pytest
 
 from emberday.billing.receipts import UnavailableReceiptVerifier
 from tests.support.account import NOW, Account
+from tests.support.responses import get_error
+from tests.support.services import replace_services
 
 
 async def has_pro_access(account):
@@ -50,15 +51,15 @@ async def test_purchase_leaves_other_accounts_free(account, other_account):
 async def test_unknown_receipt_is_refused(account):
     response = await account.post("/billing/purchases", {"receipt": "dev:forever"})
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_receipt")
+    assert get_error(response) == (422, "invalid_receipt")
 
 
 async def test_production_verifier_refuses_a_dev_receipt(app, account):
-    app.state.services = replace(app.state.services, receipt_verifier=UnavailableReceiptVerifier())
+    replace_services(app, receipt_verifier=UnavailableReceiptVerifier())
 
     response = await account.post("/billing/purchases", {"receipt": "dev:monthly"})
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_receipt")
+    assert get_error(response) == (422, "invalid_receipt")
 
 
 async def test_sync_cannot_grant_pro(account):

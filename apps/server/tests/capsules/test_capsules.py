@@ -1,19 +1,15 @@
 from datetime import UTC, datetime, timedelta
-from uuid import uuid4
 
 import pytest
 
-from dev.operations import build_deletion, build_edit, build_operation
+from dev.operations import build_deletion, build_edit
+from dev.tool_operations import build_time_capsule
 from emberday.capsules.schemas import MAX_BODY_LENGTH
 from tests.support.account import NOW
+from tests.support.responses import get_error
 
 BODY = "Dear future me, keep going."
 TOMORROW = NOW + timedelta(days=1)
-
-
-def build_capsule(**fields):
-    defaults = {"body": BODY, "openOn": TOMORROW.date(), "createdAt": NOW}
-    return build_operation("timeCapsules", uuid4(), NOW, **defaults | fields)
 
 
 async def open_capsule(account, capsule):
@@ -22,7 +18,7 @@ async def open_capsule(account, capsule):
 
 @pytest.fixture
 async def capsule(account):
-    capsule = build_capsule()
+    capsule = build_time_capsule(NOW, body=BODY)
     await account.push(capsule)
     return capsule
 
@@ -42,7 +38,7 @@ async def test_pull_omits_the_body_of_a_due_capsule_until_it_is_opened(account, 
 
 
 async def test_no_push_result_holds_a_sealed_body(account):
-    capsule = build_capsule()
+    capsule = build_time_capsule(NOW, body=BODY)
 
     results = await account.push(
         capsule,
@@ -58,7 +54,7 @@ async def test_no_push_result_holds_a_sealed_body(account):
 async def test_opening_before_the_date_is_refused(account, capsule):
     response = await open_capsule(account, capsule)
 
-    assert (response.status_code, response.json()["code"]) == (409, "capsule_sealed")
+    assert get_error(response) == (409, "capsule_sealed")
     assert BODY not in response.text
 
 
@@ -136,19 +132,19 @@ async def test_edit_cannot_change_the_body(account, capsule, clock):
 async def test_capsule_that_syncs_after_its_open_date_is_kept(account, clock):
     clock.set_now(NOW + timedelta(days=5))
 
-    [result] = await account.push(build_capsule())
+    [result] = await account.push(build_time_capsule(NOW))
 
     assert result["status"] == "applied"
 
 
 async def test_open_date_before_creation_is_rejected(account):
-    [result] = await account.push(build_capsule(openOn=NOW.date() - timedelta(days=1)))
+    [result] = await account.push(build_time_capsule(NOW, openOn=NOW.date() - timedelta(days=1)))
 
     assert result["error"]["code"] == "invalid_date"
 
 
 @pytest.mark.parametrize("body_length", [0, MAX_BODY_LENGTH + 1])
 async def test_body_outside_the_length_limit_is_rejected(account, body_length):
-    [result] = await account.push(build_capsule(body="a" * body_length))
+    [result] = await account.push(build_time_capsule(NOW, body="a" * body_length))
 
     assert result["error"]["code"] == "invalid_operation"

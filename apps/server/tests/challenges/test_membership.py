@@ -11,8 +11,9 @@ from tests.challenges.support import (
     request_end,
     request_join,
 )
-from tests.friends.support import block_user, get_error, mark_for_deletion
+from tests.friends.support import block_user, mark_for_deletion
 from tests.support.account import Account
+from tests.support.responses import get_error
 
 
 async def request_preview(account, challenge):
@@ -47,8 +48,7 @@ async def test_member_holds_only_public_fields(owner, member, challenge):
 
 async def test_first_challenge_unlocks_for_owner_and_member(owner, member):
     for user in [owner, member]:
-        codes = [row["code"] for row in await user.pull_rows("userAchievements")]
-        assert codes == ["first_challenge"]
+        assert await user.pull_achievement_codes() == ["first_challenge"]
 
 
 async def test_preview_describes_the_challenge_without_its_members(account, owner, challenge):

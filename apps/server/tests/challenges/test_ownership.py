@@ -12,8 +12,8 @@ from tests.challenges.support import (
     request_edit,
     request_end,
 )
-from tests.friends.support import get_error
 from tests.support.account import NOW
+from tests.support.responses import get_error
 
 AFTER_PRO_LAPSE = NOW + timedelta(days=40)
 

@@ -9,8 +9,8 @@ from tests.challenges.support import (
     request_end,
     request_join,
 )
-from tests.friends.support import get_error
 from tests.support.account import NOW
+from tests.support.responses import get_error
 
 
 @pytest.fixture

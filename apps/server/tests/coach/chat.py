@@ -1,7 +1,6 @@
 """Sends coach messages, over HTTP or straight to an engine."""
 
 import json
-from dataclasses import replace
 from typing import NamedTuple
 from uuid import uuid4
 
@@ -34,10 +33,6 @@ async def send_message(account, text="How am I doing?", message_id=None):
 
 async def fetch_remaining_count(account):
     return (await account.get("/coach/allowance")).json()["remainingMessageCount"]
-
-
-def replace_services(app, **services):
-    app.state.services = replace(app.state.services, **services)
 
 
 async def collect_reply(engine, context, text, deadline_seconds=DEADLINE_SECONDS):

@@ -25,7 +25,7 @@ STRETCH = CONTEXT.tasks[get_named_id("Stretch")]
         pytest.param("Unknown", 0, False, id="unknown_task"),
     ],
 )
-def test_completion_validity(title, age, expected):
+def test_completion_is_valid_only_for_a_recent_undone_date(title, age, expected):
     action = CompleteTaskAction(task_id=get_named_id(title), date=TODAY - timedelta(days=age))
 
     assert is_action_valid(CONTEXT, action) is expected
@@ -47,7 +47,7 @@ def test_deleted_task_cannot_be_completed():
         pytest.param({"new_routine": define_routine(Recurrence())}, False, id="used_routine_id"),
     ],
 )
-def test_creation_validity(fields, expected):
+def test_creation_is_valid_only_with_unused_ids_and_a_known_routine(fields, expected):
     defaults = {"task_id": uuid4(), "title": "Floss", "routine_id": STRETCH.routine_id}
 
     assert is_action_valid(CONTEXT, CreateTaskAction(**defaults | fields)) is expected
@@ -61,5 +61,5 @@ def test_creation_validity(fields, expected):
         pytest.param({"routine_id": uuid4()}, False, id="unknown_routine"),
     ],
 )
-def test_update_validity(changes, expected):
+def test_update_is_valid_only_with_a_change_and_a_known_routine(changes, expected):
     assert is_action_valid(CONTEXT, build_update_action(STRETCH, **changes)) is expected

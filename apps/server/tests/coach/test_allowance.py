@@ -9,6 +9,7 @@ from emberday.coach.safety import SELF_HARM_REPLY
 from emberday.models.coach import CoachUsage
 from tests.coach.chat import fetch_remaining_count, post_message, send_message
 from tests.support.account import Account
+from tests.support.responses import get_error
 
 
 async def use_free_allowance(account):
@@ -33,7 +34,7 @@ async def test_sixth_free_message_is_refused(account):
 
     response = await post_message(account)
 
-    assert (response.status_code, response.json()["code"]) == (429, "free_limit_reached")
+    assert get_error(response) == (429, "free_limit_reached")
 
 
 async def test_concurrent_messages_cannot_exceed_the_free_limit(account):

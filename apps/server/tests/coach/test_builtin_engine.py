@@ -15,10 +15,9 @@ from tests.coach.contexts import (
     create_context_with_tasks,
     create_sample_context,
 )
-from tests.support.account import NOW
+from tests.support.account import NOW, PERSONALITIES
 from tests.support.rows import create_routine_row, create_task_row, get_named_id
 
-PERSONALITIES = ["supportive", "balanced", "tough"]
 SUGGESTED_PROMPTS = [
     "How am I doing?",
     "What’s left today?",

@@ -9,9 +9,10 @@ from dev.coach import CANNED_REPLY
 from dev.operations import build_completion, build_goal
 from emberday.coach.reply import DROPPED_ACTION_NOTICE
 from emberday.coach.schemas import CompleteTaskAction
-from tests.coach.chat import fetch_remaining_count, post_message, replace_services, send_message
+from tests.coach.chat import fetch_remaining_count, post_message, send_message
 from tests.coach.http_server import serve_app
 from tests.support.account import NOW
+from tests.support.services import replace_services
 
 
 class StubEngine:
@@ -39,7 +40,7 @@ def stub_engine(app):
     return engine
 
 
-async def test_deltas_add_up_to_the_stored_reply(account):
+async def test_concatenated_deltas_equal_the_stored_reply(account):
     *deltas, done = await send_message(account, "What can you do?")
 
     assert ({delta.name for delta in deltas}, done.name) == ({"delta"}, "done")
@@ -202,8 +203,7 @@ async def test_context_has_the_usual_time_in_the_profiles_zone(account, stub_eng
 
 
 async def test_context_knows_a_long_streak_without_loading_old_completions(account, stub_engine):
-    task = await account.create_task(NOW - timedelta(days=399))
-    await account.push(*(build_completion(task, NOW - timedelta(days=age)) for age in range(400)))
+    await account.push_streak(400)
 
     await send_message(account)
 

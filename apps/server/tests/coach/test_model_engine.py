@@ -7,11 +7,12 @@ from emberday.coach.model.prompt import TONES
 from emberday.coach.safety import SELF_HARM_REPLY
 from emberday.coach.schemas import CompleteTaskAction
 from emberday.coach.settings import CoachSettings, create_coach_engine
-from tests.coach.chat import collect_reply, replace_services, send_message
+from tests.coach.chat import collect_reply, send_message
 from tests.coach.contexts import TODAY, create_context, create_sample_context
 from tests.coach.fake_model import DIALECTS, FakeModel, build_chunk, build_fragmented_calls
 from tests.coach.http_server import serve_app
 from tests.support.rows import get_named_id
+from tests.support.services import replace_services
 
 CONTEXT = create_sample_context()
 STRETCH_ID, JOURNAL_ID = str(get_named_id("Stretch")), str(get_named_id("Journal"))

@@ -1,6 +1,6 @@
 import asyncio
 from datetime import timedelta
-from uuid import UUID, uuid4
+from uuid import UUID
 
 import pytest
 from sqlalchemy import func, select, text
@@ -11,26 +11,13 @@ from emberday.accounts.service import sign_in_user
 from emberday.models.accounts import AuthSession, User
 from emberday.models.base import Base
 from emberday.models.social import Challenge
+from tests.challenges.support import create_challenge, join_challenge
+from tests.coach.chat import send_message
+from tests.friends.support import add_friend, block_user, enter_friend_code
+from tests.notifications.support import register_push_token
 from tests.support.account import NOW, Account
 
 ERASURE_TIME = NOW + timedelta(days=29, minutes=5)
-CHALLENGE = {
-    "title": "Winter walks",
-    "goalText": "Walk every day",
-    "metric": "completions",
-    "target": 30,
-    "startDate": "2027-01-22",
-    "endDate": "2027-03-01",
-}
-
-
-@pytest.fixture
-def run_jobs_at(client, clock):
-    async def run_jobs(now):
-        clock.set_now(now)
-        (await client.post("/dev/jobs/run")).raise_for_status()
-
-    return run_jobs
 
 
 async def request_deletion(account):
@@ -90,101 +77,98 @@ async def test_sign_in_reports_the_cancellation(client, account):
     assert response.json()["deletionCancelled"] is True
 
 
-async def test_sign_in_cancels_the_erasure(client, account, session_factory, run_jobs_at):
+async def test_sign_in_cancels_the_erasure(client, account, session_factory, run_pass):
     await request_deletion(account)
     await Account.sign_in(client, "alice")
 
-    await run_jobs_at(ERASURE_TIME)
+    await run_pass(ERASURE_TIME)
 
     assert await is_stored(session_factory, account)
 
 
-async def test_sign_in_during_the_job_cancels_the_erasure(account, session_factory, run_jobs_at):
+async def test_sign_in_during_the_job_cancels_the_erasure(account, session_factory, run_pass):
     await request_deletion(account)
 
     async with session_factory.begin() as session:
         await sign_in_user(session, create_dev_identity("alice"), ERASURE_TIME)
-        await run_jobs_at(ERASURE_TIME)
-    await run_jobs_at(ERASURE_TIME)
+        await run_pass(ERASURE_TIME)
+    await run_pass(ERASURE_TIME)
 
     assert await is_stored(session_factory, account)
 
 
-async def test_account_is_kept_for_29_days(account, session_factory, run_jobs_at):
+async def test_account_is_kept_for_29_days(account, session_factory, run_pass):
     await request_deletion(account)
 
-    await run_jobs_at(NOW + timedelta(days=29, minutes=-5))
+    await run_pass(NOW + timedelta(days=29, minutes=-5))
 
     assert await is_stored(session_factory, account)
 
 
-async def test_one_pass_erases_every_due_account(
-    account, other_account, session_factory, run_jobs_at
-):
+async def test_one_pass_erases_every_due_account(account, other_account, session_factory, run_pass):
     await request_deletion(account)
     await request_deletion(other_account)
 
-    await run_jobs_at(ERASURE_TIME)
+    await run_pass(ERASURE_TIME)
 
     assert not await is_stored(session_factory, account)
     assert not await is_stored(session_factory, other_account)
 
 
-async def test_erasure_keeps_the_rows_of_other_users(account, other_account, run_jobs_at):
+async def test_erasure_keeps_the_rows_of_other_users(account, other_account, run_pass):
     await other_account.create_task()
     await request_deletion(account)
 
-    await run_jobs_at(ERASURE_TIME)
+    await run_pass(ERASURE_TIME)
 
     assert len(await other_account.pull_rows("tasks")) == 1
 
 
-async def test_sign_in_after_erasure_creates_a_new_account(client, account, run_jobs_at):
+async def test_sign_in_after_erasure_creates_a_new_account(client, account, run_pass):
     await request_deletion(account)
-    await run_jobs_at(ERASURE_TIME)
+    await run_pass(ERASURE_TIME)
 
     assert (await Account.sign_in(client, "alice")).user_id != account.user_id
 
 
 async def test_erasure_deletes_only_the_challenges_left_without_members(
-    account, other_account, session_factory, run_jobs_at
+    account, other_account, session_factory, run_pass
 ):
     await account.purchase_pro()
-    (await account.post("/challenges", CHALLENGE | {"title": "Solo"})).raise_for_status()
-    shared = (await account.post("/challenges", CHALLENGE | {"title": "Shared"})).json()
-    await other_account.post("/challenges/join", {"inviteCode": shared["inviteCode"]})
+    await create_challenge(account, title="Solo")
+    await join_challenge(other_account, await create_challenge(account, title="Shared"))
     await request_deletion(account)
 
-    await run_jobs_at(ERASURE_TIME)
+    await run_pass(ERASURE_TIME)
 
     async with session_factory() as session:
         assert list(await session.scalars(select(Challenge.title))) == ["Shared"]
 
 
 @pytest.fixture
-async def populated_account(client, session_factory, run_jobs_at):
+async def populated_account(client, session_factory, run_pass):
     """An account with a row in every table. Extend it when a table is added."""
     await add_sample_accounts(session_factory, NOW)
     account = await Account.sign_in(client, "imani")
     friend = await Account.sign_in(client, "alice")
     stranger = await Account.sign_in(client, "bob")
-    await account.request("PUT", "/auth/session/push-token", json={"pushToken": "phone"})
-    await account.post("/friends", {"friendCode": "UNKNOWN"})
-    await account.post("/friends", {"friendCode": friend.friend_code})
-    await account.post("/challenges", CHALLENGE)
+    await register_push_token(account, "phone")
+    await enter_friend_code(account, "UNKNOWN")
+    await add_friend(account, friend)
+    await create_challenge(account)
     await account.post("/reports", {"userId": stranger.user_id, "reason": "spam"})
     await stranger.post("/reports", {"userId": account.user_id, "reason": "spam"})
-    await stranger.request("PUT", f"/blocks/{account.user_id}")
-    await account.post("/coach/messages", {"id": str(uuid4()), "text": "How am I doing?"})
+    await block_user(stranger, account)
+    await send_message(account)
     await account.post("/ai/review", {"period": "week", "startDate": "2027-01-11"})
-    await run_jobs_at(NOW)
+    await run_pass(NOW)
     assert await find_tables_with_user(session_factory, account) == set(Base.metadata.tables)
     return account
 
 
-async def test_erasure_leaves_no_row_in_any_table(populated_account, session_factory, run_jobs_at):
+async def test_erasure_leaves_no_row_in_any_table(populated_account, session_factory, run_pass):
     await request_deletion(populated_account)
 
-    await run_jobs_at(ERASURE_TIME)
+    await run_pass(ERASURE_TIME)
 
     assert await find_tables_with_user(session_factory, populated_account) == set()

@@ -14,8 +14,7 @@ def unreachable_url():
 
 
 @pytest.fixture
-def production_environment(monkeypatch, engine, unreachable_url):
-    monkeypatch.setenv("DATABASE_URL", engine.url.render_as_string(hide_password=False))
+def production_environment(database_environment, monkeypatch, unreachable_url):
     monkeypatch.setenv("OIDC_ISSUER", unreachable_url)
     monkeypatch.setenv("OIDC_AUDIENCES", "ios-client,android-client")
     monkeypatch.setenv("EXPO_PUSH_URL", unreachable_url)

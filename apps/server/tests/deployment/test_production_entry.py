@@ -2,11 +2,11 @@ import pytest
 from httpx import ASGITransport, AsyncClient
 
 from emberday.main import create_production_app
-from tests.support.account import Account
+from tests.support.responses import get_error
 
 
 @pytest.fixture
-async def production_client(production_environment, monkeypatch, engine):
+async def production_client(production_environment, system_clock, monkeypatch, engine):
     monkeypatch.setattr("emberday.main.create_database_engine", lambda _: engine)
     transport = ASGITransport(create_production_app())
     async with AsyncClient(transport=transport, base_url="http://localhost") as client:
@@ -24,13 +24,10 @@ async def test_dev_routes_are_absent(app, production_client):
 async def test_dev_id_token_is_refused(production_client):
     response = await production_client.post("/auth/session", json={"idToken": "dev:alice"})
 
-    assert (response.status_code, response.json()["code"]) == (401, "unauthorized")
+    assert get_error(response) == (401, "unauthorized")
 
 
-async def test_dev_receipt_is_refused(client, clock, production_client):
-    # The production entry judges the session's age by the system clock.
-    clock.set_now(None)
-    account = await Account.sign_in(client, "alice")
+async def test_dev_receipt_is_refused(account, production_client):
 
     response = await production_client.post(
         "/billing/purchases",
@@ -38,4 +35,4 @@ async def test_dev_receipt_is_refused(client, clock, production_client):
         headers={"Authorization": f"Bearer {account.token}"},
     )
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_receipt")
+    assert get_error(response) == (422, "invalid_receipt")

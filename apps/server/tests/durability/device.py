@@ -10,6 +10,8 @@ import httpx
 from dev.operations import build_completion, build_routine, build_task
 from tests.support.account import Account
 
+# In the past, because the server process reads the system clock.
+WRITE_TIME = datetime(2025, 1, 1, 12, tzinfo=UTC)
 DEVICE_COUNT = 4
 RETRY_DELAY_SECONDS = 0.05
 TIMEOUT_SECONDS = 60
@@ -26,14 +28,13 @@ class Device:
 
     async def push_until(self, stop_event):
         while not stop_event.is_set():
-            now = datetime.now(UTC)
-            routine = build_routine(now)
-            task = build_task(routine, now)
-            completion = build_completion(task, now)
+            routine = build_routine(WRITE_TIME)
+            task = build_task(routine, WRITE_TIME)
+            completion = build_completion(task, WRITE_TIME)
             await self._push_with_retries([routine, task, completion])
             self.acknowledged_ids.add(completion["rowId"])
 
-    async def wait_for_next(self, outcome):
+    async def wait_for_next_outcome(self, outcome):
         start_index = len(self.outcomes)
         async with self._outcome_added:
             await self._outcome_added.wait_for(lambda: outcome in self.outcomes[start_index:])
@@ -57,7 +58,7 @@ class Device:
 
 
 async def wait_for_outcome(devices, outcome):
-    await asyncio.gather(*(device.wait_for_next(outcome) for device in devices))
+    await asyncio.gather(*(device.wait_for_next_outcome(outcome) for device in devices))
 
 
 @asynccontextmanager

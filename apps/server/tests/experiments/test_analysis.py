@@ -14,7 +14,7 @@ from emberday.experiments.analysis import analyze_experiment
 from emberday.experiments.draft import compose_insight_draft
 from emberday.experiments.permutation import calculate_p_value
 from emberday.experiments.schemas import DailyScore, ExperimentRow
-from tests.support.account import NOW
+from tests.support.account import NOW, PERSONALITIES
 
 SCORES = st.lists(st.integers(1, 5), min_size=2, max_size=6)
 OUTCOMES = [
@@ -57,7 +57,7 @@ def test_verdict_follows_the_evidence(entries, days, expected):
     assert (result.verdict, result.leading_variant, result.reason) == expected
 
 
-@pytest.mark.parametrize("personality", ["supportive", "balanced", "tough"])
+@pytest.mark.parametrize("personality", PERSONALITIES)
 @pytest.mark.parametrize(("entries", "days"), [outcome[:2] for outcome in OUTCOMES])
 def test_draft_passes_the_wording_check(entries, days, personality):
     draft = compose_insight_draft(analyze_entries(entries, days), personality)

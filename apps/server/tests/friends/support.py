@@ -6,10 +6,6 @@ from emberday.models.accounts import Profile
 from tests.support.account import NOW
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
 async def enter_friend_code(account, friend_code):
     return await account.post("/friends", {"friendCode": friend_code})
 

@@ -1,7 +1,8 @@
 import asyncio
 from uuid import uuid4
 
-from tests.friends.support import add_friend, block_user, enter_friend_code, get_error, list_friends
+from tests.friends.support import add_friend, block_user, enter_friend_code, list_friends
+from tests.support.responses import get_error
 
 
 async def unblock_user(account, blocked_account):

@@ -6,8 +6,9 @@ import pytest
 
 from emberday.accounts.codes import MAX_FAILURE_COUNT, normalize_code
 from emberday.database import POOL_SIZE
-from tests.friends.support import add_friend, enter_friend_code, get_error
+from tests.friends.support import add_friend, enter_friend_code
 from tests.support.account import NOW
+from tests.support.responses import get_error
 
 # Longer than any generated code.
 UNKNOWN_CODE = "UNKNOWN"

@@ -2,21 +2,15 @@ import asyncio
 from datetime import timedelta
 from unittest.mock import ANY
 
-from dev.operations import build_completion
 from tests.friends.support import (
     add_friend,
     enter_friend_code,
-    get_error,
     list_friend_names,
     list_friends,
     mark_for_deletion,
 )
 from tests.support.account import NOW, Account
-
-
-async def push_streak(account, day_count):
-    task = await account.create_task(NOW - timedelta(days=day_count - 1))
-    await account.push(*(build_completion(task, NOW - timedelta(age)) for age in range(day_count)))
+from tests.support.responses import get_error
 
 
 async def test_entering_a_code_links_both_users(account, other_account):
@@ -27,7 +21,7 @@ async def test_entering_a_code_links_both_users(account, other_account):
 
 
 async def test_friend_holds_only_public_fields(account, other_account):
-    await push_streak(other_account, 10)
+    await other_account.push_streak(10)
 
     assert await add_friend(account, other_account) == {
         "userId": other_account.user_id,
@@ -41,14 +35,14 @@ async def test_friend_holds_only_public_fields(account, other_account):
 
 
 async def test_current_streak_is_the_highest_among_routines(account, other_account):
-    await push_streak(other_account, 2)
-    await push_streak(other_account, 4)
+    await other_account.push_streak(2)
+    await other_account.push_streak(4)
 
     assert (await add_friend(account, other_account))["currentStreak"] == 4
 
 
 async def test_current_streak_resets_without_a_push_from_the_friend(account, other_account, clock):
-    await push_streak(other_account, 4)
+    await other_account.push_streak(4)
     await add_friend(account, other_account)
 
     clock.set_now(NOW + timedelta(days=2))
@@ -98,7 +92,7 @@ async def test_first_friend_unlocks_for_both_users(account, other_account):
     await add_friend(account, other_account)
 
     for user in [account, other_account]:
-        assert [row["code"] for row in await user.pull_rows("userAchievements")] == ["first_friend"]
+        assert await user.pull_achievement_codes() == ["first_friend"]
 
 
 async def test_removing_a_friend_unlinks_both_users(account, other_account):

@@ -7,8 +7,9 @@ from dev.operations import (
     build_subtask,
     build_task,
 )
-from tests.friends.support import add_friend, get_error, mark_for_deletion
+from tests.friends.support import add_friend, mark_for_deletion
 from tests.support.account import NOW
+from tests.support.responses import get_error
 
 
 @pytest.fixture

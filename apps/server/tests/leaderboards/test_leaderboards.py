@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
-from dev.operations import build_completion
+from dev.operations import build_completion, build_deletion
 from emberday.leaderboards import service
 from tests.friends.support import add_friend, block_user, mark_for_deletion
 from tests.support.account import NOW, Account
@@ -157,3 +157,14 @@ async def test_pending_deletion_hides_a_user(account, create_friend, session_fac
     await mark_for_deletion(session_factory, await create_friend("bob", 20))
 
     assert await list_ranks(account, scope) == [(1, "Alice")]
+
+
+async def test_repeated_unchecking_counts_the_weekly_xp_once(account):
+    completion = build_completion(await account.create_task(), NOW)
+    await account.push(completion)
+
+    for _ in range(5):
+        await account.push(build_deletion(completion, NOW))
+        await account.push(completion)
+
+    assert (await fetch_leaderboard(account, "global"))["ownEntry"]["weeklyXp"] == 10

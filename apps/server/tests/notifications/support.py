@@ -15,7 +15,7 @@ async def register_push_token(account, push_token):
     (await account.request("PUT", "/auth/session/push-token", json=body)).raise_for_status()
 
 
-async def create_streak(account, length, **routine_fields):
+async def import_streak(account, length, **routine_fields):
     """Push a routine whose one task is done on each of the `length` days before `NOW`."""
     created_at = NOW - timedelta(days=length)
     routine = build_routine(created_at, **routine_fields)

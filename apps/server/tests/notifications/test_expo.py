@@ -10,7 +10,7 @@ from emberday.notifications.expo import ExpoPushSender, ExpoSettings, open_expo_
 from emberday.notifications.sender import PushMessage
 from emberday.worker.jobs import Worker
 from tests.notifications.expo_server import NO_RESPONSE, run_expo_server
-from tests.notifications.support import create_streak, get_local_time, register_push_token
+from tests.notifications.support import get_local_time, import_streak, register_push_token
 from tests.support.account import NOW
 
 OUTAGE_STATUSES = [503, 503, 503]
@@ -163,7 +163,7 @@ async def test_next_pass_resends_only_what_was_not_taken(
 
 
 async def test_deferred_risk_is_cancelled_by_a_completion(account, expo, run_expo_pass, run_pass):
-    _, task = await create_streak(account, 4)
+    _, task = await import_streak(account, 4)
     await run_pass(NOW)
     expo.failure_statuses += OUTAGE_STATUSES
     await run_expo_pass(get_local_time("21:45"))

@@ -4,11 +4,11 @@ import pytest
 
 from dev.operations import build_completion, build_deletion, build_goal
 from emberday.notifications.events import get_milestone_length
-from tests.notifications.support import create_streak, get_local_time, list_chat_texts
+from tests.notifications.support import get_local_time, import_streak, list_chat_texts
 from tests.support.account import NOW
 
 
-def test_milestone_lengths():
+def test_milestones_are_7_14_30_50_and_every_100_days():
     lengths = {get_milestone_length(length) for length in range(400)}
 
     assert lengths == {0, 7, 14, 30, 50, 100, 200, 300}
@@ -35,7 +35,7 @@ async def test_regained_level_is_announced_once(account, run_pass):
 
 @pytest.mark.parametrize("length", [7, 50, 200])
 async def test_streak_milestone_is_announced_when_reached(account, run_pass, length):
-    _, task = await create_streak(account, length - 1)
+    _, task = await import_streak(account, length - 1)
     await run_pass(NOW - timedelta(days=1))
 
     await account.push(build_completion(task, NOW))
@@ -45,7 +45,7 @@ async def test_streak_milestone_is_announced_when_reached(account, run_pass, len
 
 
 async def test_rechecked_streak_milestone_is_announced_once(account, run_pass):
-    _, task = await create_streak(account, 6)
+    _, task = await import_streak(account, 6)
     completion = build_completion(task, NOW)
 
     for operation in (completion, build_deletion(completion, NOW), completion):
@@ -56,7 +56,7 @@ async def test_rechecked_streak_milestone_is_announced_once(account, run_pass):
 
 
 async def test_streak_that_stays_at_a_milestone_is_announced_once(account, run_pass):
-    _, task = await create_streak(account, 7)
+    _, task = await import_streak(account, 7)
 
     for now in (NOW + timedelta(days=offset) for offset in range(10)):
         await run_pass(now)
@@ -66,7 +66,7 @@ async def test_streak_that_stays_at_a_milestone_is_announced_once(account, run_p
 
 
 async def test_new_streak_repeats_a_milestone(account, clock, run_pass):
-    _, task = await create_streak(account, 7)
+    _, task = await import_streak(account, 7)
     await run_pass(NOW)
     timestamps = [NOW + timedelta(days=offset) for offset in range(1, 8)]
     clock.set_now(timestamps[-1])
@@ -78,8 +78,8 @@ async def test_new_streak_repeats_a_milestone(account, clock, run_pass):
 
 
 async def test_import_makes_one_message(account, run_pass):
-    await create_streak(account, 30)
-    await create_streak(account, 102, name="Wind down")
+    await import_streak(account, 30)
+    await import_streak(account, 102, name="Wind down")
 
     await run_pass(NOW)
 
@@ -101,7 +101,7 @@ async def test_second_milestone_of_a_day_is_only_in_the_chat(account, run_pass):
     await account.push(build_goal(NOW))
     await run_pass(NOW)
 
-    await create_streak(account, 1)
+    await import_streak(account, 1)
 
     assert await run_pass(NOW) == []
     assert len(await list_chat_texts(account, "milestone")) == 2
@@ -125,7 +125,7 @@ async def test_message_uses_the_profile_personality(account, run_pass):
 
 
 async def test_routine_name_is_escaped_only_in_the_chat(account, run_pass):
-    await create_streak(account, 7, name="*Gym* {length}")
+    await import_streak(account, 7, name="*Gym* {length}")
 
     [notification] = await run_pass(NOW)
 

@@ -1,7 +1,7 @@
 import pytest
 
 from dev.operations import build_completion, build_edit, build_goal
-from tests.notifications.support import create_streak, get_local_time, list_chat_texts
+from tests.notifications.support import get_local_time, import_streak, list_chat_texts
 from tests.support.account import NOW
 
 NEXT_MORNING = get_local_time("09:00", day_offset=1)
@@ -19,13 +19,13 @@ def send_resets(run_pass):
 
 @pytest.mark.parametrize(("length", "expected_count"), [(2, 0), (3, 1)])
 async def test_reset_needs_a_streak_of_three(account, send_resets, length, expected_count):
-    await create_streak(account, length)
+    await import_streak(account, length)
 
     assert len(await send_resets(NEXT_MORNING)) == expected_count
 
 
 async def test_reset_waits_until_nine(account, send_resets):
-    await create_streak(account, 3)
+    await import_streak(account, 3)
 
     pass_times = [NOW, get_local_time("08:59", day_offset=1), NEXT_MORNING]
 
@@ -33,7 +33,7 @@ async def test_reset_waits_until_nine(account, send_resets):
 
 
 async def test_reset_is_written_to_the_chat_once(account, send_resets):
-    _, task = await create_streak(account, 4)
+    _, task = await import_streak(account, 4)
     await send_resets(NEXT_MORNING)
 
     await account.push(build_completion(task, NEXT_MORNING))
@@ -47,7 +47,7 @@ async def test_reset_is_written_to_the_chat_once(account, send_resets):
 
 
 async def test_backfill_before_nine_prevents_the_reset(account, clock, send_resets):
-    _, task = await create_streak(account, 4)
+    _, task = await import_streak(account, 4)
     clock.set_now(get_local_time("08:00", day_offset=1))
 
     await account.push(build_completion(task, clock.get_now(), NOW.date()))
@@ -56,7 +56,7 @@ async def test_backfill_before_nine_prevents_the_reset(account, clock, send_rese
 
 
 async def test_pause_after_the_miss_silences_the_reset(account, send_resets):
-    routine, _ = await create_streak(account, 4)
+    routine, _ = await import_streak(account, 4)
 
     await account.push(build_edit(routine, NOW, pauseRanges=[{"startDate": NEXT_MORNING.date()}]))
 
@@ -64,7 +64,7 @@ async def test_pause_after_the_miss_silences_the_reset(account, send_resets):
 
 
 async def test_reset_after_a_milestone_of_the_same_day_is_only_in_the_chat(account, send_resets):
-    await create_streak(account, 4)
+    await import_streak(account, 4)
     await send_resets(NOW)
     await account.push(build_goal(NOW))
     await send_resets(get_local_time("08:00", day_offset=1))

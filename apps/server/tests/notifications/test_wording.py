@@ -1,11 +1,9 @@
-from typing import get_args
-
 import pytest
 
-from emberday.accounts.schemas import CoachPersonality
 from emberday.notifications.events import Milestone, NamedStreak, StreakReset, StreakRisk
 from emberday.notifications.wording import format_body
 from emberday.progress.catalogue import ACHIEVEMENTS
+from tests.support.account import PERSONALITIES
 
 STREAK = NamedStreak("Wind down", 7)
 
@@ -14,7 +12,7 @@ STREAK = NamedStreak("Wind down", 7)
     "event", [StreakRisk(STREAK), StreakReset(STREAK), Milestone(STREAK, None, [])]
 )
 def test_each_personality_has_its_own_wording(event):
-    bodies = {format_body(event, personality) for personality in get_args(CoachPersonality)}
+    bodies = {format_body(event, personality) for personality in PERSONALITIES}
 
     assert len(bodies) == 3
 

@@ -1,17 +1,5 @@
-from datetime import timedelta
-
 from dev.operations import build_completion, build_deletion, build_goal
 from tests.support.account import NOW
-
-
-async def list_unlocked_codes(account):
-    return sorted(row["code"] for row in await account.pull_rows("userAchievements"))
-
-
-async def push_streak(account, day_count):
-    task = await account.create_task(NOW - timedelta(days=day_count))
-    ages = range(day_count)
-    await account.push(*(build_completion(task, NOW - timedelta(days=age)) for age in ages))
 
 
 async def test_achievement_stays_unlocked_after_unchecking(account):
@@ -20,7 +8,7 @@ async def test_achievement_stays_unlocked_after_unchecking(account):
 
     await account.push(build_deletion(completion, NOW))
 
-    assert await list_unlocked_codes(account) == ["first_task"]
+    assert await account.pull_achievement_codes() == ["first_task"]
 
 
 async def test_achievement_is_not_unlocked_a_second_time(account):
@@ -35,19 +23,19 @@ async def test_achievement_is_not_unlocked_a_second_time(account):
 
 
 async def test_one_push_unlocks_every_achievement_that_it_reaches(account):
-    await push_streak(account, 7)
+    await account.push_streak(7)
 
-    assert await list_unlocked_codes(account) == ["first_task", "streak_3", "streak_7"]
+    assert await account.pull_achievement_codes() == ["first_task", "streak_3", "streak_7"]
 
 
 async def test_first_goal_unlocks_its_achievement(account):
     await account.push(build_goal(NOW))
 
-    assert await list_unlocked_codes(account) == ["first_goal"]
+    assert await account.pull_achievement_codes() == ["first_goal"]
 
 
 async def test_catalogue_reports_progress_on_a_locked_achievement(account):
-    await push_streak(account, 7)
+    await account.push_streak(7)
 
     achievements = (await account.get("/achievements")).json()["achievements"]
 

@@ -14,7 +14,7 @@ async def task(account):
     return task
 
 
-async def get_streak(account):
+async def pull_streak(account):
     [streak] = await account.pull_rows("streaks")
     return streak["current"], streak["best"], streak["lastDate"]
 
@@ -22,7 +22,7 @@ async def get_streak(account):
 async def test_completing_today_extends_the_streak(account, task):
     await account.push(build_completion(task, NOW))
 
-    assert await get_streak(account) == (61, 61, "2027-01-22")
+    assert await pull_streak(account) == (61, 61, "2027-01-22")
 
 
 async def test_push_after_a_gap_restarts_the_streak(account, task, clock):
@@ -30,16 +30,16 @@ async def test_push_after_a_gap_restarts_the_streak(account, task, clock):
 
     await account.push(build_completion(task, clock.get_now()))
 
-    assert await get_streak(account) == (1, 60, "2027-02-21")
+    assert await pull_streak(account) == (1, 60, "2027-02-21")
 
 
 async def test_unchecking_before_the_checkpoint_recomputes_the_streak(account, task):
     await account.push(build_deletion(build_completion(task, NOW - timedelta(days=41)), NOW))
 
-    assert await get_streak(account) == (40, 40, "2027-01-21")
+    assert await pull_streak(account) == (40, 40, "2027-01-21")
 
 
 async def test_schedule_change_before_the_checkpoint_recomputes_the_streak(account, task):
     await account.push(build_edit(task, NOW, startDate=NOW.date() - timedelta(days=50)))
 
-    assert await get_streak(account) == (50, 50, "2027-01-21")
+    assert await pull_streak(account) == (50, 50, "2027-01-21")

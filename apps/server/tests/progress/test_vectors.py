@@ -1,8 +1,6 @@
 """Runs the cases that the app's tests also run."""
 
-import json
 from datetime import date, datetime
-from pathlib import Path
 
 import pytest
 
@@ -10,10 +8,7 @@ from emberday.clock import get_local_date
 from emberday.progress.streak import calculate_streak
 from emberday.progress.xp import calculate_completion_xp, calculate_level
 from tests.support.rows import create_routine_row, create_task_row, get_named_id
-
-
-def read_cases(file_name):
-    return json.loads((Path(__file__).parents[4] / "test-vectors" / file_name).read_text())
+from tests.support.vectors import read_cases
 
 
 def create_vector_task(fields):
@@ -26,7 +21,7 @@ def create_vector_task(fields):
 
 
 @pytest.mark.parametrize("case", read_cases("streaks.json"), ids=lambda case: case["name"])
-def test_streak(case):
+def test_streak_matches_the_vector(case):
     tasks = [create_vector_task(fields) for fields in case["tasks"]]
     statuses = {
         (task.id, date.fromisoformat(day)): status
@@ -43,7 +38,7 @@ def test_streak(case):
 
 
 @pytest.mark.parametrize("case", read_cases("xp.json"), ids=lambda case: case["name"])
-def test_completion_xp(case):
+def test_completion_xp_matches_the_vector(case):
     xp = calculate_completion_xp(
         subtask_count=case["subtaskCount"],
         due_date=date.fromisoformat(case["dueDate"]),
@@ -55,12 +50,12 @@ def test_completion_xp(case):
 
 
 @pytest.mark.parametrize("case", read_cases("levels.json"))
-def test_level(case):
+def test_level_matches_the_vector(case):
     assert calculate_level(case["totalXp"]) == case["expected"]
 
 
 @pytest.mark.parametrize("case", read_cases("local-dates.json"))
-def test_local_date(case):
+def test_local_date_matches_the_vector(case):
     local_date = get_local_date(datetime.fromisoformat(case["timestamp"]), case["timezone"])
 
     assert local_date.isoformat() == case["expected"]

@@ -14,7 +14,7 @@ async def task(account):
     return await account.create_task(NOW - timedelta(days=30))
 
 
-async def get_total_xp(account):
+async def pull_total_xp(account):
     return (await account.pull_profile())["xp"]
 
 
@@ -23,13 +23,13 @@ async def test_completion_with_two_subtasks_awards_14_xp(account, task):
 
     await account.push(build_completion(task, NOW))
 
-    assert await get_total_xp(account) == 14
+    assert await pull_total_xp(account) == 14
 
 
 async def test_subtask_later_in_the_same_push_adds_no_xp(account, task):
     await account.push(build_completion(task, EARLIER), build_subtask(task, NOW))
 
-    assert await get_total_xp(account) == 10
+    assert await pull_total_xp(account) == 10
 
 
 async def test_unchecking_after_deleting_subtasks_removes_the_whole_award(account, task):
@@ -40,7 +40,7 @@ async def test_unchecking_after_deleting_subtasks_removes_the_whole_award(accoun
 
     await account.push(build_deletion(completion, NOW))
 
-    assert await get_total_xp(account) == 0
+    assert await pull_total_xp(account) == 0
 
 
 async def test_deleting_a_task_keeps_its_xp(account, task):
@@ -48,7 +48,7 @@ async def test_deleting_a_task_keeps_its_xp(account, task):
 
     await account.push(build_deletion(task, NOW))
 
-    assert await get_total_xp(account) == 10
+    assert await pull_total_xp(account) == 10
 
 
 async def test_later_skip_removes_the_award(account, task):
@@ -56,7 +56,7 @@ async def test_later_skip_removes_the_award(account, task):
 
     await account.push(build_completion(task, NOW, status="skipped"))
 
-    assert await get_total_xp(account) == 0
+    assert await pull_total_xp(account) == 0
 
 
 async def test_second_device_keeps_the_first_award_and_note(account, task):
@@ -75,7 +75,7 @@ async def test_timely_completion_that_syncs_late_replaces_a_backfill(account, ta
 
     await account.push(build_completion(task, completed_at))
 
-    assert await get_total_xp(account) == 10
+    assert await pull_total_xp(account) == 10
 
 
 async def test_lateness_is_judged_in_the_profile_time_zone(account, task):
@@ -84,7 +84,7 @@ async def test_lateness_is_judged_in_the_profile_time_zone(account, task):
 
     await account.push(build_completion(task, evening_of_january_6, date(2027, 1, 5)))
 
-    assert await get_total_xp(account) == 10
+    assert await pull_total_xp(account) == 10
 
 
 async def test_100_xp_is_level_1(account, task):
@@ -110,4 +110,4 @@ async def test_total_xp_equals_the_sum_over_done_completions(account, task, seed
 
     completions = await account.pull_rows("completions")
     done = [row for row in completions if row["status"] == "done" and not row["deletedAt"]]
-    assert await get_total_xp(account) == sum(row["xp"] for row in done)
+    assert await pull_total_xp(account) == sum(row["xp"] for row in done)

@@ -1,30 +1,21 @@
-import asyncio
 from datetime import timedelta
 from uuid import UUID, uuid4
 
 import pytest
-from typer.testing import CliRunner
 
-from emberday.cli import cli
 from emberday.coach.schemas import ChatMessageRow
 from emberday.reports.service import MAX_DAILY_REPORT_COUNT
 from emberday.sync.tables import CHAT_MESSAGES
 from emberday.sync.user_rows import edit_user_rows
-from tests.friends.support import block_user, get_error
+from tests.friends.support import block_user
 from tests.support.account import NOW
+from tests.support.responses import get_error
 
 
 @pytest.fixture
-def run_list_reports(engine, clock, monkeypatch):
-    monkeypatch.setenv("DATABASE_URL", engine.url.render_as_string(hide_password=False))
-    monkeypatch.setattr("emberday.reports.commands.SystemClock", lambda: clock)
-
+def run_list_reports(invoke_command):
     async def run_list_reports(*arguments):
-        # In a thread, because the command starts its own event loop.
-        result = await asyncio.to_thread(
-            CliRunner().invoke, cli, ["list-reports", *arguments], catch_exceptions=False
-        )
-        return result.output.splitlines()
+        return (await invoke_command("list-reports", *arguments)).output.splitlines()
 
     return run_list_reports
 

@@ -1,4 +1,3 @@
-from dataclasses import replace
 from datetime import UTC, datetime
 from types import SimpleNamespace
 
@@ -13,7 +12,9 @@ from dev.operations import (
     build_task,
 )
 from dev.tool_operations import build_focus_session
-from tests.support.account import NOW
+from tests.support.account import NOW, PERSONALITIES
+from tests.support.responses import get_error
+from tests.support.services import replace_services
 
 
 def get_january_time(day, hour=12):
@@ -48,11 +49,10 @@ async def request_stats(account, *arguments):
 
 
 def replace_engine(app, word_report):
-    coach_engine = SimpleNamespace(word_report=word_report)
-    app.state.services = replace(app.state.services, coach_engine=coach_engine)
+    replace_services(app, coach_engine=SimpleNamespace(word_report=word_report))
 
 
-@pytest.mark.parametrize("personality", ["supportive", "balanced", "tough"])
+@pytest.mark.parametrize("personality", PERSONALITIES)
 async def test_summary_states_the_rate_against_the_previous_period(account, personality):
     await account.update_profile(coachPersonality=personality)
 
@@ -67,12 +67,20 @@ async def test_totals_cover_only_the_period(account):
     assert (stats["xp"], stats["perfectDayCount"]) == (130, 6)
 
 
-async def test_rate_is_broken_down_by_routine_goal_and_weekday(account):
+async def test_each_routine_has_its_rate(account):
     stats = await request_stats(account)
 
     assert [(row["name"], row["percent"]) for row in stats["routines"]] == [("Slow start", 93)]
+
+
+async def test_each_goal_has_the_rate_of_its_tasks(account):
+    stats = await request_stats(account)
+
     assert [(row["title"], row["percent"]) for row in stats["goals"]] == [("Run a 10K", 86)]
-    assert stats["weakestWeekday"]["weekday"] == 5
+
+
+async def test_weakest_weekday_has_the_lowest_rate(account):
+    assert (await request_stats(account))["weakestWeekday"]["weekday"] == 5
 
 
 @pytest.mark.parametrize(
@@ -124,13 +132,13 @@ async def test_failed_refresh_stores_new_stats_without_the_old_summary(
 ):
     await request_review(account)
     await account.push(build_completion(habits.walk, get_january_time(15)))
-    app.state.services = replace(app.state.services, coach_deadline_seconds=0.01)
+    replace_services(app, coach_deadline_seconds=0.01)
     await client.put("/dev/coach", json={"mode": mode})
 
     response = await request_review(account)
 
     [review] = await account.pull_rows("reviews")
-    assert (response.status_code, response.json()["code"]) == (503, "coach_unavailable")
+    assert get_error(response) == (503, "coach_unavailable")
     assert (review["stats"]["percent"], review["aiSummary"]) == (100, None)
 
 

@@ -1,9 +1,14 @@
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
+from typing import get_args
 
-from dev.operations import build_edit, build_operation, build_routine, build_task
+from dev.operations import build_completion, build_edit, build_operation, build_routine, build_task
+from emberday.accounts.schemas import CoachPersonality
 
 # A Friday. Every test's clock starts here.
 NOW = datetime(2027, 1, 22, 12, tzinfo=UTC)
+
+
+PERSONALITIES = get_args(CoachPersonality)
 
 
 class Account:
@@ -60,3 +65,12 @@ class Account:
         task = build_task(routine, created_at, **fields)
         await self.push(routine, task)
         return task
+
+    async def push_streak(self, day_count):
+        """Push a task that is done on the last `day_count` dates, today included."""
+        timestamps = [NOW - timedelta(days=age) for age in range(day_count)]
+        task = await self.create_task(timestamps[-1])
+        await self.push(*(build_completion(task, timestamp) for timestamp in timestamps))
+
+    async def pull_achievement_codes(self):
+        return sorted(row["code"] for row in await self.pull_rows("userAchievements"))

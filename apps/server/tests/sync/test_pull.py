@@ -6,6 +6,7 @@ from dev.operations import build_completion, build_edit, build_routine
 from emberday.sync.pull import fetch_page_json
 from emberday.sync.schemas import PullResponse
 from tests.support.account import NOW
+from tests.support.responses import get_error
 
 
 def count_rows(page):
@@ -74,4 +75,4 @@ async def test_pages_cover_every_row_once(account, session_factory):
 async def test_malformed_cursor_is_refused(account):
     response = await account.get("/sync/pull", since="yesterday")
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_request")
+    assert get_error(response) == (422, "invalid_request")

@@ -14,6 +14,7 @@ from dev.operations import (
     build_subtask,
 )
 from tests.support.account import NOW
+from tests.support.responses import get_error
 
 
 async def test_repeated_concurrent_pushes_award_xp_once(account):
@@ -139,7 +140,7 @@ async def test_profile_of_another_user_is_neither_written_nor_returned(account, 
 async def test_more_than_500_operations_are_refused(account):
     response = await account.post("/sync/push", {"operations": [build_routine(NOW)] * 501})
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_request")
+    assert get_error(response) == (422, "invalid_request")
 
 
 async def test_timestamp_with_any_offset_is_stored_in_utc(account):

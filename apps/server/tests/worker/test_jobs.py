@@ -11,7 +11,7 @@ from emberday.cli import cli
 from emberday.models.accounts import AuthSession
 from emberday.models.notifications import Notification, PendingReceipt
 from emberday.worker.jobs import Worker
-from tests.notifications.support import create_streak, register_push_token
+from tests.notifications.support import import_streak, register_push_token
 from tests.support.account import NOW
 
 
@@ -36,7 +36,7 @@ async def count_rows(worker, model):
 async def test_row_is_deleted_after_its_retention(account, worker, clock, model, retention):
     worker.sender.fetch_receipts = AsyncMock(return_value={})
     await register_push_token(account, "phone")
-    await create_streak(account, 1)
+    await import_streak(account, 1)
     await worker.run_pass()
     row_counts = []
 
@@ -49,7 +49,7 @@ async def test_row_is_deleted_after_its_retention(account, worker, clock, model,
 
 
 async def test_pass_loads_no_history_when_nothing_is_due(account, worker, clock, monkeypatch):
-    await create_streak(account, 7)
+    await import_streak(account, 7)
     await worker.run_pass()
     fetch_histories = AsyncMock()
     monkeypatch.setattr("emberday.notifications.evaluation.fetch_habit_histories", fetch_histories)

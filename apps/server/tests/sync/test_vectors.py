@@ -1,16 +1,14 @@
 """Runs the cases that the app's in-memory backend also passes."""
 
-import json
-from pathlib import Path
 from uuid import uuid4
 
 import pytest
 
-CASES = json.loads((Path(__file__).parents[3] / "test-vectors/sync.json").read_text())
+from tests.support.vectors import read_cases
 
 
-@pytest.mark.parametrize("case", CASES, ids=lambda case: case["name"])
-async def test_sync(account, case):
+@pytest.mark.parametrize("case", read_cases("sync.json"), ids=lambda case: case["name"])
+async def test_merge_matches_the_vector(account, case):
     target = {"table": "goals", "rowId": str(uuid4())}
 
     results = await account.push(
@@ -21,6 +19,5 @@ async def test_sync(account, case):
         {"title": row["title"], "archived": row["archived"], "isDeleted": bool(row["deletedAt"])}
         for row in await account.pull_rows("goals")
     ]
-    assert {"statuses": [result["status"] for result in results], "goals": goals} == case[
-        "expected"
-    ]
+    statuses = [result["status"] for result in results]
+    assert {"statuses": statuses, "goals": goals} == case["expected"]
