@@ -2,9 +2,10 @@ import { deriveDatedRowId } from "@/domain/completions";
 import { addDays, getWeekday, listDates, type IsoDate } from "@/domain/dates";
 import { listRoutineTasks } from "@/domain/habits";
 import { requireRow, type Routine, type Task } from "@/domain/rows";
+import { DAILY_SCHEDULE } from "@/domain/schedule";
 import { calculateTaskXp } from "@/domain/xp";
 import type { AccountStore } from "@/stores/account-store";
-import { buildRoutineCreation, DAILY_SCHEDULE, type RoutineValues } from "@/stores/routine-writes";
+import { buildRoutineCreation, type RoutineValues } from "@/stores/routine-writes";
 import { buildInsert, type RowWrite } from "@/stores/row-writes";
 import { buildSubtaskWrites } from "@/stores/task-writes";
 

@@ -4,9 +4,9 @@ import {
   type CompletionRate,
 } from "./completion-rate";
 import { findCompletion, getTaskState } from "./completions";
-import { countDaysBetween, getEarlierDate, getMonth, listDates, type IsoDate } from "./dates";
-import { groupRoutines, listHistoricalTasks } from "./habits";
-import { getMonthEnd, getMonthStart, type IsoMonth } from "./months";
+import { countDaysBetween, getEarlierDate, listDates, type IsoDate } from "./dates";
+import { getFirstStartDate, groupRoutines, listHistoricalTasks } from "./habits";
+import { getMonth, getMonthEnd, getMonthStart, type IsoMonth } from "./months";
 import {
   countTasks,
   getRoutineDay,
@@ -41,8 +41,7 @@ export function isEditableDate(date: IsoDate, today: IsoDate): boolean {
 }
 
 export function getFirstMonth({ tasks, today }: HabitHistory): IsoMonth {
-  const startDates = Object.values(tasks).map((task) => task.startDate);
-  return getMonth(startDates.reduce(getEarlierDate, today));
+  return getMonth(getFirstStartDate(Object.values(tasks), today));
 }
 
 export function getCalendarMonth(history: HabitHistory, month: IsoMonth): CalendarMonth {

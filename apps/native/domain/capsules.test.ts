@@ -2,12 +2,10 @@ import { seedRoutine } from "@/dev/seed-habits";
 import { createSignedInDevice, TODAY } from "@/tests/test-device";
 
 import {
-  addInterval,
   calculateElapsedFraction,
   createLetterPreview,
   getSealedPeriod,
   groupCapsules,
-  measureInterval,
   restoreDraft,
   summarizeSealedPeriod,
   type TimeCapsule,
@@ -18,27 +16,6 @@ function buildCapsule(openOn: string, fields: Partial<TimeCapsule> = {}): TimeCa
   const defaults = { body: null, opened: false, createdAt, updatedAt: createdAt, deletedAt: null };
   return { ...defaults, id: openOn, openOn, ...fields };
 }
-
-test.each([
-  ["2027-12-28", 1, "week", "2028-01-04"],
-  ["2027-01-22", 6, "month", "2027-07-22"],
-  ["2027-01-31", 1, "month", "2027-02-28"],
-  ["2028-02-29", 1, "year", "2029-02-28"],
-] as const)("%s plus %d %s is %s", (date, count, unit, expected) => {
-  expect(addInterval(date, { unit, count })).toBe(expected);
-});
-
-test.each([
-  ["2027-01-22", 1, "day"],
-  ["2027-01-16", 6, "day"],
-  ["2027-01-15", 1, "week"],
-  ["2026-12-23", 4, "week"],
-  ["2026-12-22", 1, "month"],
-  ["2026-01-23", 11, "month"],
-  ["2022-01-22", 5, "year"],
-])("the interval from %s to 2027-01-22 is %d %s", (startDate, count, unit) => {
-  expect(measureInterval(startDate, "2027-01-22")).toEqual({ unit, count });
-});
 
 describe("groupCapsules", () => {
   test("makes a capsule ready on openOn and not before", () => {

@@ -1,12 +1,7 @@
-import {
-  addDays,
-  countDaysBetween,
-  getEarlierDate,
-  getLocalDate,
-  getMonth,
-  type IsoDate,
-} from "./dates";
-import { addMonths, getDayOfMonth, getMonthEnd, getMonthStart } from "./months";
+import { sumXp } from "./completions";
+import { countDaysBetween, getLocalDate, type IsoDate } from "./dates";
+import { addInterval, type Interval } from "./durations";
+import { getMonth } from "./months";
 import { listUndeleted, type Completion, type MonthlyRows, type Row, type RowsByKey } from "./rows";
 
 export type TimeCapsule = Row<"timeCapsules">;
@@ -14,7 +9,7 @@ export type CapsuleDraft = { body: string; openOn: IsoDate };
 type CapsuleGroups = Record<"ready" | "sealed" | "opened", TimeCapsule[]>;
 
 type SealedPeriod = { writtenOn: IsoDate; openOn: IsoDate };
-type Interval = { unit: "day" | "week" | "month" | "year"; count: number };
+
 type PeriodSummary = { dayCount: number; completionCount: number; xp: number };
 
 const PREVIEW_LENGTH = 300;
@@ -28,24 +23,6 @@ export const QUICK_INTERVALS: readonly Interval[] = [
   { unit: "year", count: 1 },
   { unit: "year", count: 5 },
 ];
-
-/** A day that the resulting month lacks becomes that month's last day. */
-export function addInterval(date: IsoDate, { unit, count }: Interval): IsoDate {
-  if (unit === "day") return addDays(date, count);
-  if (unit === "week") return addDays(date, 7 * count);
-  const month = addMonths(getMonth(date), unit === "year" ? 12 * count : count);
-  return getEarlierDate(addDays(getMonthStart(month), getDayOfMonth(date) - 1), getMonthEnd(month));
-}
-
-/** Rounds the time between two dates down to its largest whole unit, and to at least one day. */
-export function measureInterval(startDate: IsoDate, endDate: IsoDate): Interval {
-  for (const unit of ["year", "month", "week", "day"] as const) {
-    let count = 0;
-    while (addInterval(startDate, { unit, count: count + 1 }) <= endDate) count += 1;
-    if (count > 0) return { unit, count };
-  }
-  return { unit: "day", count: 1 };
-}
 
 /** A stored `openOn` that is no longer ahead is replaced with the default. */
 export function restoreDraft(draft: CapsuleDraft | null, today: IsoDate): CapsuleDraft {
@@ -98,6 +75,6 @@ export function summarizeSealedPeriod(
   return {
     dayCount: countSealedDays(period),
     completionCount: doneCompletions.length,
-    xp: doneCompletions.reduce((sum, completion) => sum + completion.xp, 0),
+    xp: sumXp(doneCompletions),
   };
 }

@@ -6,7 +6,7 @@ import {
   listMessages,
   type StoredMessage,
 } from "./chat";
-import { getMonth } from "./dates";
+import { getMonth } from "./months";
 
 function createHistory(messages: StoredMessage[]) {
   return {

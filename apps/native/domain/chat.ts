@@ -1,4 +1,5 @@
-import { addDays, getLocalDate, getMonth, type IsoDate } from "./dates";
+import { addDays, getLocalDate, type IsoDate } from "./dates";
+import { getMonth } from "./months";
 import { listUndeleted, type MonthlyRows, type Row } from "./rows";
 
 export type StoredMessage = Row<"chatMessages">;

@@ -1,6 +1,7 @@
 import { v5 as createNameBasedUuid } from "uuid";
 
-import { getMonth, type IsoDate } from "./dates";
+import type { IsoDate } from "./dates";
+import { getMonth } from "./months";
 import type { Completion, MonthlyRows } from "./rows";
 
 export type Completions = MonthlyRows<Completion>;

@@ -1,3 +1,4 @@
+import { fromZonedTime } from "date-fns-tz";
 import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
 
 /** A calendar date as `YYYY-MM-DD`. Such strings compare in date order. */
@@ -5,6 +6,11 @@ export type IsoDate = string;
 /** A time of day as `HH:MM`. */
 export type IsoTime = string;
 
+// The range of dates that the server accepts.
+export const MIN_DATE = "2000-01-01";
+export const MAX_DATE = "2100-12-31";
+
+export const SECOND_MS = 1_000;
 export const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 export const ALL_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
@@ -15,6 +21,16 @@ export function getLocalDate(timestamp: number | string, timezone: string): IsoD
 
 export function getLocalTime(timestamp: number | string, timezone: string): IsoTime {
   return formatInTimeZone(new Date(timestamp), timezone, "HH:mm");
+}
+
+/** A `time` that a clock change skips resolves to the first minute after the gap. */
+export function resolveLocalTime(date: IsoDate, time: IsoTime, timezone: string): number {
+  const dateTime = `${date}T${time}`;
+  let timestamp = fromZonedTime(dateTime, timezone).getTime();
+  while (`${getLocalDate(timestamp, timezone)}T${getLocalTime(timestamp, timezone)}` < dateTime) {
+    timestamp += MINUTE_MS;
+  }
+  return timestamp;
 }
 
 export function formatTimestamp(timestamp: number): string {
@@ -44,11 +60,10 @@ export function getWeekStart(date: IsoDate): IsoDate {
   return addDays(date, 1 - getWeekday(date));
 }
 
-/** Returns `YYYY-MM` for a date or a timestamp. */
-export function getMonth(date: string): string {
-  return date.slice(0, 7);
-}
-
 export function getEarlierDate(a: IsoDate, b: IsoDate): IsoDate {
   return a < b ? a : b;
+}
+
+export function sortByDate<Item extends { date: IsoDate }>(items: readonly Item[]): Item[] {
+  return [...items].sort((a, b) => (a.date < b.date ? -1 : 1));
 }

@@ -1,6 +1,7 @@
 import { v5 as createNameBasedUuid } from "uuid";
 
-import { addDays, getMonth, type IsoDate } from "./dates";
+import { addDays, sortByDate, type IsoDate } from "./dates";
+import { getMonth } from "./months";
 import { listUndeleted, type MonthlyRows, type Row, type RowsByKey, type Schemas } from "./rows";
 
 export type Experiment = Row<"experiments">;
@@ -10,7 +11,6 @@ export type Variant = DailyScore["variant"];
 export const VARIANTS = ["A", "B"] as const;
 export const SCORES = [1, 2, 3, 4, 5] as const;
 export const MAX_SCORE = 5;
-export const MAX_VARIANT_LENGTH = 500;
 /** Below `minDecisive` days, the permutation test cannot reach p ≤ 0.05. */
 export const EXPERIMENT_DAYS = { min: 6, minDecisive: 7, suggested: 14, max: 30 };
 
@@ -34,7 +34,7 @@ export function listExperimentLogs(
     const monthLogs = listUndeleted(table.readMonth(month));
     logs.push(...monthLogs.filter((log) => log.experimentId === experiment.id));
   }
-  return logs.sort((a, b) => (a.date < b.date ? -1 : 1)).slice(0, experiment.days);
+  return sortByDate(logs).slice(0, experiment.days);
 }
 
 /** `status` can lag when two offline devices each add one of the last logs. */

@@ -1,5 +1,5 @@
-import { getMonth } from "./dates";
 import { listFocusDays, type FocusSession } from "./focus-sessions";
+import { getMonth } from "./months";
 
 function createSession(startedAt: string): FocusSession {
   const fields = { workMin: 25, breakMin: 5, sound: "rain", completedCycles: 2 };

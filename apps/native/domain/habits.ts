@@ -1,4 +1,5 @@
 import type { Completions } from "./completions";
+import { getEarlierDate, type IsoDate } from "./dates";
 import {
   listUndeleted,
   sortRows,
@@ -57,4 +58,9 @@ export function listHistoricalTasks(tasks: RowsByKey<Task>, routineId: string): 
 
 export function listSubtasks(subtasks: RowsByKey<Subtask>, taskId: string): Subtask[] {
   return sortRows(listUndeleted(subtasks).filter((subtask) => subtask.taskId === taskId));
+}
+
+/** Returns the earliest `startDate` of `tasks`, and at most `maxDate`. */
+export function getFirstStartDate(tasks: readonly Task[], maxDate: IsoDate): IsoDate {
+  return tasks.map((task) => task.startDate).reduce(getEarlierDate, maxDate);
 }

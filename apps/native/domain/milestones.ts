@@ -33,15 +33,15 @@ export type CelebrationRecord = {
 
 const EARLY_STREAK_MILESTONES = [7, 14, 30, 50];
 const STREAK_MILESTONE_INTERVAL = 100;
-const RECENT_DAY_COUNT = 7;
+const WEEK_DAY_COUNT = 7;
 
 /** Returns the routine's seven days up to `endDate`. */
-export function listRecentDays(
+export function listLastSevenDays(
   history: HabitHistory,
   routine: Routine,
   endDate: IsoDate,
 ): RoutineDay[] {
-  return listRoutineDays(history, routine, addDays(endDate, 1 - RECENT_DAY_COUNT), endDate);
+  return listRoutineDays(history, routine, addDays(endDate, 1 - WEEK_DAY_COUNT), endDate);
 }
 
 export function getNextStreakMilestone(dayCount: number): number {
@@ -119,7 +119,7 @@ function listUnlockedCodes({ userAchievements }: Progress): string[] {
 
 /** Returns the streaks that stand at a milestone, reached recently and not by an import. */
 function listStreakMilestones(progress: Progress): StreakMilestone[] {
-  const minDate = addDays(progress.today, 1 - RECENT_DAY_COUNT);
+  const minDate = addDays(progress.today, 1 - WEEK_DAY_COUNT);
   return listActiveRoutines(progress.routines).flatMap((routine): StreakMilestone[] => {
     const { current: value = 0, lastDate: date } = progress.streaks[routine.id] ?? {};
     if (!date || date < minDate || getNextStreakMilestone(value - 1) !== value) return [];

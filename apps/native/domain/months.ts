@@ -1,7 +1,14 @@
-import { addDays, formatTimestamp, getMonth, type IsoDate } from "./dates";
+import { addDays, formatTimestamp, type IsoDate } from "./dates";
 
 /** A calendar month as `YYYY-MM`. Such strings compare in date order. */
 export type IsoMonth = string;
+
+export const MONTHS_PER_YEAR = 12;
+
+/** `date` may also be a timestamp. */
+export function getMonth(date: string): IsoMonth {
+  return date.slice(0, 7);
+}
 
 export function addMonths(month: IsoMonth, monthCount: number): IsoMonth {
   const start = new Date(getMonthStart(month));

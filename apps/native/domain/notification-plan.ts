@@ -1,14 +1,5 @@
-import { fromZonedTime } from "date-fns-tz/fromZonedTime";
-
 import { getTaskState } from "./completions";
-import {
-  addDays,
-  getLocalDate,
-  getLocalTime,
-  MINUTE_MS,
-  type IsoDate,
-  type IsoTime,
-} from "./dates";
+import { addDays, getLocalDate, resolveLocalTime, type IsoDate } from "./dates";
 import { getWeekProgress, isPlannedOn } from "./day-plan";
 import { listActiveTasks } from "./habits";
 import { MAX_FOCUS_NOTIFICATION_COUNT, type TaskOccurrence } from "./notifications";
@@ -111,16 +102,6 @@ function findOpenTask(history: HabitHistory, task: Task, date: IsoDate): OpenTas
 function hasMetWeeklyTarget(history: HabitHistory, routine: Routine, date: IsoDate): boolean {
   const week = getWeekProgress(history, routine, date);
   return week !== null && week.doneCount >= week.targetCount;
-}
-
-/** A `time` that a clock change skips resolves to the first minute after the gap. */
-function resolveLocalTime(date: IsoDate, time: IsoTime, timezone: string): number {
-  const dateTime = `${date}T${time}`;
-  let timestamp = fromZonedTime(dateTime, timezone).getTime();
-  while (`${getLocalDate(timestamp, timezone)}T${getLocalTime(timestamp, timezone)}` < dateTime) {
-    timestamp += MINUTE_MS;
-  }
-  return timestamp;
 }
 
 function sortByTimestamp(notifications: PlannedNotification[]): PlannedNotification[] {

@@ -1,4 +1,5 @@
-import { addDays, getMonth, getWeekStart, type IsoDate } from "./dates";
+import { addDays, getWeekStart, type IsoDate } from "./dates";
+import { getMonth, getMonthStart, getYear } from "./months";
 import { listUndeleted, type MonthlyRows, type Row } from "./rows";
 
 export type Review = Row<"reviews">;
@@ -10,7 +11,7 @@ export const REVIEW_PERIODS = ["week", "month", "year"] as const;
 
 export function getPeriodStart(period: ReviewPeriod, date: IsoDate): IsoDate {
   if (period === "week") return getWeekStart(date);
-  return period === "month" ? `${getMonth(date)}-01` : `${date.slice(0, 4)}-01-01`;
+  return period === "month" ? getMonthStart(getMonth(date)) : `${getYear(date)}-01-01`;
 }
 
 export function getPreviousPeriodStart(period: ReviewPeriod, date: IsoDate): IsoDate {

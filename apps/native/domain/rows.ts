@@ -28,6 +28,13 @@ export function listUndeleted<Value extends Row>(rows: RowsByKey<Value>): Value[
   return Object.values(rows).filter((row) => row.deletedAt === null);
 }
 
+export function findUndeleted<Value extends Row>(
+  rows: RowsByKey<Value>,
+  id: string,
+): Value | undefined {
+  return listUndeleted(rows).find((row) => row.id === id);
+}
+
 type OrderedRow = { id: string; sortOrder: number };
 
 /** Ties are ordered by id, so that every device shows the same order. */

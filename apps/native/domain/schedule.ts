@@ -1,8 +1,11 @@
 // The server implements the same rules; `test-vectors/` holds both to them.
-import { getWeekday, type IsoDate } from "./dates";
+import { ALL_WEEKDAYS, getWeekday, type IsoDate } from "./dates";
 import type { Routine, Task } from "./rows";
 
 type Schedule = Pick<Routine, "weekdays" | "restDaysPerWeek">;
+
+/** The schedule of every routine whose kind is not weekly. */
+export const DAILY_SCHEDULE = { weekdays: ALL_WEEKDAYS, restDaysPerWeek: 0, displayGroup: null };
 
 export function getScheduleOn(routine: Routine, date: IsoDate): Schedule {
   const schedule = routine.scheduleHistory.find((entry) => entry.endDate >= date) ?? routine;

@@ -1,7 +1,7 @@
 import { calculateCompletionRate, type CompletionRate } from "./completion-rate";
 import { findCompletion, getTaskState, type Completions } from "./completions";
-import { ALL_WEEKDAYS, getEarlierDate, getWeekday, type IsoDate } from "./dates";
-import { addMonths, getMonthEnd, getMonthStart, type IsoMonth } from "./months";
+import { ALL_WEEKDAYS, getEarlierDate, getWeekday, sortByDate, type IsoDate } from "./dates";
+import { addMonths, getMonthEnd, getMonthStart, MONTHS_PER_YEAR, type IsoMonth } from "./months";
 import {
   listRoutineDays,
   type DayOutcome,
@@ -10,8 +10,6 @@ import {
 } from "./routine-days";
 import type { Task } from "./rows";
 import { getRoutineIdOn } from "./schedule";
-
-export const MONTHS_PER_YEAR = 12;
 
 export type TaskOutcome = DayOutcome | "skipped";
 export type TaskDay = { date: IsoDate; outcome: TaskOutcome; note: string | null };
@@ -70,12 +68,12 @@ function listRoutineDaysOfTask(
   endDate: IsoDate,
 ): RoutineDay[] {
   const routineIds = [task, ...task.routineHistory].map((entry) => entry.routineId);
-  return Object.values(history.routines)
+  const days = Object.values(history.routines)
     .filter((routine) => routineIds.includes(routine.id))
     .flatMap((routine) =>
       listRoutineDays(history, routine, startDate, endDate).filter(
         (day) => getRoutineIdOn(task, day.date) === routine.id,
       ),
-    )
-    .sort((a, b) => (a.date < b.date ? -1 : 1));
+    );
+  return sortByDate(days);
 }

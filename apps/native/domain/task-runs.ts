@@ -1,16 +1,16 @@
+import { advanceCheckpoint, serializeSchedule, type Checkpoint } from "./checkpoints";
 import { listAllRoutineDays } from "./completion-rate";
-import { addDays, getEarlierDate, type IsoDate } from "./dates";
+import { addDays, sortByDate, type IsoDate } from "./dates";
 import { listHistoricalTasks } from "./habits";
 import type { HabitHistory, RoutineDay } from "./routine-days";
 import type { RowsByKey } from "./rows";
 import { closeRoutineHistory } from "./schedule";
-import { getCheckpointDate, serializeSchedule } from "./streak";
 
 /** A run counts the due dates on which a task was done since it was last missed. */
 export type TaskRun = { current: number; best: number; totalDoneCount: number };
 
-/** The runs by task id at the end of `date`, valid while the schedules have the same key. */
-export type TaskRunCheckpoint = { date: IsoDate; scheduleKey: string; runs: RowsByKey<TaskRun> };
+/** Holds the runs by task id. */
+export type TaskRunCheckpoint = Checkpoint<RowsByKey<TaskRun>>;
 
 const EMPTY_RUN: TaskRun = { current: 0, best: 0, totalDoneCount: 0 };
 
@@ -22,37 +22,27 @@ export function calculateTaskRun(
 ): TaskRun {
   const checkpoint = advanceTaskRunCheckpoint(history, stored);
   const recentDays = listAllRoutineDays(history, addDays(checkpoint.date, 1), history.today);
-  return advanceRuns(checkpoint.runs, recentDays)[taskId] ?? EMPTY_RUN;
+  return advanceRuns(checkpoint.value, recentDays)[taskId] ?? EMPTY_RUN;
 }
 
-/** Whoever changes a completion up to a checkpoint's date must discard that checkpoint. */
 export function advanceTaskRunCheckpoint(
   history: HabitHistory,
   stored: TaskRunCheckpoint | undefined,
 ): TaskRunCheckpoint {
-  const date = getCheckpointDate(history.today);
-  const isValid =
-    stored !== undefined &&
-    stored.date <= date &&
-    stored.scheduleKey === serializeSchedules(history, stored.date);
-  if (isValid && stored.date === date) return stored;
-
-  const startDate = isValid
-    ? addDays(stored.date, 1)
-    : Object.values(history.tasks)
-        .map((task) => task.startDate)
-        .reduce(getEarlierDate, date);
-  return {
-    date,
-    scheduleKey: serializeSchedules(history, date),
-    runs: advanceRuns(isValid ? stored.runs : {}, listAllRoutineDays(history, startDate, date)),
-  };
+  return advanceCheckpoint(stored, {
+    today: history.today,
+    tasks: Object.values(history.tasks),
+    initialValue: {},
+    getScheduleKey: (lastDate) => serializeSchedules(history, lastDate),
+    advanceValue: (runs, startDate, endDate) =>
+      advanceRuns(runs, listAllRoutineDays(history, startDate, endDate)),
+  });
 }
 
 function advanceRuns(initialRuns: RowsByKey<TaskRun>, days: RoutineDay[]): RowsByKey<TaskRun> {
   const runs = { ...initialRuns };
   // A moved task has days in several routines, so they are merged in date order.
-  for (const day of [...days].sort((a, b) => (a.date < b.date ? -1 : 1))) {
+  for (const day of sortByDate(days)) {
     for (const { id } of day.doneTasks) runs[id] = extendRun(runs[id] ?? EMPTY_RUN);
     if (day.outcome !== "missed") continue;
     for (const { id } of day.undoneTasks) runs[id] = { ...(runs[id] ?? EMPTY_RUN), current: 0 };

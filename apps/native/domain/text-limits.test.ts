@@ -8,6 +8,7 @@ test("the limits equal the server's", () => {
     displayName: schemas.ProfilePayload.properties.displayName.maxLength,
     title: schemas.TaskPayload.properties.title.maxLength,
     note: schemas.CompletionPayload.properties.note.anyOf[0].maxLength,
+    experimentVariant: schemas.ExperimentPayload.properties.variantA.maxLength,
     chatMessage: schemas.CoachMessageRequest.properties.text.maxLength,
     capsuleBody: schemas.TimeCapsulePayload.properties.body.maxLength,
   });

@@ -5,6 +5,7 @@ export const TEXT_LIMITS = {
   displayName: 40,
   title: 80,
   note: 500,
+  experimentVariant: 500,
   chatMessage: 2_000,
   capsuleBody: 5_000,
 };

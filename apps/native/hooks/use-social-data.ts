@@ -13,17 +13,12 @@ import { getErrorCode } from "@/api/errors";
 import { useAccount } from "@/contexts/account-context";
 import type { Leaderboard, LeaderboardScope } from "@/domain/leaderboard";
 import type { Schemas } from "@/domain/rows";
-import type { Account } from "@/sync/account";
+import { flushPendingWrites } from "@/sync/account";
 
 /** `loadedAt` is on the app's corrected clock, unlike the query's own `dataUpdatedAt`. */
 export type SocialQuery<Body> = UseQueryResult<{ body: Body; loadedAt: number }>;
 
 const ROOT_KEY = "social";
-
-/** The server needs queued completions to rank the user, and queued tasks to accept their ids. */
-async function flushPendingWrites({ store, syncEngine }: Account): Promise<void> {
-  if (store.getState().pendingOperationCount > 0) await syncEngine.syncNow();
-}
 
 /** Refetches whenever the calling screen gains focus. */
 function useSocialQuery<Body>(
@@ -35,6 +30,7 @@ function useSocialQuery<Body>(
   const query = useQuery({
     queryKey: [ROOT_KEY, ...key],
     async queryFn() {
+      // The server needs queued completions to rank the user.
       await flushPendingWrites(account);
       return { body: await fetchBody(account.api), loadedAt: account.store.clock.getNow() };
     },
@@ -91,6 +87,7 @@ export function useSocialMutation<Result, Variables = void>(
   const reloadSocialData = useReloadSocialData();
   return useMutation({
     async mutationFn(variables: Variables): Promise<Result> {
+      // The server needs queued tasks to accept their ids.
       await flushPendingWrites(account);
       return sendRequest(account.api, variables);
     },

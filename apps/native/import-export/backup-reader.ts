@@ -1,20 +1,20 @@
 import { z } from "zod";
 
 import { getCompletionKey } from "@/domain/completions";
+import { MAX_DATE, MIN_DATE } from "@/domain/dates";
 import { ROUTINE_KINDS } from "@/domain/habits";
 import {
   createOptionalTextSchema,
   createRequiredTextSchema,
   TEXT_LIMITS,
 } from "@/domain/text-limits";
+import { yieldToEventLoop } from "@/services/event-loop";
 
 import { BACKUP_FORMAT, BACKUP_VERSION } from "./backup";
-import { forEachInBatches, yieldToEventLoop } from "./batches";
+import { forEachInBatches } from "./batches";
 import {
   countAdjustment,
   createDateRangeCheck,
-  MAX_DATE,
-  MIN_DATE,
   type AdjustmentCounts,
   type ImportData,
   type ImportedCompletion,

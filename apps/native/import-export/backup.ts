@@ -10,9 +10,8 @@ import {
   type Schemas,
 } from "@/domain/rows";
 import type { Streak } from "@/domain/streak";
+import { yieldToEventLoop } from "@/services/event-loop";
 import type { AccountStore } from "@/stores/account-store";
-
-import { yieldToEventLoop } from "./batches";
 
 export const BACKUP_FORMAT = "emberday";
 export const BACKUP_VERSION = 1;

@@ -1,12 +1,9 @@
+import { yieldToEventLoop } from "@/services/event-loop";
+
 /** `fraction` is from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
 const BATCH_SIZE = 250;
-
-/** Lets the screen draw. It takes a timer, because React Native's `setImmediate` is a microtask. */
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 /** Calls `handleBatch` with consecutive slices of `items`, and yields after each. */
 export async function forEachBatch<Item>(

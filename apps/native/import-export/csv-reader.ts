@@ -1,6 +1,8 @@
 import Papa from "papaparse";
 
-import { forEachInBatches, yieldToEventLoop } from "./batches";
+import { yieldToEventLoop } from "@/services/event-loop";
+
+import { forEachInBatches } from "./batches";
 import { ImportError, type RowLocation } from "./import-error";
 import type { TextFile } from "./text-file";
 

@@ -1,9 +1,10 @@
+import { yieldToEventLoop } from "@/services/event-loop";
 import type { Files } from "@/services/files";
 import type { SharedFile } from "@/services/sharing";
 import type { Account } from "@/sync/account";
 
 import { createBackup } from "./backup";
-import { yieldToEventLoop, type ProgressListener } from "./batches";
+import type { ProgressListener } from "./batches";
 import { createCsvFiles } from "./export-csv";
 import { renderSummaryPage, type SummaryLocale } from "./export-summary";
 import { createZip, type ZipEntry } from "./zip";

@@ -1,5 +1,6 @@
 import Papa from "papaparse";
 
+import { formatTimestamp } from "@/domain/dates";
 import { listUndeleted } from "@/domain/rows";
 import { getRoutineIdOn } from "@/domain/schedule";
 import type { AccountState } from "@/stores/account-state";
@@ -96,5 +97,5 @@ function formatRecords(records: CellValue[][]): string {
 
 /** Spreadsheets read `YYYY-MM-DD HH:MM:SS` as a time, but RFC 3339 as text. */
 function formatUtcTime(timestamp: string): string {
-  return new Date(timestamp).toISOString().slice(0, 19).replace("T", " ");
+  return formatTimestamp(Date.parse(timestamp)).slice(0, 19).replace("T", " ");
 }

@@ -4,6 +4,7 @@ import { calculateCompletionRate, RECENT_DAY_COUNT } from "@/domain/completion-r
 import { addDays } from "@/domain/dates";
 import { listActiveRoutines, listActiveTasks } from "@/domain/habits";
 import type { HtmlContent } from "@/domain/html";
+import { getYear } from "@/domain/months";
 import {
   renderFigures,
   renderPrintablePage,
@@ -34,7 +35,7 @@ export async function renderSummaryPage(
   { t, formatDate }: SummaryLocale,
 ): Promise<string> {
   const doneCounts = await countDoneCompletions(completions);
-  const formatNumber = (value = 0): string => t("number", { value });
+  const formatNumber = (value = 0): string => t("summary.number", { value });
   const bestStreak = Math.max(0, ...Object.values(state.streaks).map((streak) => streak.best));
 
   const figures = renderFigures([
@@ -106,7 +107,7 @@ async function countDoneCompletions(completions: readonly Completion[]): Promise
   const counts: DoneCounts = { total: 0, byTaskId: {}, byYear: {} };
   await forEachInBatches(completions, ({ status, taskId, date }) => {
     if (status !== "done") return;
-    const year = date.slice(0, 4);
+    const year = getYear(date);
     counts.total += 1;
     counts.byTaskId[taskId] = (counts.byTaskId[taskId] ?? 0) + 1;
     counts.byYear[year] = (counts.byYear[year] ?? 0) + 1;

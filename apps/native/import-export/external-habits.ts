@@ -2,8 +2,8 @@ import { v5 as createNameBasedUuid } from "uuid";
 
 import { addDays, ALL_WEEKDAYS, getEarlierDate, type IsoDate } from "@/domain/dates";
 import type { Completion } from "@/domain/rows";
+import { DAILY_SCHEDULE } from "@/domain/schedule";
 import { countCodePoints, isValidCharacter, TEXT_LIMITS } from "@/domain/text-limits";
-import { DAILY_SCHEDULE } from "@/stores/routine-writes";
 
 import { forEachInBatches, mapInBatches } from "./batches";
 import type { CsvRow } from "./csv-reader";

@@ -1,11 +1,9 @@
-import { addDays, type IsoDate } from "@/domain/dates";
+import { addDays, MIN_DATE, type IsoDate } from "@/domain/dates";
 import type { Completion, Row } from "@/domain/rows";
 
 export const MAX_IMPORT_MEGABYTES = 50;
 export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
 export const MAX_HABIT_COUNT = 500;
-export const MIN_DATE = "2000-01-01";
-export const MAX_DATE = "2100-12-31";
 
 /** Each table references only those before it. */
 export const DEFINITION_TABLES = ["goals", "routines", "tasks", "subtasks"] as const;

@@ -1,5 +1,5 @@
 import { deriveDatedRowId, findCompletion } from "@/domain/completions";
-import { getMonth } from "@/domain/dates";
+import { getMonth } from "@/domain/months";
 import { getNextSortOrder, listUndeleted, sortRows } from "@/domain/rows";
 import type { AccountState } from "@/stores/account-state";
 import type { AccountStore } from "@/stores/account-store";

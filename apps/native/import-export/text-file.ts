@@ -1,4 +1,5 @@
-import { yieldToEventLoop } from "./batches";
+import { yieldToEventLoop } from "@/services/event-loop";
+
 import { ImportError } from "./import-error";
 
 export type TextFile = { name: string; text: string };

@@ -1,6 +1,8 @@
 import JSZip from "jszip";
 
-import { yieldToEventLoop, type ProgressListener } from "./batches";
+import { yieldToEventLoop } from "@/services/event-loop";
+
+import type { ProgressListener } from "./batches";
 import { MAX_IMPORT_BYTES } from "./import-data";
 import { ImportError } from "./import-error";
 import { decodeTextFile, type TextFile } from "./text-file";

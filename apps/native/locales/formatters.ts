@@ -11,6 +11,7 @@ const DATE_STYLES = {
   shortMonth: { month: "short" },
   narrowMonth: { month: "narrow" },
   monthAndYear: { month: "long", year: "numeric" },
+  shortMonthAndYear: { month: "short", year: "numeric" },
   weekday: { weekday: "long" },
   shortWeekday: { weekday: "short" },
   narrowWeekday: { weekday: "narrow" },
@@ -21,7 +22,9 @@ type DateStyle = keyof typeof DATE_STYLES;
 export type Formatters = {
   formatDate: (date: IsoDate, style: DateStyle) => string;
   formatWeekday: (weekday: number, style: "weekday" | "shortWeekday" | "narrowWeekday") => string;
+  formatWeekdayList: (weekdays: readonly number[]) => string;
   formatTime: (time: IsoTime) => string;
+  formatPrice: (price: number, currency: string) => string;
 };
 
 const REFERENCE_MONDAY = "2001-01-01";
@@ -44,9 +47,17 @@ export function createFormatters({ languageTag, uses24HourClock }: DeviceLocale)
     return dateFormats[style].format(new Date(date));
   }
 
+  function formatWeekday(weekday: number, style: DateStyle): string {
+    return formatDate(addDays(REFERENCE_MONDAY, weekday - 1), style);
+  }
+
   return {
     formatDate,
-    formatWeekday: (weekday, style) => formatDate(addDays(REFERENCE_MONDAY, weekday - 1), style),
+    formatWeekday,
+    formatWeekdayList: (weekdays) =>
+      weekdays.map((weekday) => formatWeekday(weekday, "shortWeekday")).join(", "),
     formatTime: (time) => timeFormat.format(new Date(`${REFERENCE_MONDAY}T${time}:00Z`)),
+    formatPrice: (price, currency) =>
+      price.toLocaleString(languageTag, { style: "currency", currency }),
   };
 }

@@ -13,3 +13,8 @@ export function createEmitter<Event = void>(): {
     emit: (event) => listeners.forEach((listener) => listener(event)),
   };
 }
+
+/** Returns one function that calls each of `unsubscribeFunctions`. */
+export function combineSubscriptions(unsubscribeFunctions: readonly (() => void)[]): () => void {
+  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+}

@@ -1,5 +1,5 @@
 import { getCompletionKey } from "@/domain/completions";
-import { getMonth } from "@/domain/dates";
+import { getMonth } from "@/domain/months";
 import type { MonthlyRows, Row, RowsByKey, TableName } from "@/domain/rows";
 
 import type { JsonStorage } from "./json-storage";

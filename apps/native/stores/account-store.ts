@@ -1,6 +1,8 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { getMonthStart } from "@/domain/months";
 import type { Changes, Profile, Schemas } from "@/domain/rows";
+import { yieldToEventLoop } from "@/services/event-loop";
 import type { JsonStorage } from "@/storage/json-storage";
 import { createRowTables, type RowChange } from "@/storage/row-tables";
 import { createSyncQueue, type QueuedOperation, type SyncQueue } from "@/storage/sync-queue";
@@ -91,8 +93,8 @@ export function createAccountStore({
   /** Walks the history a month at a time, because one walk over years would freeze the screen. */
   async function rebuildCheckpoints(): Promise<void> {
     for (const month of stateApi.getState().completions.listMonths()) {
-      progress.calculateStreaks({ ...stateApi.getState(), today: `${month}-01` });
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      progress.calculateStreaks({ ...stateApi.getState(), today: getMonthStart(month) });
+      await yieldToEventLoop();
     }
   }
 

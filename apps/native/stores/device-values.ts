@@ -1,21 +1,21 @@
-import { createStore, type StoreApi } from "zustand/vanilla";
-
+import { createEmitter, type Subscribe } from "@/services/emitter";
 import type { JsonStorage } from "@/storage/json-storage";
 
 /** Names a value that belongs to one account on one device, and is never synced. */
 export type DeviceValue<Value> = { key: string; initialValue: Value };
 
-export type DeviceValueStore = Pick<StoreApi<unknown>, "subscribe"> & {
+export type DeviceValueStore = {
+  subscribe: Subscribe;
   getValue: <Value>(definition: DeviceValue<Value>) => Value;
   setValue: <Value>(definition: DeviceValue<Value>, value: Value) => void;
 };
 
 export function createDeviceValueStore(storage: JsonStorage): DeviceValueStore {
   const values = new Map<string, unknown>();
-  const revision = createStore<number>(() => 0);
+  const changes = createEmitter();
 
   return {
-    subscribe: revision.subscribe,
+    subscribe: changes.subscribe,
 
     getValue<Value>({ key, initialValue }: DeviceValue<Value>) {
       if (!values.has(key)) values.set(key, storage.readValue(`device.${key}`) ?? initialValue);
@@ -25,7 +25,7 @@ export function createDeviceValueStore(storage: JsonStorage): DeviceValueStore {
     setValue({ key }, value) {
       storage.writeValue(`device.${key}`, value);
       values.set(key, value);
-      revision.setState((count) => count + 1);
+      changes.emit();
     },
   };
 }

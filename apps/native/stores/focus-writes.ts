@@ -1,4 +1,4 @@
-import { formatTimestamp, getMonth } from "@/domain/dates";
+import { formatTimestamp } from "@/domain/dates";
 import type { FocusSession, FocusSound } from "@/domain/focus-sessions";
 import {
   getFocusStatus,
@@ -7,6 +7,7 @@ import {
   type FocusDurations,
   type FocusTimer,
 } from "@/domain/focus-timer";
+import { getMonth } from "@/domain/months";
 import { requireRow } from "@/domain/rows";
 
 import type { AccountStore } from "./account-store";

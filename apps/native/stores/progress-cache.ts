@@ -1,6 +1,6 @@
 import { findCompletion, getCompletionState, sumXp } from "@/domain/completions";
-import { getMonth } from "@/domain/dates";
 import { listActiveRoutines } from "@/domain/habits";
+import { getMonth } from "@/domain/months";
 import type { HabitHistory } from "@/domain/routine-days";
 import type { RowsByKey } from "@/domain/rows";
 import { calculateStreak, type Streak, type StreakCheckpoint } from "@/domain/streak";

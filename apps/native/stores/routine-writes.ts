@@ -1,4 +1,4 @@
-import { addDays, ALL_WEEKDAYS, formatTimestamp } from "@/domain/dates";
+import { addDays, formatTimestamp } from "@/domain/dates";
 import { endPauses, type PauseRange } from "@/domain/pauses";
 import { isCompleteToday } from "@/domain/routine-days";
 import {
@@ -20,9 +20,6 @@ export type RoutineValues = Pick<
   Routine,
   "name" | "kind" | "weekdays" | "restDaysPerWeek" | "displayGroup"
 >;
-
-/** The schedule of every routine whose kind is not weekly. */
-export const DAILY_SCHEDULE = { weekdays: ALL_WEEKDAYS, restDaysPerWeek: 0, displayGroup: null };
 
 export function buildRoutineCreation(
   store: AccountStore,

@@ -1,3 +1,4 @@
+import { SECOND_MS } from "@/domain/dates";
 import type { Clock } from "@/services/device";
 import type { JsonStorage } from "@/storage/json-storage";
 
@@ -32,4 +33,12 @@ export function createServerClock(deviceClock: Clock, storage: JsonStorage): Ser
       return body;
     },
   };
+}
+
+/**
+ * Returns the milliseconds to subtract from a time on `appClock` to get the time on `deviceClock`.
+ * It is rounded to whole seconds, so that repeated calls agree.
+ */
+export function measureClockOffset(appClock: Clock, deviceClock: Clock): number {
+  return Math.round((appClock.getNow() - deviceClock.getNow()) / SECOND_MS) * SECOND_MS;
 }

@@ -1,6 +1,15 @@
+import { z } from "zod";
+
+import { createOptionalTextSchema, TEXT_LIMITS } from "@/domain/text-limits";
+
 import type { RowWrite } from "./row-writes";
 
-export type TitledItem = { id: string; title: string };
+export const titledItemSchema = z.object({
+  id: z.string(),
+  title: createOptionalTextSchema(TEXT_LIMITS.title),
+});
+
+export type TitledItem = z.infer<typeof titledItemSchema>;
 type OrderedItem = TitledItem & { sortOrder: number };
 
 /** Builds the writes that turn `previousRows` into the edited list `items`. Blank items are dropped. */

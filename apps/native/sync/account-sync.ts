@@ -1,19 +1,19 @@
 import { MINUTE_MS } from "@/domain/dates";
 import type { Device } from "@/services/device";
+import { combineSubscriptions } from "@/services/emitter";
 import type { AccountStore } from "@/stores/account-store";
 
 import type { Account } from "./account";
 
 /** Syncs on each write, foreground and network change, until the returned function is called. */
 export function startAccountSync({ store, syncEngine }: Account, device: Device): () => void {
-  const stopFunctions = [
+  return combineSubscriptions([
     startMinuteTimer(store),
     syncEngine.startAutoSync(),
     device.subscribeToForeground(store.refreshState),
     device.subscribeToForeground(syncEngine.syncNow),
     device.subscribeToNetworkChange(syncEngine.syncNow),
-  ];
-  return () => stopFunctions.forEach((stop) => stop());
+  ]);
 }
 
 /** Refreshes the state as each minute starts, which is how screens cross midnight. */

@@ -48,3 +48,7 @@ export function openAccount(services: CoreServices, options: AccountOptions): Ac
     eraseLocalData: () => keyValueStorage.clearAll(),
   };
 }
+
+export async function flushPendingWrites({ store, syncEngine }: Account): Promise<void> {
+  if (store.getState().pendingOperationCount > 0) await syncEngine.syncNow();
+}

@@ -4,7 +4,7 @@ import type { Schemas } from "@/domain/rows";
 import type { Services } from "@/services/services";
 import { removeUnsentMessage, saveUnsentMessage } from "@/stores/unsent-messages";
 
-import type { Account } from "./account";
+import { flushPendingWrites, type Account } from "./account";
 
 export type CoachRequest = Schemas["CoachMessageRequest"];
 type DoneEvent = Schemas["CoachDoneEvent"];
@@ -50,7 +50,7 @@ async function streamReply(
   signal: AbortSignal,
 ): Promise<DoneEvent> {
   // The coach reads the server's rows, so queued writes go first.
-  if (account.store.getState().pendingOperationCount > 0) await account.syncEngine.syncNow();
+  await flushPendingWrites(account);
   const token = await account.getToken();
   if (signal.aborted) throw new Error("The request timed out before the stream was opened.");
 

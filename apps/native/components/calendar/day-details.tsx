@@ -17,9 +17,10 @@ import {
   type CalendarDay,
 } from "@/domain/calendar";
 import { sumXp } from "@/domain/completions";
-import { addDays, type IsoDate } from "@/domain/dates";
+import { addDays } from "@/domain/dates";
 import { listSkippableTasks } from "@/domain/day-plan";
 import { getDayOfMonth } from "@/domain/months";
+import { useDayFormatters } from "@/hooks/use-day-formatters";
 import { useHabitHistory } from "@/hooks/use-habit-history";
 
 import { DayEntryRow } from "./day-entry-row";
@@ -37,7 +38,7 @@ export function DayDetails({ day }: { day: CalendarDay }): ReactNode {
 
   return (
     <>
-      <DayHeading day={day} today={today} xp={xp} />
+      <DayHeading day={day} xp={xp} />
       <ListCard>
         {entries.map((entry) => (
           <DayEntryRow key={entry.task.id} entry={entry} date={date} today={today} />
@@ -74,28 +75,24 @@ export function DayDetails({ day }: { day: CalendarDay }): ReactNode {
   );
 }
 
-type HeadingProps = { day: CalendarDay; today: IsoDate; xp: number };
-
-function DayHeading({ day, today, xp }: HeadingProps): ReactNode {
+function DayHeading({ day, xp }: { day: CalendarDay; xp: number }): ReactNode {
   const { t } = useTranslation(["calendar", "common"]);
   const { formatDate } = useFormatters();
+  const { findDayName } = useDayFormatters();
   const { date, doneCount, dueCount } = day;
   const summary = joinDetails([
     dueCount > 0 && t("day.progress", { doneCount, dueCount }),
     xp > 0 && t("common:xp", { xp }),
   ]);
 
-  function getTitle(): string {
-    if (date === today) return t("day.today");
-    if (date === addDays(today, -1)) return t("day.yesterday");
-    const weekday = formatDate(date, "weekday");
-    return t("day.title", { weekday, dayOfMonth: getDayOfMonth(date) });
-  }
+  const title =
+    findDayName(date) ??
+    t("day.title", { weekday: formatDate(date, "weekday"), dayOfMonth: getDayOfMonth(date) });
 
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 px-1 pt-1">
       <Text role="heading" variant="section">
-        {getTitle()}
+        {title}
       </Text>
       {summary !== "" && (
         <Badge text={summary} color={day.outcome === "complete" ? "success" : "accent"} />

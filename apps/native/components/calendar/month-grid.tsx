@@ -8,13 +8,12 @@ import type { CalendarDay } from "@/domain/calendar";
 import {
   addDays,
   ALL_WEEKDAYS,
-  getMonth,
   getWeekday,
   getWeekStart,
   listDates,
   type IsoDate,
 } from "@/domain/dates";
-import { getMonthEnd, getMonthStart, type IsoMonth } from "@/domain/months";
+import { getMonth, getMonthEnd, getMonthStart, type IsoMonth } from "@/domain/months";
 
 import { DayCell, FutureDayCell } from "./day-cell";
 import { MonthLegend } from "./month-legend";

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
+import { Legend, LegendItem } from "@/components/ui/legend";
 import { Text } from "@/components/ui/text";
 import { usePalette } from "@/contexts/palette-context";
 import type { CalendarDay } from "@/domain/calendar";
@@ -16,7 +17,7 @@ export function MonthLegend({ days }: { days: CalendarDay[] }): ReactNode {
   const { accent } = usePalette();
   const outcomes = MARKED_OUTCOMES.filter((name) => days.some((day) => day.outcome === name));
   return (
-    <View aria-hidden className="flex-row flex-wrap justify-center gap-x-3 gap-y-1.5 px-1 pt-1">
+    <Legend className="px-1 pt-1">
       {outcomes.map((name) => (
         <LegendItem key={name} label={t(`outcomes.${name}`)}>
           <Icon name={OUTCOME_STYLES[name].icon} color={OUTCOME_STYLES[name].color} size={13} />
@@ -34,17 +35,6 @@ export function MonthLegend({ days }: { days: CalendarDay[] }): ReactNode {
           />
         ))}
       </LegendItem>
-    </View>
-  );
-}
-
-export function LegendItem({ label, children }: { label: string; children: ReactNode }): ReactNode {
-  return (
-    <View className="flex-row items-center gap-1">
-      {children}
-      <Text variant="caption" color="muted">
-        {label}
-      </Text>
-    </View>
+    </Legend>
   );
 }

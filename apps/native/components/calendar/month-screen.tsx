@@ -6,8 +6,8 @@ import { RoutineEditor } from "@/components/routines/routine-editor";
 import { FirstSyncGate } from "@/components/sync/first-sync-gate";
 import { SyncBanner } from "@/components/sync/sync-banner";
 import { Button } from "@/components/ui/button";
-import { IconButton } from "@/components/ui/icon-button";
 import { NoticeCard } from "@/components/ui/notice-card";
+import { PagerButtons } from "@/components/ui/pager-buttons";
 import { Screen } from "@/components/ui/screen";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { Text } from "@/components/ui/text";
@@ -15,8 +15,8 @@ import { useAccount, useAccountState } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
 import { useFormatters } from "@/contexts/services-context";
 import { getCalendarMonth, getFirstMonth } from "@/domain/calendar";
-import { getEarlierDate, getMonth, type IsoDate } from "@/domain/dates";
-import { addMonths, getMonthEnd, getYear } from "@/domain/months";
+import { getEarlierDate, type IsoDate } from "@/domain/dates";
+import { addMonths, getMonth, getMonthEnd, getYear } from "@/domain/months";
 import { useHabitHistory } from "@/hooks/use-habit-history";
 
 import { DayDetails } from "./day-details";
@@ -49,20 +49,18 @@ export function MonthScreen(): ReactNode {
   }
 
   const pagingButtons = (
-    <>
-      <IconButton
-        icon="chevron-back"
-        label={t("previousMonth")}
-        isDisabled={month <= getFirstMonth(history)}
-        onPress={() => selectDate(getMonthEnd(addMonths(month, -1)))}
-      />
-      <IconButton
-        icon="chevron-forward"
-        label={t("nextMonth")}
-        isDisabled={isCurrentMonth}
-        onPress={() => selectDate(getMonthEnd(addMonths(month, 1)))}
-      />
-    </>
+    <PagerButtons
+      previous={{
+        label: t("previousMonth"),
+        isDisabled: month <= getFirstMonth(history),
+        onPress: () => selectDate(getMonthEnd(addMonths(month, -1))),
+      }}
+      next={{
+        label: t("nextMonth"),
+        isDisabled: isCurrentMonth,
+        onPress: () => selectDate(getMonthEnd(addMonths(month, 1))),
+      }}
+    />
   );
 
   return (

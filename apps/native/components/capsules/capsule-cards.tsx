@@ -28,7 +28,7 @@ export function ReadyCapsuleHero({ capsule }: Props): ReactNode {
       <Text variant="overline" color="white">
         {t("sections.ready")}
       </Text>
-      <Text variant="title" color="white" className="mt-1 text-[24px] leading-[30px]">
+      <Text variant="headline" color="white" className="mt-1">
         {senderText}
       </Text>
       <Text weight="semibold" color="white">

@@ -7,7 +7,7 @@ import { SyncBanner } from "@/components/sync/sync-banner";
 import { Screen } from "@/components/ui/screen";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { TitledSection } from "@/components/ui/section";
-import { Text } from "@/components/ui/text";
+import { CenteredMessage } from "@/components/ui/state-views";
 import { useAccount, useAccountState } from "@/contexts/account-context";
 import { groupCapsules } from "@/domain/capsules";
 
@@ -62,16 +62,11 @@ export function CapsuleListScreen(): ReactNode {
 function CapsuleIntroduction(): ReactNode {
   const { t } = useTranslation("capsules", { keyPrefix: "empty" });
   return (
-    <View className="grow justify-center gap-2 px-4 py-6">
+    <View className="grow justify-center gap-2 py-6">
       <View className="mb-7 -rotate-6">
         <Envelope width={204} />
       </View>
-      <Text role="heading" variant="title" className="text-center text-[24px] leading-[30px]">
-        {t("title")}
-      </Text>
-      <Text color="muted" className="text-center">
-        {t("message")}
-      </Text>
+      <CenteredMessage title={t("title")} message={t("message")} />
     </View>
   );
 }

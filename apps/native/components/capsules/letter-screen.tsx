@@ -4,7 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { FirstSyncGate } from "@/components/sync/first-sync-gate";
 import { IconButton } from "@/components/ui/icon-button";
-import { navigateBack, Screen } from "@/components/ui/screen";
+import { navigateBack } from "@/components/ui/navigate-back";
+import { Screen } from "@/components/ui/screen";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { EmptyView } from "@/components/ui/state-views";
 import { useAccountState } from "@/contexts/account-context";

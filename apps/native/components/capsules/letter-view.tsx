@@ -3,11 +3,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
+import { HeroFigure } from "@/components/ui/figures";
 import { HeroCard } from "@/components/ui/hero-card";
 import { Text } from "@/components/ui/text";
 import { useAccountState } from "@/contexts/account-context";
 import { usePalette } from "@/contexts/palette-context";
 import { getSealedPeriod, summarizeSealedPeriod, type TimeCapsule } from "@/domain/capsules";
+import { useNumberFormatters } from "@/hooks/use-number-formatters";
 
 import { useCapsuleDescription } from "./use-capsule-description";
 import { WaxSeal } from "./wax-seal";
@@ -36,6 +38,7 @@ export function LetterCard({ capsule }: { capsule: TimeCapsule }): ReactNode {
 /** What the user did between writing and `openOn`. A period without completions shows nothing. */
 export function SealedPeriodSummary({ capsule }: { capsule: TimeCapsule }): ReactNode {
   const { t } = useTranslation("capsules", { keyPrefix: "letter" });
+  const { formatNumber } = useNumberFormatters();
   const completions = useAccountState((state) => state.completions);
   const timezone = useAccountState((state) => state.profile.timezone);
   const period = getSealedPeriod(capsule, timezone);
@@ -54,14 +57,7 @@ export function SealedPeriodSummary({ capsule }: { capsule: TimeCapsule }): Reac
       </Text>
       <View className="flex-row flex-wrap gap-2">
         {figures.map(({ value, label }) => (
-          <View key={label} accessible className="grow">
-            <Text variant="title" color="white">
-              {t("figure", { value })}
-            </Text>
-            <Text variant="caption" weight="semibold" color="white">
-              {label}
-            </Text>
-          </View>
+          <HeroFigure key={label} value={formatNumber(value)} label={label} className="grow" />
         ))}
       </View>
     </HeroCard>

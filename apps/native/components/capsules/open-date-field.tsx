@@ -4,20 +4,21 @@ import { View } from "react-native";
 
 import { ChipGroup } from "@/components/ui/chip-group";
 import { DateTimeRow } from "@/components/ui/date-time-row";
+import { FieldError } from "@/components/ui/field-error";
 import { ListCard } from "@/components/ui/list";
-import { FieldError } from "@/components/ui/text-field";
 import { useAccountState } from "@/contexts/account-context";
-import { addInterval, QUICK_INTERVALS } from "@/domain/capsules";
+import { QUICK_INTERVALS } from "@/domain/capsules";
 import { addDays, type IsoDate } from "@/domain/dates";
+import { addInterval } from "@/domain/durations";
 
 type Props = { value: IsoDate; error: string | undefined; onChange: (date: IsoDate) => void };
 
 export function OpenDateField({ value, error, onChange }: Props): ReactNode {
-  const { t } = useTranslation("capsules");
+  const { t } = useTranslation(["capsules", "common"]);
   const today = useAccountState((state) => state.today);
   const choices = QUICK_INTERVALS.map((interval) => ({
     value: addInterval(today, interval),
-    label: t(`interval.${interval.unit}`, { count: interval.count }),
+    label: t(`common:duration.${interval.unit}`, { count: interval.count }),
   }));
   return (
     <View className="gap-2.5">

@@ -7,8 +7,9 @@ import Animated, { FadeInDown, useReducedMotion } from "react-native-reanimated"
 import { Confetti } from "@/components/celebrations/confetti";
 import { Button } from "@/components/ui/button";
 import { DarkScope } from "@/components/ui/dark-scope";
-import { DawnBackdrop, Glow } from "@/components/ui/dawn-backdrop";
+import { DawnBackdrop } from "@/components/ui/dawn-backdrop";
 import { ErrorBanner } from "@/components/ui/error-banner";
+import { Glow } from "@/components/ui/glow";
 import { IconButton } from "@/components/ui/icon-button";
 import { ModalScreen } from "@/components/ui/modal-screen";
 import { GAP, ScrollBody } from "@/components/ui/scroll-body";

@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { Sheet } from "@/components/ui/sheet";
+import { ConfirmationFrame } from "@/components/ui/confirmation-sheet";
 import { Text } from "@/components/ui/text";
 import { useAccount } from "@/contexts/account-context";
 import { useCurrentOverlay } from "@/contexts/overlay-context";
@@ -42,17 +41,19 @@ export function SealConfirmationSheet({ draft, onSealed }: Props): ReactNode {
   }
 
   return (
-    <Sheet title={t("confirmSeal.title")}>
+    <ConfirmationFrame
+      title={t("confirmSeal.title")}
+      cancelLabel={t("confirmSeal.cancel")}
+      confirmButton={
+        <Button icon="lock-closed" label={t("confirmSeal.confirm")} onPress={handleSeal} />
+      }
+    >
       <Card className="gap-4 pt-6">
         <Envelope width={168} />
         <Text color="muted" className="text-center">
           {t("confirmSeal.message", { date })}
         </Text>
       </Card>
-      <View className="gap-2">
-        <Button icon="lock-closed" label={t("confirmSeal.confirm")} onPress={handleSeal} />
-        <Button variant="secondary" label={t("confirmSeal.cancel")} onPress={closeOverlay} />
-      </View>
-    </Sheet>
+    </ConfirmationFrame>
   );
 }

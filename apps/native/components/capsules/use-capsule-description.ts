@@ -1,14 +1,10 @@
 import { useTranslation } from "react-i18next";
 
 import { useAccountState } from "@/contexts/account-context";
-import { useFormatters } from "@/contexts/services-context";
-import {
-  calculateElapsedFraction,
-  getSealedPeriod,
-  measureInterval,
-  type TimeCapsule,
-} from "@/domain/capsules";
-import { countDaysBetween, type IsoDate } from "@/domain/dates";
+import { calculateElapsedFraction, getSealedPeriod, type TimeCapsule } from "@/domain/capsules";
+import { countDaysBetween } from "@/domain/dates";
+import { measureInterval } from "@/domain/durations";
+import { useDayFormatters } from "@/hooks/use-day-formatters";
 
 type CapsuleDescription = {
   senderText: string;
@@ -20,21 +16,16 @@ type CapsuleDescription = {
 
 export function useCapsuleDescription(capsule: TimeCapsule): CapsuleDescription {
   const { t } = useTranslation("capsules");
-  const { formatDate } = useFormatters();
+  const { formatDay } = useDayFormatters();
   const today = useAccountState((state) => state.today);
   const timezone = useAccountState((state) => state.profile.timezone);
   const period = getSealedPeriod(capsule, timezone);
   const age = measureInterval(period.writtenOn, today);
 
-  function formatCapsuleDate(date: IsoDate): string {
-    const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-    return formatDate(date, isCurrentYear ? "dayAndMonth" : "fullDate");
-  }
-
   return {
     senderText: t(`sender.${age.unit}`, { count: age.count }),
-    writtenText: t("writtenOn", { date: formatCapsuleDate(period.writtenOn) }),
-    openDateText: formatCapsuleDate(period.openOn),
+    writtenText: t("writtenOn", { date: formatDay(period.writtenOn, "dayAndMonth") }),
+    openDateText: formatDay(period.openOn, "dayAndMonth"),
     countdownText: t("countdown", { count: countDaysBetween(today, period.openOn) }),
     elapsedFraction: calculateElapsedFraction(period, today),
   };

@@ -7,13 +7,14 @@ import { DayTiles } from "@/components/progress/day-tiles";
 import { Medal, type MedalDesign } from "@/components/progress/medal";
 import { Button } from "@/components/ui/button";
 import { DarkScope } from "@/components/ui/dark-scope";
-import { DawnBackdrop, Glow } from "@/components/ui/dawn-backdrop";
+import { DawnBackdrop } from "@/components/ui/dawn-backdrop";
+import { Glow } from "@/components/ui/glow";
 import { ModalScreen } from "@/components/ui/modal-screen";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { Text } from "@/components/ui/text";
 import { useCurrentOverlay } from "@/contexts/overlay-context";
 import { useServices } from "@/contexts/services-context";
-import { listRecentDays, type Milestone, type StreakMilestone } from "@/domain/milestones";
+import { listLastSevenDays, type Milestone, type StreakMilestone } from "@/domain/milestones";
 import { useHabitHistory } from "@/hooks/use-habit-history";
 
 import { Confetti } from "./confetti";
@@ -87,7 +88,7 @@ function StreakDays({ routine, date }: StreakMilestone): ReactNode {
   const history = useHabitHistory();
   return (
     <View className="w-[272px]">
-      <DayTiles days={listRecentDays(history, routine, date)} color="foreground" />
+      <DayTiles days={listLastSevenDays(history, routine, date)} color="foreground" />
     </View>
   );
 }

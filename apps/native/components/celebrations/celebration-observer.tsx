@@ -6,6 +6,7 @@ import { useAccount, useAccountState } from "@/contexts/account-context";
 import { useHasOpenOverlay, useOpenOverlay } from "@/contexts/overlay-context";
 import { createCelebrationRecord, listNewMilestones, recordMilestone } from "@/domain/milestones";
 import { useDeviceValue } from "@/hooks/use-device-value";
+import { combineSubscriptions } from "@/services/emitter";
 import { CELEBRATION_RECORD } from "@/stores/celebration-record";
 
 import { CelebrationModal } from "./celebration-modal";
@@ -56,14 +57,14 @@ export function CelebrationObserver(): null {
       timer = setTimeout(() => celebrateNewMilestones(), delay);
     }
 
-    const unsubscribeFunctions = [
+    const unsubscribe = combineSubscriptions([
       store.subscribe(restartTimer),
       syncEngine.status.subscribe(restartTimer),
-    ];
+    ]);
     restartTimer();
     return () => {
       clearTimeout(timer);
-      unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+      unsubscribe();
     };
   }, [catalogue, hasOpenOverlay, isTyping, store, syncEngine]);
 

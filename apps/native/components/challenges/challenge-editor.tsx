@@ -7,11 +7,12 @@ import { SubmitButton } from "@/components/social/submit-button";
 import { Banner } from "@/components/ui/banner";
 import { ChipGroup } from "@/components/ui/chip-group";
 import { DateTimeRow } from "@/components/ui/date-time-row";
+import { FieldError } from "@/components/ui/field-error";
 import { FormSheet } from "@/components/ui/form-sheet";
 import { FormTextField } from "@/components/ui/form-text-field";
 import { ListCard } from "@/components/ui/list";
 import { TitledSection } from "@/components/ui/section";
-import { FieldError, TextField } from "@/components/ui/text-field";
+import { TextField } from "@/components/ui/text-field";
 import { useAccountState } from "@/contexts/account-context";
 import {
   calculateDailyShare,

@@ -5,6 +5,7 @@ import { joinDetails } from "@/components/ui/join-details";
 import { ListRow } from "@/components/ui/list";
 import { useAccount } from "@/contexts/account-context";
 import type { Schemas } from "@/domain/rows";
+import { useDayFormatters } from "@/hooks/use-day-formatters";
 
 import { useChallengeFormatters } from "./use-challenge-formatters";
 
@@ -15,7 +16,8 @@ export function ChallengeGoalRow({
 }): ReactNode {
   const { t } = useTranslation("social", { keyPrefix: "challenge" });
   const { userId } = useAccount();
-  const { formatAmount, formatDay } = useChallengeFormatters();
+  const { formatAmount } = useChallengeFormatters();
+  const { formatDay, formatDayRange } = useDayFormatters();
   const { goalText, metric, target, startDate, endDate, owner } = challenge;
   return (
     <ListRow
@@ -23,7 +25,10 @@ export function ChallengeGoalRow({
       iconColor="success"
       title={goalText || t("targetEach", { amount: formatAmount(metric, target) })}
       subtitle={joinDetails([
-        t("dateRange", { startDate: formatDay(startDate), endDate: formatDay(endDate) }),
+        formatDayRange(
+          formatDay(startDate, "shortDayAndMonth"),
+          formatDay(endDate, "shortDayAndMonth"),
+        ),
         owner &&
           (owner.userId === userId
             ? t("startedByYou")

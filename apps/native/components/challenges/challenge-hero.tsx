@@ -7,6 +7,8 @@ import { HeroCard } from "@/components/ui/hero-card";
 import { ProgressRing } from "@/components/ui/progress";
 import { Text } from "@/components/ui/text";
 import type { Challenge } from "@/domain/challenges";
+import { useDayFormatters } from "@/hooks/use-day-formatters";
+import { useNumberFormatters } from "@/hooks/use-number-formatters";
 
 import { useChallengeFormatters } from "./use-challenge-formatters";
 
@@ -15,7 +17,9 @@ const MAX_FULL_SIZE_PROGRESS = 9_999;
 
 export function ChallengeHero({ challenge }: { challenge: Challenge }): ReactNode {
   const { t } = useTranslation("social");
-  const { formatAmount, formatDay } = useChallengeFormatters();
+  const { formatAmount } = useChallengeFormatters();
+  const { formatDay } = useDayFormatters();
+  const { formatNumber } = useNumberFormatters();
   const { status, metric, target, ownPace } = challenge;
   const { progress, rank } = challenge.ownMember;
 
@@ -29,7 +33,7 @@ export function ChallengeHero({ challenge }: { challenge: Challenge }): ReactNod
   function getMessage(): string {
     const total = formatAmount(metric, target);
     const remainder = formatAmount(metric, target - progress);
-    const date = formatDay(challenge.endDate);
+    const date = formatDay(challenge.endDate, "shortDayAndMonth");
     if (status === "upcoming") return t("challenge.upcomingMessage", { total, date });
     if (progress >= target) return t("challenge.reachedMessage", { total });
     if (!ownPace) return t("challenge.missedMessage", { remainder });
@@ -56,7 +60,7 @@ export function ChallengeHero({ challenge }: { challenge: Challenge }): ReactNod
               "leading-[30px]",
             )}
           >
-            {t("number", { value: progress })}
+            {formatNumber(progress)}
           </Text>
           <Text
             weight="bold"

@@ -5,7 +5,7 @@ import { useProGate } from "@/components/paywall/use-pro-gate";
 import { useCopyCode } from "@/components/social/code-sharing";
 import { RequestConfirmation } from "@/components/social/request-confirmation";
 import { MenuItem, MenuSheet } from "@/components/ui/menu-sheet";
-import { navigateBack } from "@/components/ui/screen";
+import { navigateBack } from "@/components/ui/navigate-back";
 import { useOpenOverlay } from "@/contexts/overlay-context";
 import type { Challenge } from "@/domain/challenges";
 

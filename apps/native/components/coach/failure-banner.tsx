@@ -11,7 +11,7 @@ import { getLocalTime } from "@/domain/dates";
 import { useAllowance } from "./use-allowance";
 
 export function FailureBanner({ error }: { error: Error }): ReactNode {
-  const { t } = useTranslation("coach", { keyPrefix: "failures" });
+  const { t } = useTranslation("coach");
   const code = getErrorCode(error);
   const isLimit = code === "free_limit_reached" || code === "pro_limit_reached";
   return isLimit ? <LimitBanner code={code} /> : <ErrorBanner text={t("unavailable")} />;

@@ -2,9 +2,11 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { FieldError } from "@/components/ui/field-error";
 import { IconButton } from "@/components/ui/icon-button";
-import { FieldError, PlainTextInput } from "@/components/ui/text-field";
-import { createRequiredTextSchema, isTextIssue, TEXT_LIMITS } from "@/domain/text-limits";
+import { PlainTextInput } from "@/components/ui/text-field";
+import { createRequiredTextSchema, TEXT_LIMITS } from "@/domain/text-limits";
+import { useTextIssueFormatter } from "@/hooks/use-text-issue-formatter";
 
 const messageSchema = createRequiredTextSchema(TEXT_LIMITS.chatMessage);
 
@@ -12,7 +14,8 @@ type Props = { isOffline: boolean; isDisabled: boolean; onSend: (text: string) =
 
 /** `isDisabled` prevents sending but not typing. A draft is hidden while offline, and kept. */
 export function MessageComposer({ isOffline, isDisabled, onSend }: Props): ReactNode {
-  const { t } = useTranslation(["coach", "common"]);
+  const { t } = useTranslation("coach");
+  const formatIssue = useTextIssueFormatter(TEXT_LIMITS.chatMessage);
   const [draft, setDraft] = useState("");
   const issue = messageSchema.safeParse(draft).error?.issues[0]?.message;
 
@@ -23,16 +26,12 @@ export function MessageComposer({ isOffline, isDisabled, onSend }: Props): React
 
   return (
     <>
-      {isTextIssue(issue) && issue !== "required" && (
-        <FieldError
-          message={t(`common:validation.${issue}`, { maxLength: TEXT_LIMITS.chatMessage })}
-        />
-      )}
+      {issue !== "required" && <FieldError message={formatIssue(issue)} />}
       <View className="flex-row items-end rounded-card border border-border bg-surface p-1">
         <PlainTextInput
           multiline
           label={t("composer.label")}
-          placeholder={t(isOffline ? "composer.offline" : "composer.label")}
+          placeholder={t(isOffline ? "offline" : "composer.label")}
           editable={!isOffline}
           aria-disabled={isOffline}
           value={isOffline ? "" : draft}

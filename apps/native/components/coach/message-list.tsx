@@ -7,10 +7,10 @@ import { Text } from "@/components/ui/text";
 import { useAccountState } from "@/contexts/account-context";
 import { isStoredMessage, type ListedMessage } from "@/domain/chat";
 import { getLocalDate } from "@/domain/dates";
+import { useDayFormatters } from "@/hooks/use-day-formatters";
 
 import { StoredMessageRow } from "./stored-message-row";
 import { UnsentMessageRow } from "./unsent-message-row";
-import { useDayLabel } from "./use-day-label";
 import type { MessageSender } from "./use-message-sender";
 
 const SCROLL_ANCHOR = {
@@ -65,13 +65,13 @@ export function MessageList({ messages, sender, onStartReached }: Props): ReactN
 type DividerProps = { createdAt: string; previousCreatedAt: string | undefined };
 
 function DayDivider({ createdAt, previousCreatedAt }: DividerProps): ReactNode {
-  const formatDay = useDayLabel();
+  const { findDayName, formatDay } = useDayFormatters();
   const timezone = useAccountState((state) => state.profile.timezone);
   const date = getLocalDate(createdAt, timezone);
   if (previousCreatedAt && getLocalDate(previousCreatedAt, timezone) === date) return null;
   return (
     <Text variant="overline" color="muted" className="pt-2 text-center">
-      {formatDay(date)}
+      {findDayName(date) ?? formatDay(date, "weekdayAndDate")}
     </Text>
   );
 }

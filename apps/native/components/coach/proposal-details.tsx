@@ -14,8 +14,7 @@ import { listSubtasks } from "@/domain/habits";
 import { findTargetRoutine, type CoachAction, type TaskAction } from "@/domain/proposals";
 import type { Routine, RoutineKind, Schemas, Task } from "@/domain/rows";
 import { calculateCompletionXp, calculateTaskXp } from "@/domain/xp";
-
-import { useDayLabel } from "./use-day-label";
+import { useDayFormatters } from "@/hooks/use-day-formatters";
 
 type Props<Action> = { action: Action; isApplied: boolean };
 
@@ -40,14 +39,14 @@ function useStoredTask(taskId: string): { task?: Task; routine?: Routine } {
 }
 
 function useTargetRoutine(action: TaskAction): { kind?: RoutineKind; label?: string } {
-  const { t } = useTranslation("coach", { keyPrefix: "proposal" });
+  const { t } = useTranslation(["coach", "common"]);
   const routine = useAccountState((state) => findTargetRoutine(state.routines, action));
   if (routine || !action.newRoutine) return { kind: routine?.kind, label: routine?.name };
 
   const { name, kind, weekdays, restDaysPerWeek } = action.newRoutine;
   const frequency =
-    restDaysPerWeek > 0 && t("timesAWeek", { count: weekdays.length - restDaysPerWeek });
-  return { kind, label: joinDetails([t("newRoutine", { name }), frequency]) };
+    restDaysPerWeek > 0 && t("common:timesAWeek", { count: weekdays.length - restDaysPerWeek });
+  return { kind, label: joinDetails([t("proposal.newRoutine", { name }), frequency]) };
 }
 
 function CreationDetails({ action }: { action: Schemas["CreateTaskAction"] }): ReactNode {
@@ -67,7 +66,7 @@ function CreationDetails({ action }: { action: Schemas["CreateTaskAction"] }): R
 
 function CompletionDetails({ action }: { action: Schemas["CompleteTaskAction"] }): ReactNode {
   const { t } = useTranslation();
-  const formatDay = useDayLabel();
+  const { findDayName, formatDay } = useDayFormatters();
   const { task, routine } = useStoredTask(action.taskId);
   const xp = useAccountState(({ completions, subtasks, today }) => {
     const completion = findCompletion(completions, action.taskId, action.date);
@@ -79,7 +78,8 @@ function CompletionDetails({ action }: { action: Schemas["CompleteTaskAction"] }
       source: "coach",
     });
   });
-  const details = joinDetails([routine?.name, formatDay(action.date), xp > 0 && t("xp", { xp })]);
+  const dayText = findDayName(action.date) ?? formatDay(action.date, "weekdayAndDate");
+  const details = joinDetails([routine?.name, dayText, xp > 0 && t("xp", { xp })]);
   return <TaskSummary kind={routine?.kind} title={task?.title} details={details} />;
 }
 

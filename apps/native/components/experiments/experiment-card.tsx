@@ -17,13 +17,13 @@ import { VerdictTag } from "./variant-comparison";
 import { VariantMark } from "./variant-mark";
 
 export function ExperimentCard({ experiment }: { experiment: Experiment }): ReactNode {
-  const { t } = useTranslation("experiments");
+  const { t } = useTranslation(["experiments", "common"]);
   const { taskTitle, status, logs, todayLog, result } = useExperimentProgress(experiment);
   const { id, days } = experiment;
   const caption =
     status === "done"
       ? joinDetails([
-          t("days", { count: logs.length }),
+          t("common:duration.day", { count: logs.length }),
           result?.verdict === "too_close" && t("verdicts.too_close"),
         ])
       : t("progress", { logCount: logs.length, days });

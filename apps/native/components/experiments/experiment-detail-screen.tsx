@@ -5,14 +5,15 @@ import { useTranslation } from "react-i18next";
 import { ProNotice } from "@/components/reviews/pro-notice";
 import { FirstSyncGate } from "@/components/sync/first-sync-gate";
 import { Button } from "@/components/ui/button";
+import { navigateBack } from "@/components/ui/navigate-back";
 import { NoticeCard } from "@/components/ui/notice-card";
-import { navigateBack, Screen } from "@/components/ui/screen";
+import { Screen } from "@/components/ui/screen";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { EmptyView } from "@/components/ui/state-views";
 import { useAccount, useAccountState } from "@/contexts/account-context";
 import { useShowToast } from "@/contexts/toast-context";
 import type { Experiment } from "@/domain/experiments";
-import { listUndeleted } from "@/domain/rows";
+import { findUndeleted } from "@/domain/rows";
 import { deleteExperiment, restoreExperiment } from "@/stores/experiment-writes";
 
 import { DailyLogForm } from "./daily-log-form";
@@ -27,7 +28,7 @@ export function ExperimentDetailScreen(): ReactNode {
   const { t } = useTranslation("experiments", { keyPrefix: "detail" });
   const { id } = useLocalSearchParams<{ id: string }>();
   const experiment = useAccountState((state) =>
-    state.hasSynced ? listUndeleted(state.experiments).find((row) => row.id === id) : undefined,
+    state.hasSynced ? findUndeleted(state.experiments, id) : undefined,
   );
   if (experiment) return <ExperimentDetail experiment={experiment} />;
   return (

@@ -13,16 +13,16 @@ import { Stepper } from "@/components/ui/stepper";
 import { Text } from "@/components/ui/text";
 import { useAccount } from "@/contexts/account-context";
 import { useCurrentOverlay } from "@/contexts/overlay-context";
-import { EXPERIMENT_DAYS, MAX_VARIANT_LENGTH, VARIANTS } from "@/domain/experiments";
-import { createRequiredTextSchema } from "@/domain/text-limits";
+import { EXPERIMENT_DAYS, VARIANTS } from "@/domain/experiments";
+import { createRequiredTextSchema, TEXT_LIMITS } from "@/domain/text-limits";
 import { createExperiment } from "@/stores/experiment-writes";
 
 import { ExperimentTaskField } from "./experiment-task-field";
 
 const experimentFormSchema = z.object({
   taskId: z.string(),
-  variantA: createRequiredTextSchema(MAX_VARIANT_LENGTH),
-  variantB: createRequiredTextSchema(MAX_VARIANT_LENGTH),
+  variantA: createRequiredTextSchema(TEXT_LIMITS.experimentVariant),
+  variantB: createRequiredTextSchema(TEXT_LIMITS.experimentVariant),
   days: z.int().min(EXPERIMENT_DAYS.min).max(EXPERIMENT_DAYS.max),
 });
 
@@ -83,7 +83,7 @@ export function ExperimentEditor({ initialTaskId }: { initialTaskId: string }): 
                 field={field}
                 label={t("editor.variant", { variant })}
                 placeholder={t(`editor.placeholder${variant}`)}
-                maxLength={MAX_VARIANT_LENGTH}
+                maxLength={TEXT_LIMITS.experimentVariant}
               />
             )}
           </form.Field>

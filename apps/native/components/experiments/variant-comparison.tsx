@@ -30,7 +30,7 @@ export function VerdictTag({ result, variant }: VerdictTagProps): ReactNode {
 }
 
 export function VariantComparison({ experiment }: { experiment: Experiment }): ReactNode {
-  const { t } = useTranslation("experiments");
+  const { t } = useTranslation(["experiments", "common"]);
   const { logs, result } = useExperimentProgress(experiment);
   const isStacked = VARIANTS.some(
     (variant) => experiment[`variant${variant}`].length > MAX_COLUMN_TEXT_LENGTH,
@@ -57,7 +57,7 @@ export function VariantComparison({ experiment }: { experiment: Experiment }): R
               </Text>
               <Text weight="bold">{experiment[`variant${variant}`]}</Text>
               <Text variant="caption" color="muted">
-                {t("days", { count: scores.length })}
+                {t("common:duration.day", { count: scores.length })}
               </Text>
             </Card>
           </View>

@@ -22,13 +22,15 @@ const DURATION_FIELDS = {
 } as const;
 
 export function DurationPicker({ isDisabled }: { isDisabled: boolean }): ReactNode {
-  const { t } = useTranslation("focus");
+  const { t } = useTranslation(["focus", "common"]);
   const openOverlay = useOpenOverlay();
   const [settings] = useDeviceValue(FOCUS_SETTINGS);
   return (
     <View className="flex-row gap-2">
       {TIMED_PHASES.map((phase) => {
-        const duration = t("duration.minutes", { minutes: settings[DURATION_FIELDS[phase].name] });
+        const duration = t("common:shortDuration.minutes", {
+          minutes: settings[DURATION_FIELDS[phase].name],
+        });
         return (
           <Touchable
             key={phase}
@@ -69,7 +71,7 @@ function DurationSheet({ phase }: { phase: TimedPhase }): ReactNode {
         {...inputProps}
         choices={presets.map((minutes) => ({
           value: minutes,
-          label: t("duration.minutes", { minutes }),
+          label: t("common:shortDuration.minutes", { minutes }),
         }))}
       />
       <ListCard>

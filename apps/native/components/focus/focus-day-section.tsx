@@ -18,20 +18,18 @@ import {
   type FocusDay,
   type FocusSession,
 } from "@/domain/focus-sessions";
-import { getPeriodStart } from "@/domain/reviews";
+import { useDayFormatters } from "@/hooks/use-day-formatters";
 import { useDeviceValue } from "@/hooks/use-device-value";
+import { useDurationFormatters } from "@/hooks/use-duration-formatters";
 import { deleteFocusSession, FOCUS_TIMER, restoreFocusSession } from "@/stores/focus-writes";
 
 import { SOUNDS } from "./sounds";
-import { useFormatMinutes } from "./use-format-minutes";
 
 export function FocusDaySection({ day }: { day: FocusDay }): ReactNode {
-  const { t } = useTranslation("focus");
-  const { formatDate } = useFormatters();
-  const formatMinutes = useFormatMinutes();
+  const { findDayName, formatDay } = useDayFormatters();
+  const { formatMinutes } = useDurationFormatters();
   const today = useAccountState((state) => state.today);
-  const dateStyle = day.date < getPeriodStart("year", today) ? "fullDate" : "weekdayAndDate";
-  const dateText = day.date === today ? t("history.today") : formatDate(day.date, dateStyle);
+  const dateText = day.date === today ? findDayName(today) : formatDay(day.date, "weekdayAndDate");
   return (
     <View className="pt-3.5">
       <TitledSection title={joinDetails([dateText, formatMinutes(day.minuteCount)])}>
@@ -49,7 +47,7 @@ function SessionRow({ session }: { session: FocusSession }): ReactNode {
   const { t } = useTranslation("focus");
   const { store } = useAccount();
   const { formatTime } = useFormatters();
-  const formatMinutes = useFormatMinutes();
+  const { formatMinutes } = useDurationFormatters();
   const openOverlay = useOpenOverlay();
   const showToast = useShowToast();
   const timezone = useAccountState((state) => state.profile.timezone);

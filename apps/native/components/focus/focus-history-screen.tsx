@@ -3,22 +3,21 @@ import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { FirstSyncGate } from "@/components/sync/first-sync-gate";
 import { ColumnChart, type ChartColumn } from "@/components/ui/column-chart";
+import { HeroFigure } from "@/components/ui/figures";
 import { HeroCard } from "@/components/ui/hero-card";
 import { Screen } from "@/components/ui/screen";
 import { GUTTER, ScrollBody, useBottomInset } from "@/components/ui/scroll-body";
 import { EmptyView } from "@/components/ui/state-views";
-import { Text } from "@/components/ui/text";
 import { useAccount, useAccountState } from "@/contexts/account-context";
 import { useFormatters } from "@/contexts/services-context";
 import { addDays, listDates } from "@/domain/dates";
 import { getFocusMinutesOn, listFocusDays, type FocusDay } from "@/domain/focus-sessions";
+import { useDurationFormatters } from "@/hooks/use-duration-formatters";
 
 import { FocusDaySection } from "./focus-day-section";
-import { useFormatMinutes } from "./use-format-minutes";
 
 const PAGE_DAY_COUNT = 30;
 
@@ -73,12 +72,13 @@ function FocusDayList(): ReactNode {
 function WeekHero({ days }: { days: readonly FocusDay[] }): ReactNode {
   const { t } = useTranslation("focus");
   const { formatDate } = useFormatters();
-  const formatMinutes = useFormatMinutes();
+  const { formatMinutes } = useDurationFormatters();
   const today = useAccountState((state) => state.today);
   const totals = listDates(addDays(today, -6), today).map((date) => ({
     date,
     minuteCount: getFocusMinutesOn(days, date),
   }));
+  const totalMinuteCount = totals.reduce((sum, total) => sum + total.minuteCount, 0);
   const maxMinuteCount = Math.max(1, ...totals.map((total) => total.minuteCount));
   const columns = totals.map(({ date, minuteCount }): ChartColumn => ({
     key: date,
@@ -90,14 +90,7 @@ function WeekHero({ days }: { days: readonly FocusDay[] }): ReactNode {
   }));
   return (
     <HeroCard className="gap-4 pb-3.5">
-      <View>
-        <Text variant="display" color="white">
-          {formatMinutes(totals.reduce((sum, total) => sum + total.minuteCount, 0))}
-        </Text>
-        <Text weight="bold" color="white">
-          {t("history.lastWeek")}
-        </Text>
-      </View>
+      <HeroFigure isLarge value={formatMinutes(totalMinuteCount)} label={t("history.lastWeek")} />
       <ColumnChart columns={columns} barHeight={84} textColor="white" />
     </HeroCard>
   );

@@ -7,7 +7,7 @@ import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { usePalette } from "@/contexts/palette-context";
-import { MINUTE_MS } from "@/domain/dates";
+import { MINUTE_MS, SECOND_MS } from "@/domain/dates";
 import { useDeviceValue } from "@/hooks/use-device-value";
 import { FOCUS_SETTINGS } from "@/stores/focus-writes";
 
@@ -82,7 +82,7 @@ function Countdown({
   diameter: number;
 }): ReactNode {
   const { t } = useTranslation("focus");
-  const secondCount = Math.ceil(remainingMs / 1_000);
+  const secondCount = Math.ceil(remainingMs / SECOND_MS);
   const time = [Math.floor(secondCount / 60), secondCount % 60]
     .map((part) => String(part).padStart(2, "0"))
     .join(":");

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 
 import { useAccount } from "@/contexts/account-context";
+import { SECOND_MS } from "@/domain/dates";
 import { getFocusStatus, type FocusStatus, type FocusTimer } from "@/domain/focus-timer";
 import { useDeviceValue } from "@/hooks/use-device-value";
 import { FOCUS_TIMER } from "@/stores/focus-writes";
@@ -21,7 +22,7 @@ export function useFocusTimer(): LiveFocusTimer | null {
       const { isRunning, remainingMs } = getFocusStatus(timer, timestamp);
       setNow(timestamp);
       clearTimeout(timeout);
-      if (isRunning) timeout = setTimeout(updateNow, remainingMs % 1_000 || 1_000);
+      if (isRunning) timeout = setTimeout(updateNow, remainingMs % SECOND_MS || SECOND_MS);
     };
     updateNow();
     // The store notifies on foreground, and when a sync has corrected the clock.

@@ -7,8 +7,8 @@ import { getPhaseEndTimestamp, TIMED_PHASES } from "@/domain/focus-timer";
 import { FOCUS_NOTIFICATION_ID_PREFIX } from "@/domain/notifications";
 import { useDeviceValue } from "@/hooks/use-device-value";
 import { useNotificationPermission } from "@/hooks/use-notification-permission";
-import { measureClockOffset } from "@/stores/clock-offset";
 import { FOCUS_TIMER } from "@/stores/focus-writes";
+import { measureClockOffset } from "@/stores/server-clock";
 
 /** Keeps one notification pending for the end of each remaining phase of a running timer. */
 export function usePhaseNotifications(): void {

@@ -8,12 +8,14 @@ import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useDeviceValue } from "@/hooks/use-device-value";
+import { useNumberFormatters } from "@/hooks/use-number-formatters";
 import { FOCUS_SETTINGS } from "@/stores/focus-writes";
 
 const VOLUME_PERCENTS = [20, 40, 60, 80, 100];
 
 export function VolumeSheet(): ReactNode {
   const { t } = useTranslation("focus", { keyPrefix: "volume" });
+  const { formatPercent } = useNumberFormatters();
   const [settings, setSettings] = useDeviceValue(FOCUS_SETTINGS);
   return (
     <Sheet title={t("title")} subtitle={t("subtitle")}>
@@ -40,7 +42,7 @@ export function VolumeSheet(): ReactNode {
               maxFontSizeMultiplier={1.2}
               className="text-center"
             >
-              {t("percent", { percent })}
+              {formatPercent(percent)}
             </Text>
           </Touchable>
         ))}

@@ -60,11 +60,11 @@ function SharedSchedule({ friend }: Props): ReactNode {
 
 function FriendRoutineCard({ routine }: { routine: Schemas["FriendRoutine"] }): ReactNode {
   const { t } = useTranslation(["social", "common"]);
-  const { formatTime, formatWeekday } = useFormatters();
+  const { formatTime, formatWeekdayList } = useFormatters();
   const weekdays =
     routine.weekdays.length === ALL_WEEKDAYS.length
       ? t("schedule.anyDay")
-      : routine.weekdays.map((weekday) => formatWeekday(weekday, "shortWeekday")).join(", ");
+      : formatWeekdayList(routine.weekdays);
   return (
     <ListCard>
       <ListRow

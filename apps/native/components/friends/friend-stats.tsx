@@ -1,20 +1,20 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { UserProgressRow } from "@/components/social/user-progress-row";
+import { HeroFigure } from "@/components/ui/figures";
 import { HeroCard } from "@/components/ui/hero-card";
-import { IconTile } from "@/components/ui/icon";
 import { ListCard } from "@/components/ui/list";
 import { TitledSection } from "@/components/ui/section";
-import { Text } from "@/components/ui/text";
 import type { Schemas } from "@/domain/rows";
+import { useNumberFormatters } from "@/hooks/use-number-formatters";
 import { useLeaderboard } from "@/hooks/use-social-data";
 
 type Props = { friend: Schemas["Friend"] };
 
 export function FriendHero({ friend }: Props): ReactNode {
   const { t } = useTranslation("social");
+  const { formatNumber } = useNumberFormatters();
   const statistics = [
     { name: "level", icon: "star", value: friend.level },
     { name: "weeklyXp", icon: "flash", value: friend.weeklyXp },
@@ -23,15 +23,13 @@ export function FriendHero({ friend }: Props): ReactNode {
   return (
     <HeroCard className="flex-row px-3">
       {statistics.map(({ name, icon, value }) => (
-        <View key={name} accessible className="flex-1 items-center">
-          <IconTile name={icon} color="white" />
-          <Text variant="title" color="white" className="pt-1.5">
-            {t("number", { value })}
-          </Text>
-          <Text variant="caption" weight="bold" color="white" className="text-center">
-            {t(`profile.${name}`)}
-          </Text>
-        </View>
+        <HeroFigure
+          key={name}
+          icon={icon}
+          value={formatNumber(value)}
+          label={t(`profile.${name}`)}
+          className="flex-1"
+        />
       ))}
     </HeroCard>
   );

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
@@ -13,6 +13,7 @@ import { ScrollBody } from "@/components/ui/scroll-body";
 import { EmptyView } from "@/components/ui/state-views";
 import { useShowToast } from "@/contexts/toast-context";
 import type { Schemas } from "@/domain/rows";
+import { usePagedItems } from "@/hooks/use-paged-items";
 import { useFriends, useSocialMutation } from "@/hooks/use-social-data";
 
 import { FriendCodeCard } from "./friend-code-card";
@@ -41,15 +42,15 @@ export function FriendsSection({ initialCode }: { initialCode: string }): ReactN
 }
 
 function FriendList({ friends }: Schemas["FriendList"]): ReactNode {
-  const { t } = useTranslation("social", { keyPrefix: "friends" });
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const { t } = useTranslation(["social", "common"]);
+  const { visibleItems, hasNextPage, showNextPage } = usePagedItems(friends, PAGE_SIZE);
   if (friends.length === 0) {
     return (
       <EmptyView
         icon="people"
         sideIcons={["flame", "trophy"]}
-        title={t("emptyTitle")}
-        message={t("emptyMessage")}
+        title={t("friends.emptyTitle")}
+        message={t("friends.emptyMessage")}
       />
     );
   }
@@ -57,22 +58,18 @@ function FriendList({ friends }: Schemas["FriendList"]): ReactNode {
   return (
     <>
       <ListCard>
-        {friends.slice(0, visibleCount).map((friend) => (
+        {visibleItems.map((friend) => (
           <ListRow
             key={friend.userId}
             title={friend.displayName}
-            subtitle={t("summary", { level: friend.level, xp: friend.weeklyXp })}
+            subtitle={t("friends.summary", { level: friend.level, xp: friend.weeklyXp })}
             leading={<Avatar name={friend.displayName} />}
             onPress={() => router.push(`/friends/${friend.userId}`)}
           />
         ))}
       </ListCard>
-      {friends.length > visibleCount && (
-        <Button
-          variant="secondary"
-          label={t("showMore")}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
+      {hasNextPage && (
+        <Button variant="secondary" label={t("common:actions.showMore")} onPress={showNextPage} />
       )}
     </>
   );

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useRateText } from "@/components/task-history/use-rate-text";
+import { useRateFormatters } from "@/components/task-history/use-rate-text";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { joinDetails } from "@/components/ui/join-details";
@@ -23,7 +23,7 @@ type Props = { goal: Goal; tasks: Task[]; recentDays: RoutineDay[] };
 export function GoalCard({ goal, tasks, recentDays }: Props): ReactNode {
   const { t } = useTranslation("goals");
   const { formatDate } = useFormatters();
-  const { recentPeriodLabel, formatPercent, formatCounts } = useRateText();
+  const { recentPeriodLabel, formatRate, formatCounts } = useRateFormatters();
   const rate = calculateCompletionRate(recentDays, tasks);
   const rateCaption = rate.percent === null ? formatCounts(rate) : recentPeriodLabel;
 
@@ -44,7 +44,7 @@ export function GoalCard({ goal, tasks, recentDays }: Props): ReactNode {
           <ProgressBar label={recentPeriodLabel} fraction={rate.percent / 100} />
         )}
         <View className="flex-row flex-wrap items-center gap-2">
-          {rate.percent !== null && <Text variant="row">{formatPercent(rate)}</Text>}
+          {rate.percent !== null && <Text variant="row">{formatRate(rate)}</Text>}
           {tasks.length > 0 ? (
             <Text variant="caption" color="muted" className="grow">
               {rateCaption}

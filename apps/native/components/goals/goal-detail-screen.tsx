@@ -6,12 +6,13 @@ import { UnknownRouteScreen } from "@/components/shell/fallback-screens";
 import { FirstSyncGate } from "@/components/sync/first-sync-gate";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
-import { navigateBack, Screen } from "@/components/ui/screen";
+import { navigateBack } from "@/components/ui/navigate-back";
+import { Screen } from "@/components/ui/screen";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { useAccount, useAccountState } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
 import { useShowToast } from "@/contexts/toast-context";
-import { listUndeleted, type Goal } from "@/domain/rows";
+import { findUndeleted, type Goal } from "@/domain/rows";
 import { setGoalArchived } from "@/stores/goal-writes";
 
 import { GoalEditor } from "./goal-editor";
@@ -22,7 +23,7 @@ export function GoalDetailScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const openOverlay = useOpenOverlay();
   const hasSynced = useAccountState((state) => state.hasSynced);
-  const goal = useAccountState((state) => listUndeleted(state.goals).find((row) => row.id === id));
+  const goal = useAccountState((state) => findUndeleted(state.goals, id));
 
   if (hasSynced && !goal) return <UnknownRouteScreen />;
   return (

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { getRoutineIcon } from "@/components/routines/routine-icon";
 import { RateChart } from "@/components/task-history/rate-chart";
 import { RecentRateHero } from "@/components/task-history/recent-rate-hero";
-import { useRateText } from "@/components/task-history/use-rate-text";
+import { useRateFormatters } from "@/components/task-history/use-rate-text";
 import { TaskEditor } from "@/components/tasks/task-editor";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -106,13 +106,13 @@ function TargetDateCard({ goal: { targetDate, archived } }: { goal: Goal }): Rea
 type RowProps = { task: Task; routine: Routine; rate: CompletionRate };
 
 function LinkedTaskRow({ task, routine, rate }: RowProps): ReactNode {
-  const { formatPercent } = useRateText();
+  const { formatRate } = useRateFormatters();
   return (
     <ListRow
       {...getRoutineIcon(routine.kind)}
       title={task.title}
       subtitle={routine.name}
-      trailing={<Text weight="bold">{formatPercent(rate)}</Text>}
+      trailing={<Text weight="bold">{formatRate(rate)}</Text>}
       onPress={() => router.push(`/tasks/${task.id}`)}
     />
   );

@@ -15,6 +15,7 @@ import { ProgressBar } from "@/components/ui/progress";
 import { Text } from "@/components/ui/text";
 import { useAccount } from "@/contexts/account-context";
 import { useFormatters, useServices } from "@/contexts/services-context";
+import { useNumberFormatters } from "@/hooks/use-number-formatters";
 import { createExportArchive } from "@/import-export/export-archive";
 import type { SharedFile } from "@/services/sharing";
 
@@ -95,7 +96,7 @@ function ExportHero({ children }: { children: ReactNode }): ReactNode {
         <Text variant="overline" color="white">
           {t("overline")}
         </Text>
-        <Text role="heading" variant="title" color="white" className="text-[24px] leading-[30px]">
+        <Text role="heading" variant="headline" color="white">
           {t("title")}
         </Text>
       </View>
@@ -116,10 +117,11 @@ function ExportHero({ children }: { children: ReactNode }): ReactNode {
 
 function ExportProgress({ percent }: { percent: number }): ReactNode {
   const { t } = useTranslation("importExport");
+  const { formatPercent } = useNumberFormatters();
   return (
     <View className="min-h-14 justify-center gap-2">
       <Text weight="bold" color="white">
-        {joinDetails([t("export.progress"), t("percent", { percent })])}
+        {joinDetails([t("export.progress"), formatPercent(percent)])}
       </Text>
       <ProgressBar label={t("export.progress")} fraction={percent / 100} color="white" />
     </View>

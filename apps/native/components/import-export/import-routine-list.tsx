@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getRoutineIcon } from "@/components/routines/routine-icon";
@@ -9,6 +9,7 @@ import { TitledSection } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useOpenOverlay } from "@/contexts/overlay-context";
 import { useFormatters } from "@/contexts/services-context";
+import { usePagedItems } from "@/hooks/use-paged-items";
 import type { ImportedRow } from "@/import-export/import-data";
 import { countRoutineCompletions, type ImportPlan } from "@/import-export/import-plan";
 import type { RoutineValues } from "@/stores/routine-writes";
@@ -21,9 +22,9 @@ const ENDED_ICON = { icon: "archive", iconColor: "muted" } as const;
 type Props = { plan: ImportPlan; onChange: (routineId: string, values: RoutineValues) => void };
 
 export function ImportRoutineList({ plan, onChange }: Props): ReactNode {
-  const { t } = useTranslation("importExport", { keyPrefix: "preview" });
+  const { t } = useTranslation(["importExport", "common"]);
   const openOverlay = useOpenOverlay();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const { visibleItems, hasNextPage, showNextPage } = usePagedItems(plan.routines, PAGE_SIZE);
   // Emberday's own export has exact schedules, on which its streaks depend.
   const isEditable = plan.format !== "emberday";
 
@@ -34,14 +35,14 @@ export function ImportRoutineList({ plan, onChange }: Props): ReactNode {
   }
 
   return (
-    <TitledSection title={t("routines")}>
+    <TitledSection title={t("preview.routines")}>
       {isEditable && (
         <Text variant="caption" color="muted" className="px-1">
-          {t("editHint")}
+          {t("preview.editHint")}
         </Text>
       )}
       <ListCard>
-        {plan.routines.slice(0, visibleCount).map((routine) => (
+        {visibleItems.map((routine) => (
           <ImportRoutineRow
             key={routine.id}
             routine={routine}
@@ -52,12 +53,12 @@ export function ImportRoutineList({ plan, onChange }: Props): ReactNode {
           />
         ))}
       </ListCard>
-      {visibleCount < plan.routines.length && (
+      {hasNextPage && (
         <Button
           variant="text"
           size="small"
-          label={t("showMore")}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+          label={t("common:actions.showMore")}
+          onPress={showNextPage}
         />
       )}
     </TitledSection>
@@ -68,15 +69,15 @@ type RowProps = { routine: ImportedRow<"routines">; completionCount: number; onP
 
 function ImportRoutineRow({ routine, completionCount, onPress }: RowProps): ReactNode {
   const { t } = useTranslation(["importExport", "common"]);
-  const { formatWeekday } = useFormatters();
+  const { formatWeekdayList } = useFormatters();
   const { name, kind, weekdays, restDaysPerWeek, deletedAt } = routine;
 
   function describeSchedule(): string {
     if (deletedAt) return t("preview.ended");
     if (kind !== "weekly") return t(`common:routineKinds.${kind}`);
     if (restDaysPerWeek > 0)
-      return t("preview.timesAWeek", { count: weekdays.length - restDaysPerWeek });
-    return weekdays.map((weekday) => formatWeekday(weekday, "shortWeekday")).join(", ");
+      return t("common:timesAWeek", { count: weekdays.length - restDaysPerWeek });
+    return formatWeekdayList(weekdays);
   }
 
   return (

@@ -7,8 +7,9 @@ import { SyncBanner } from "@/components/sync/sync-banner";
 import { Button } from "@/components/ui/button";
 import { ProgressRing } from "@/components/ui/progress";
 import { ScrollBody, type ScrollBodyProps } from "@/components/ui/scroll-body";
-import { EmptyView } from "@/components/ui/state-views";
+import { CenteredMessage, EmptyView } from "@/components/ui/state-views";
 import { Text } from "@/components/ui/text";
+import { useNumberFormatters } from "@/hooks/use-number-formatters";
 import type { ImportPlan } from "@/import-export/import-plan";
 
 function CenteredBody({ children, footer }: ScrollBodyProps): ReactNode {
@@ -21,6 +22,7 @@ function CenteredBody({ children, footer }: ScrollBodyProps): ReactNode {
 
 export function ImportProgressView({ percent }: { percent: number }): ReactNode {
   const { t } = useTranslation("importExport");
+  const { formatPercent } = useNumberFormatters();
   return (
     <CenteredBody>
       <View
@@ -33,17 +35,10 @@ export function ImportProgressView({ percent }: { percent: number }): ReactNode 
         className="items-center"
       >
         <ProgressRing fraction={percent / 100} size={184} thickness={14} color="accent">
-          <Text variant="display">{t("percent", { percent })}</Text>
+          <Text variant="display">{formatPercent(percent)}</Text>
         </ProgressRing>
       </View>
-      <View className="gap-2 px-4">
-        <Text role="heading" variant="title" className="text-center text-[24px] leading-[30px]">
-          {t("import.progressTitle")}
-        </Text>
-        <Text color="muted" className="text-center">
-          {t("import.progress")}
-        </Text>
-      </View>
+      <CenteredMessage title={t("import.progressTitle")} message={t("import.progress")} />
     </CenteredBody>
   );
 }
@@ -55,11 +50,11 @@ export function ImportSuccessView({
   plan: ImportPlan;
   onReset: () => void;
 }): ReactNode {
-  const { t } = useTranslation("importExport");
+  const { t } = useTranslation(["importExport", "common"]);
   const footer = (
     <>
       <SyncBanner />
-      <Button label={t("import.goToToday")} onPress={() => router.dismissTo("/")} />
+      <Button label={t("common:actions.goToToday")} onPress={() => router.dismissTo("/")} />
       <Button variant="text" label={t("import.another")} onPress={onReset} />
     </>
   );

@@ -2,18 +2,21 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { HeroFigure } from "@/components/ui/figures";
 import { HeroCard } from "@/components/ui/hero-card";
 import { joinDetails } from "@/components/ui/join-details";
 import { NoticeCard } from "@/components/ui/notice-card";
 import { Text } from "@/components/ui/text";
 import { useFormatters } from "@/contexts/services-context";
 import { TEXT_LIMITS } from "@/domain/text-limits";
+import { useNumberFormatters } from "@/hooks/use-number-formatters";
 import { ADJUSTMENTS } from "@/import-export/import-data";
 import type { ImportPlan } from "@/import-export/import-plan";
 
 export function ImportTotals({ plan }: { plan: ImportPlan }): ReactNode {
   const { t } = useTranslation("importExport");
   const { formatDate } = useFormatters();
+  const { formatNumber } = useNumberFormatters();
   const [start, end] = [plan.completions[0], plan.completions.at(-1)].map(
     (completion) => completion && formatDate(completion.date, "monthAndYear"),
   );
@@ -33,14 +36,12 @@ export function ImportTotals({ plan }: { plan: ImportPlan }): ReactNode {
       </Text>
       <View className="flex-row flex-wrap gap-x-8">
         {totals.map(({ name, count }) => (
-          <View key={name} accessible>
-            <Text variant="display" color="white">
-              {t("number", { value: count })}
-            </Text>
-            <Text weight="bold" color="white">
-              {t(`preview.${name}`, { count })}
-            </Text>
-          </View>
+          <HeroFigure
+            key={name}
+            isLarge
+            value={formatNumber(count)}
+            label={t(`preview.${name}`, { count })}
+          />
         ))}
       </View>
       {details !== "" && (

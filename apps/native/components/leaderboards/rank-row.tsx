@@ -1,16 +1,16 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { UserAvatar, type RankedUser } from "@/components/social/ranked-user";
 import { Text } from "@/components/ui/text";
+import { useNumberFormatters } from "@/hooks/use-number-formatters";
 
 export function RankRow({ user, caption }: { user: RankedUser; caption: string }): ReactNode {
-  const { t } = useTranslation("social");
+  const { formatNumber } = useNumberFormatters();
   return (
     <View className="min-h-[60px] flex-row items-center gap-2.5 py-2.5">
       <Text weight="bold" color={user.isOwn ? "accent" : "muted"} className="min-w-7 text-center">
-        {t("leaderboard.rank", { rank: user.rank })}
+        {formatNumber(user.rank)}
       </Text>
       <UserAvatar user={user} />
       <View className="flex-1">

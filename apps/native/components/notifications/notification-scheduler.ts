@@ -4,10 +4,11 @@ import {
   type Snooze,
 } from "@/domain/notification-plan";
 import { FOCUS_NOTIFICATION_ID_PREFIX, type LocalNotification } from "@/domain/notifications";
+import { combineSubscriptions } from "@/services/emitter";
 import type { NotificationPermission } from "@/services/push";
 import type { Services } from "@/services/services";
 import type { AccountStore } from "@/stores/account-store";
-import { measureClockOffset } from "@/stores/clock-offset";
+import { measureClockOffset } from "@/stores/server-clock";
 
 import type { NotificationContent } from "./notification-content";
 
@@ -79,18 +80,18 @@ export function startNotificationScheduler({
     });
   }
 
-  const unsubscribeFunctions = [
+  const unsubscribe = combineSubscriptions([
     store.subscribe((state, previous) => {
       if (PLAN_INPUTS.some((key) => state[key] !== previous[key])) requestUpdate();
     }),
     device.subscribeToForeground(requestUpdate),
-  ];
+  ]);
   requestUpdate();
 
   return () => {
     isStopped = true;
     clearTimeout(timer);
-    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    unsubscribe();
   };
 }
 

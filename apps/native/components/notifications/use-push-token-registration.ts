@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { useAccount } from "@/contexts/account-context";
 import { useServices } from "@/contexts/services-context";
 import { useNotificationPermission } from "@/hooks/use-notification-permission";
+import { combineSubscriptions } from "@/services/emitter";
 
 /** Gives the server this device's push token, once per launch, as soon as permission is granted. */
 export function usePushTokenRegistration(): void {
@@ -26,10 +27,9 @@ export function usePushTokenRegistration(): void {
     }
 
     void registerToken();
-    const unsubscribeFunctions = [
+    return combineSubscriptions([
       device.subscribeToForeground(registerToken),
       device.subscribeToNetworkChange(registerToken),
-    ];
-    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    ]);
   }, [api, device, permission, push]);
 }

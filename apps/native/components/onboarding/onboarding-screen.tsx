@@ -14,11 +14,11 @@ import { ScreenFrame } from "@/components/ui/screen";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { Text } from "@/components/ui/text";
 import { useAccount, useAccountState } from "@/contexts/account-context";
-import { useServices } from "@/contexts/services-context";
 import { useSession } from "@/contexts/session-context";
 import { formatTimestamp } from "@/domain/dates";
 import { createRequiredTextSchema, TEXT_LIMITS } from "@/domain/text-limits";
 import { useAndroidBack } from "@/hooks/use-android-back";
+import { useDeviceTimezone } from "@/hooks/use-device-timezone";
 import { updateProfile } from "@/stores/profile-writes";
 
 const STEP_NAMES = ["name", "timezone", "personality", "privacy"] as const;
@@ -26,7 +26,7 @@ const displayNameSchema = createRequiredTextSchema(TEXT_LIMITS.displayName);
 
 export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation(["onboarding", "common"]);
-  const { device } = useServices();
+  const deviceTimezone = useDeviceTimezone();
   const session = useSession();
   const account = useAccount();
   const { store } = account;
@@ -40,7 +40,7 @@ export function OnboardingScreen(): ReactNode {
   const form = useForm({
     defaultValues: {
       displayName,
-      timezone: device.getTimezone(),
+      timezone: deviceTimezone,
       coachPersonality,
       shareSchedule,
       showOnGlobalLeaderboard,

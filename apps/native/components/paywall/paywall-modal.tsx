@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { DarkScope } from "@/components/ui/dark-scope";
-import { Glow } from "@/components/ui/dawn-backdrop";
+import { Glow } from "@/components/ui/glow";
 import { IconTile } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { LegalLinks } from "@/components/ui/legal-links";

@@ -6,7 +6,7 @@ import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { OptionCard } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
-import { useServices } from "@/contexts/services-context";
+import { useFormatters } from "@/contexts/services-context";
 import type { BillingPlan, PlanId } from "@/services/billing";
 
 import type { Purchase } from "./use-purchase";
@@ -26,15 +26,10 @@ type Props = { plans: readonly BillingPlan[]; defaultPlan: BillingPlan; purchase
 
 export function PlanPicker({ plans, defaultPlan, purchase }: Props): ReactNode {
   const { t } = useTranslation(["paywall", "common"]);
-  const { device } = useServices();
+  const { formatPrice } = useFormatters();
   const [selectedId, setSelectedId] = useState<PlanId>();
   const selectedPlan = plans.find(({ id }) => id === selectedId) ?? defaultPlan;
   const isBusy = purchase.runningType !== null;
-
-  function formatPrice(price: number): string {
-    const options = { style: "currency", currency: defaultPlan.currencyCode } as const;
-    return price.toLocaleString(device.getLocale().languageTag, options);
-  }
 
   return (
     <View className="gap-3 pt-2">
@@ -46,7 +41,6 @@ export function PlanPicker({ plans, defaultPlan, purchase }: Props): ReactNode {
             savingPercent={calculateSavingPercent(plan, plans)}
             isSelected={plan === selectedPlan}
             onSelect={() => !isBusy && setSelectedId(plan.id)}
-            formatPrice={formatPrice}
           />
         ))}
       </View>
@@ -57,7 +51,9 @@ export function PlanPicker({ plans, defaultPlan, purchase }: Props): ReactNode {
         onPress={() => purchase.startRequest({ type: "purchase", planId: selectedPlan.id })}
       />
       <Text variant="caption" color="muted" className="text-center">
-        {t(`plans.${selectedPlan.id}.terms`, { price: formatPrice(selectedPlan.price) })}
+        {t(`plans.${selectedPlan.id}.terms`, {
+          price: formatPrice(selectedPlan.price, selectedPlan.currencyCode),
+        })}
       </Text>
     </View>
   );
@@ -68,18 +64,12 @@ type OptionProps = {
   savingPercent: number;
   isSelected: boolean;
   onSelect: () => void;
-  formatPrice: (price: number) => string;
 };
 
-function PlanOption({
-  plan,
-  savingPercent,
-  isSelected,
-  onSelect,
-  formatPrice,
-}: OptionProps): ReactNode {
+function PlanOption({ plan, savingPercent, isSelected, onSelect }: OptionProps): ReactNode {
   const { t } = useTranslation("paywall", { keyPrefix: "plans" });
-  const price = formatPrice(plan.price);
+  const { formatPrice } = useFormatters();
+  const price = formatPrice(plan.price, plan.currencyCode);
   return (
     <View className="flex-1">
       <OptionCard
@@ -95,7 +85,9 @@ function PlanOption({
         <Text variant="caption" color="muted">
           {plan.id === "monthly"
             ? t("perMonth")
-            : t("monthlyEquivalent", { price: formatPrice(calculateMonthlyPrice(plan)) })}
+            : t("monthlyEquivalent", {
+                price: formatPrice(calculateMonthlyPrice(plan), plan.currencyCode),
+              })}
         </Text>
       </OptionCard>
       {savingPercent > 0 && (

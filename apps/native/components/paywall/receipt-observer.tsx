@@ -1,10 +1,10 @@
-import { useEffect, type ReactNode } from "react";
+import { useEffect } from "react";
 
 import { useAccount } from "@/contexts/account-context";
 import { startReceiptRetries } from "@/sync/purchases";
 
 /** Completes a purchase whose receipt has not reached the server, whichever screen is open. */
-export function ReceiptObserver(): ReactNode {
+export function ReceiptObserver(): null {
   const account = useAccount();
   useEffect(() => startReceiptRetries(account), [account]);
   return null;

@@ -7,9 +7,10 @@ import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { Touchable } from "@/components/ui/touchable";
 import { useAccountState } from "@/contexts/account-context";
-import { useFormatters, useServices } from "@/contexts/services-context";
+import { useFormatters } from "@/contexts/services-context";
 import { getLocalTime } from "@/domain/dates";
 import { describeTimezone, isTimezoneSupported, searchTimezones } from "@/domain/timezones";
+import { useDeviceTimezone } from "@/hooks/use-device-timezone";
 
 const MAX_RESULT_COUNT = 20;
 
@@ -17,13 +18,13 @@ type Props = { value: string; onChange: (timezone: string) => void };
 
 export function TimezonePicker({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
-  const { device } = useServices();
+  const deviceTimezone = useDeviceTimezone();
   const { formatTime } = useFormatters();
   const now = useAccountState((state) => state.minuteTimestamp);
   const [query, setQuery] = useState("");
   const candidates = query.trim()
     ? searchTimezones(query)
-    : [...new Set([value, device.getTimezone()])].map(describeTimezone);
+    : [...new Set([value, deviceTimezone])].map(describeTimezone);
   const entries = candidates
     .slice(0, MAX_RESULT_COUNT)
     .filter((entry) => isTimezoneSupported(entry.timezone));

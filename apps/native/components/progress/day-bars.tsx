@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { OUTCOME_STYLES } from "@/components/calendar/outcome-styles";
-import { Text } from "@/components/ui/text";
+import { Legend, LegendItem } from "@/components/ui/legend";
 import { usePalette } from "@/contexts/palette-context";
 import type { DayOutcome, RoutineDay } from "@/domain/routine-days";
 import type { ColorName } from "@/theme/palette";
@@ -39,16 +39,13 @@ export function listLegendOutcomes(days: RoutineDay[]): DayOutcome[] {
 export function DayBarLegend({ outcomes }: { outcomes: DayOutcome[] }): ReactNode {
   const { t } = useTranslation("progress", { keyPrefix: "outcomes" });
   return (
-    <View aria-hidden className="flex-row flex-wrap justify-center gap-x-3 py-2.5">
+    <Legend className="py-3">
       {outcomes.map((outcome) => (
-        <View key={outcome} className="min-h-6 flex-row items-center gap-1">
+        <LegendItem key={outcome} label={t(outcome)}>
           <DayBar outcome={outcome} />
-          <Text variant="caption" color="muted">
-            {t(outcome)}
-          </Text>
-        </View>
+        </LegendItem>
       ))}
-    </View>
+    </Legend>
   );
 }
 

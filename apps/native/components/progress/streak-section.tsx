@@ -14,7 +14,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { useAccountState } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
 import { listActiveRoutines } from "@/domain/habits";
-import { listRecentDays } from "@/domain/milestones";
+import { listLastSevenDays } from "@/domain/milestones";
 import { useHabitHistory } from "@/hooks/use-habit-history";
 
 import { DayBarLegend, DayBars, listLegendOutcomes } from "./day-bars";
@@ -29,7 +29,7 @@ export function StreakSection(): ReactNode {
     routine,
     current: streaks[routine.id]?.current ?? 0,
     best: streaks[routine.id]?.best ?? 0,
-    days: listRecentDays(history, routine, history.today),
+    days: listLastSevenDays(history, routine, history.today),
   }));
   const legendOutcomes = listLegendOutcomes(rows.flatMap((row) => row.days));
 

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { IconButton } from "@/components/ui/icon-button";
+import { PagerButtons } from "@/components/ui/pager-buttons";
 import { Text } from "@/components/ui/text";
 import { useAccountState } from "@/contexts/account-context";
 import type { IsoDate } from "@/domain/dates";
@@ -29,21 +29,22 @@ export function PeriodPager({ period, startDate, startDates, onChange }: Props):
 
   return (
     <View className="-my-1 flex-row items-center gap-2">
-      <IconButton
-        icon="chevron-back"
-        label={t(`earlier.${period}`)}
-        isDisabled={!earlierDate}
-        onPress={() => onChange(earlierDate ?? startDate)}
-      />
-      <Text role="heading" aria-live="polite" variant="row" className="flex-1 text-center">
-        {getTitle()}
-      </Text>
-      <IconButton
-        icon="chevron-forward"
-        label={t(`later.${period}`)}
-        isDisabled={!laterDate}
-        onPress={() => onChange(laterDate ?? startDate)}
-      />
+      <PagerButtons
+        previous={{
+          label: t(`earlier.${period}`),
+          isDisabled: !earlierDate,
+          onPress: () => onChange(earlierDate ?? startDate),
+        }}
+        next={{
+          label: t(`later.${period}`),
+          isDisabled: !laterDate,
+          onPress: () => onChange(laterDate ?? startDate),
+        }}
+      >
+        <Text role="heading" aria-live="polite" variant="row" className="flex-1 text-center">
+          {getTitle()}
+        </Text>
+      </PagerButtons>
     </View>
   );
 }

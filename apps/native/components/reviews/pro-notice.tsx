@@ -12,15 +12,15 @@ export function ProNotice({
 }: {
   feature: "focus" | "experiments" | "reviews";
 }): ReactNode {
-  const { t } = useTranslation(["reviews", "focus", "experiments"]);
+  const { t } = useTranslation("paywall", { keyPrefix: "notice" });
   const { isPro, hasLapsed, requirePro } = useProGate();
   if (isPro) return null;
 
   const state = hasLapsed ? "lapsed" : "locked";
   return (
-    <NoticeCard icon="lock-closed" title={t(`pro.${state}Title`)}>
-      <Text>{t(`${feature}:pro.${state}`)}</Text>
-      <Button size="small" label={t(`pro.${state}Action`)} onPress={() => requirePro(feature)} />
+    <NoticeCard icon="lock-closed" title={t(`${state}Title`)}>
+      <Text>{t(`${feature}.${state}`)}</Text>
+      <Button size="small" label={t(`${state}Action`)} onPress={() => requirePro(feature)} />
     </NoticeCard>
   );
 }

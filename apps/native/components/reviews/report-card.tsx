@@ -18,7 +18,7 @@ type ContentProps = {
   prompt?: { message: string; actionLabel: string };
 };
 
-/** The coach's wording of a review or an insight. Without Pro, only a stored one is shown. */
+/** The coach's text for a review or an insight. Without Pro, only a stored one is shown. */
 export function ReportCard({ title, ...props }: ContentProps & { title: string }): ReactNode {
   const isPro = useAccountState((state) => state.isPro);
   if (!isPro && !props.markdown) return null;
@@ -30,11 +30,11 @@ export function ReportCard({ title, ...props }: ContentProps & { title: string }
 }
 
 function ReportContent({ markdown, request, prompt }: ContentProps): ReactNode {
-  const { t } = useTranslation(["reviews", "common"]);
+  const { t } = useTranslation(["coach", "common"]);
   if (markdown) return <MarkdownText>{markdown}</MarkdownText>;
   if (request.isLoading) {
     return (
-      <View accessible aria-busy aria-label={t("report.loading")} className="gap-2.5 py-1">
+      <View accessible aria-busy aria-label={t("reportLoading")} className="gap-2.5 py-1">
         <Skeleton variant="pulse" className="h-3 rounded-full" />
         <Skeleton variant="pulse" className="h-3 rounded-full" />
         <Skeleton variant="pulse" className="h-3 w-3/5 rounded-full" />
@@ -43,7 +43,7 @@ function ReportContent({ markdown, request, prompt }: ContentProps): ReactNode {
   }
 
   const retryPrompt = {
-    message: t(request.isOffline ? "report.offline" : "report.unavailable"),
+    message: t(request.isOffline ? "offline" : "unavailable"),
     actionLabel: t("common:actions.retry"),
   };
   const { message, actionLabel } = prompt && !request.hasFailed ? prompt : retryPrompt;

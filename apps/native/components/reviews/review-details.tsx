@@ -4,12 +4,13 @@ import { View } from "react-native";
 
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
+import { FigureCard } from "@/components/ui/figures";
 import { ListCard, ListRow } from "@/components/ui/list";
 import { ProgressBar } from "@/components/ui/progress";
 import { TitledSection } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import type { Review } from "@/domain/reviews";
+import { useNumberFormatters } from "@/hooks/use-number-formatters";
 
 import { ReportCard } from "./report-card";
 import { ReviewHero } from "./review-hero";
@@ -31,12 +32,7 @@ export function ReviewDetails({ review, request }: Props): ReactNode {
       <ReviewHero review={review} text={text} />
       <View className="flex-row flex-wrap gap-2">
         {text.figures.map(({ label, value }) => (
-          <Card key={label} accessible className="min-w-[30%] grow items-center px-1.5 py-3">
-            <Text variant="section">{value}</Text>
-            <Text variant="caption" color="muted">
-              {label}
-            </Text>
-          </Card>
+          <FigureCard key={label} value={value} label={label} className="min-w-[30%] grow" />
         ))}
       </View>
       <ReportCard title={t("summary")} markdown={review.aiSummary} request={request} />
@@ -67,7 +63,7 @@ export function ReviewDetails({ review, request }: Props): ReactNode {
 }
 
 function RateListRow({ row, hasBar }: { row: RateRow; hasBar: boolean }): ReactNode {
-  const { t } = useTranslation("reviews");
+  const { formatPercent } = useNumberFormatters();
   const { title, details, percent, icon, iconColor } = row;
   return (
     <View>
@@ -76,7 +72,7 @@ function RateListRow({ row, hasBar }: { row: RateRow; hasBar: boolean }): ReactN
         iconColor={iconColor}
         title={title}
         subtitle={details}
-        trailing={<Text variant="row">{t("percent", { percent })}</Text>}
+        trailing={<Text variant="row">{formatPercent(percent)}</Text>}
       />
       {hasBar && (
         <View className="pb-3.5">

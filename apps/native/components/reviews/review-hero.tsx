@@ -9,6 +9,7 @@ import { Text } from "@/components/ui/text";
 import { useFormatters } from "@/contexts/services-context";
 import type { IsoDate } from "@/domain/dates";
 import type { Review } from "@/domain/reviews";
+import { useNumberFormatters } from "@/hooks/use-number-formatters";
 
 import type { ReviewText } from "./use-review-text";
 
@@ -36,14 +37,15 @@ export function ReviewHero({ review, text }: { review: Review; text: ReviewText 
           {taskCount}
         </Text>
       </View>
-      <RateChart review={review} />
+      <PeriodChart review={review} />
     </HeroCard>
   );
 }
 
-function RateChart({ review: { period, stats } }: { review: Review }): ReactNode {
+function PeriodChart({ review: { period, stats } }: { review: Review }): ReactNode {
   const { t } = useTranslation("reviews");
   const { formatDate } = useFormatters();
+  const { formatPercent } = useNumberFormatters();
 
   function getAxisText(date: IsoDate, index: number): string | undefined {
     if (period === "month")
@@ -54,7 +56,7 @@ function RateChart({ review: { period, stats } }: { review: Review }): ReactNode
   const maxPercent = Math.max(...stats.chart.map(({ percent }) => percent ?? 0));
   const columns = stats.chart.map(({ startDate, percent }, index): ChartColumn => {
     const dateText = formatDate(startDate, period === "year" ? "month" : "weekdayAndDate");
-    const rateText = percent === null ? t("tasks", { count: 0 }) : t("percent", { percent });
+    const rateText = percent === null ? t("tasks", { count: 0 }) : formatPercent(percent);
     return {
       key: startDate,
       accessibilityLabel: `${dateText}: ${rateText}`,

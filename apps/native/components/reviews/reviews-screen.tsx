@@ -10,7 +10,8 @@ import { ScrollBody } from "@/components/ui/scroll-body";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { EmptyView, ErrorView, SkeletonView } from "@/components/ui/state-views";
 import { useAccount, useAccountState } from "@/contexts/account-context";
-import { getEarlierDate, type IsoDate } from "@/domain/dates";
+import type { IsoDate } from "@/domain/dates";
+import { getFirstStartDate } from "@/domain/habits";
 import {
   findReview,
   getPeriodStart,
@@ -87,8 +88,7 @@ export function ReviewsScreen(): ReactNode {
 function useAvailableStarts(period: ReviewPeriod): IsoDate[] {
   return useAccountState(({ isPro, reviews, tasks, today }) => {
     if (!isPro) return listReviewedStarts(reviews, period);
-    const taskStartDates = Object.values(tasks).map((task) => task.startDate);
-    return listPeriodStarts(period, taskStartDates.reduce(getEarlierDate, today), today);
+    return listPeriodStarts(period, getFirstStartDate(Object.values(tasks), today), today);
   });
 }
 
@@ -99,23 +99,23 @@ function ReviewContent({
   review?: Review;
   request: ReportRequest;
 }): ReactNode {
-  const { t } = useTranslation("reviews");
+  const { t } = useTranslation(["reviews", "common"]);
   const isPro = useAccountState((state) => state.isPro);
-  const picture = { icon: "stats-chart", sideIcons: ["trophy", "sparkles"] } as const;
+  const iconProps = { icon: "stats-chart", sideIcons: ["trophy", "sparkles"] } as const;
 
   if (review && hasActivity(review.stats))
     return <ReviewDetails review={review} request={request} />;
   if (!isPro)
-    return <EmptyView {...picture} title={t("intro.title")} message={t("intro.message")} />;
+    return <EmptyView {...iconProps} title={t("intro.title")} message={t("intro.message")} />;
   if (request.hasFailed)
     return <ErrorView isOffline={request.isOffline} onRetry={request.sendRequest} />;
   if (!review) return <SkeletonView hasHero />;
   return (
     <EmptyView
-      {...picture}
+      {...iconProps}
       title={t("empty.title")}
       message={t("empty.message")}
-      action={{ label: t("empty.action"), onPress: () => router.navigate("/") }}
+      action={{ label: t("common:actions.goToToday"), onPress: () => router.navigate("/") }}
     />
   );
 }

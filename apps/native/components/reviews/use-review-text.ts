@@ -1,11 +1,12 @@
 import { useTranslation } from "react-i18next";
 
-import { useFormatMinutes } from "@/components/focus/use-format-minutes";
 import { getRoutineIcon } from "@/components/routines/routine-icon";
 import type { IconName } from "@/components/ui/icon";
 import { joinDetails } from "@/components/ui/join-details";
 import { useFormatters } from "@/contexts/services-context";
 import { getVisiblePointChange, type ReviewStats } from "@/domain/reviews";
+import { useDurationFormatters } from "@/hooks/use-duration-formatters";
+import { useNumberFormatters } from "@/hooks/use-number-formatters";
 import type { ColorName } from "@/theme/palette";
 
 type Rate = Pick<ReviewStats, "doneCount" | "dueCount" | "percent">;
@@ -34,10 +35,11 @@ const HIGHLIGHTS = [
   { key: "weakestWeekday", icon: "rainy", iconColor: "night" },
 ] as const;
 
-/** Words `stats` once, for both the screen and the PDF. */
+/** Formats `stats` once, for both the screen and the PDF. */
 export function useReviewText(stats: ReviewStats): ReviewText {
   const { t } = useTranslation("reviews");
-  const formatMinutes = useFormatMinutes();
+  const { formatMinutes } = useDurationFormatters();
+  const { formatNumber, formatPercent } = useNumberFormatters();
   const sections = useRateSections(stats);
 
   function describeChange(): ReviewText["change"] {
@@ -51,17 +53,17 @@ export function useReviewText(stats: ReviewStats): ReviewText {
   }
 
   return {
-    rate: stats.percent === null ? t("noRate") : t("percent", { percent: stats.percent }),
+    rate: formatPercent(stats.percent),
     taskCount: joinDetails([
       t("tasks", { doneCount: stats.doneCount, count: stats.dueCount }),
       stats.openCount > 0 && t("openTasks", { count: stats.openCount }),
     ]),
     change: describeChange(),
     figures: [
-      { label: t("figures.xp"), value: t("figures.number", { value: stats.xp }) },
+      { label: t("figures.xp"), value: formatNumber(stats.xp) },
       {
         label: t("figures.perfectDays", { count: stats.perfectDayCount }),
-        value: t("figures.number", { value: stats.perfectDayCount }),
+        value: formatNumber(stats.perfectDayCount),
       },
       { label: t("figures.focus"), value: formatMinutes(stats.focusMinutes) },
     ],

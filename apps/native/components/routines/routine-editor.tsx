@@ -12,12 +12,12 @@ import { useCurrentOverlay, useOpenOverlay } from "@/contexts/overlay-context";
 import { useShowToast } from "@/contexts/toast-context";
 import { listRoutineTasks } from "@/domain/habits";
 import type { Routine } from "@/domain/rows";
+import { DAILY_SCHEDULE } from "@/domain/schedule";
 import { TEXT_LIMITS } from "@/domain/text-limits";
 import {
   buildRoutineCreation,
   buildRoutineTaskWrites,
   buildRoutineUpdate,
-  DAILY_SCHEDULE,
   deleteRoutine,
   restoreRoutine,
 } from "@/stores/routine-writes";

@@ -2,20 +2,12 @@ import { z } from "zod";
 
 import { ALL_WEEKDAYS } from "@/domain/dates";
 import { ROUTINE_KINDS } from "@/domain/habits";
-import {
-  createOptionalTextSchema,
-  createRequiredTextSchema,
-  TEXT_LIMITS,
-} from "@/domain/text-limits";
-import { DAILY_SCHEDULE, type RoutineValues } from "@/stores/routine-writes";
-import type { TitledItem } from "@/stores/title-list-writes";
+import { DAILY_SCHEDULE } from "@/domain/schedule";
+import { createRequiredTextSchema, TEXT_LIMITS } from "@/domain/text-limits";
+import type { RoutineValues } from "@/stores/routine-writes";
+import { titledItemSchema, type TitledItem } from "@/stores/title-list-writes";
 
 const DEFAULT_TIMES_PER_WEEK = 3;
-
-export const titledItemSchema = z.object({
-  id: z.string(),
-  title: createOptionalTextSchema(TEXT_LIMITS.title),
-});
 
 const weeklyScheduleSchema = z.object({
   mode: z.enum(["chosenDays", "timesAWeek"]),

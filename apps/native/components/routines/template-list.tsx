@@ -7,7 +7,7 @@ import { useServices } from "@/contexts/services-context";
 import { ALL_WEEKDAYS } from "@/domain/dates";
 import { ROUTINE_KINDS } from "@/domain/habits";
 import type { RoutineKind } from "@/domain/rows";
-import { DAILY_SCHEDULE } from "@/stores/routine-writes";
+import { DAILY_SCHEDULE } from "@/domain/schedule";
 
 import { createRoutineForm, type RoutineForm } from "./routine-form";
 import { getRoutineIcon } from "./routine-icon";

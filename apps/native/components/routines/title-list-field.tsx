@@ -4,14 +4,14 @@ import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { FieldError } from "@/components/ui/field-error";
 import { IconButton } from "@/components/ui/icon-button";
 import { SortableList } from "@/components/ui/sortable-list";
-import { FieldError, PlainTextInput } from "@/components/ui/text-field";
+import { PlainTextInput } from "@/components/ui/text-field";
 import { useServices } from "@/contexts/services-context";
-import { isTextIssue, TEXT_LIMITS } from "@/domain/text-limits";
-import type { TitledItem } from "@/stores/title-list-writes";
-
-import { titledItemSchema } from "./routine-form";
+import { TEXT_LIMITS } from "@/domain/text-limits";
+import { useTextIssueFormatter } from "@/hooks/use-text-issue-formatter";
+import { titledItemSchema, type TitledItem } from "@/stores/title-list-writes";
 
 type Props = {
   items: TitledItem[];
@@ -22,7 +22,8 @@ type Props = {
 
 /** An editable, reorderable list of titles: a routine's tasks or a task's subtasks. */
 export function TitleListField({ items, onChange, addLabel, getItemLabel }: Props): ReactNode {
-  const { t } = useTranslation(["editors", "common"]);
+  const { t } = useTranslation("editors");
+  const formatIssue = useTextIssueFormatter(TEXT_LIMITS.title);
   const { generateId } = useServices();
   const [addedId, setAddedId] = useState<string>();
 
@@ -59,11 +60,9 @@ export function TitleListField({ items, onChange, addLabel, getItemLabel }: Prop
             onPress={() => onChange(items.filter(({ id }) => id !== item.id))}
           />
         </View>
-        {isTextIssue(issue) && (
+        {issue !== undefined && (
           <View className="pb-2">
-            <FieldError
-              message={t(`common:validation.${issue}`, { maxLength: TEXT_LIMITS.title })}
-            />
+            <FieldError message={formatIssue(issue)} />
           </View>
         )}
       </View>

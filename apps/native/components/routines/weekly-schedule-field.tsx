@@ -3,12 +3,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { FieldError } from "@/components/ui/field-error";
 import { ListCard, ListRow } from "@/components/ui/list";
 import { TitledSection } from "@/components/ui/section";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Stepper } from "@/components/ui/stepper";
 import { Text } from "@/components/ui/text";
-import { FieldError } from "@/components/ui/text-field";
 import { Touchable } from "@/components/ui/touchable";
 import { useFormatters } from "@/contexts/services-context";
 import { ALL_WEEKDAYS } from "@/domain/dates";

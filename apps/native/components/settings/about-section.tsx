@@ -5,7 +5,7 @@ import { Icon } from "@/components/ui/icon";
 import { ListCard, ListRow } from "@/components/ui/list";
 import { TitledSection } from "@/components/ui/section";
 import { Touchable } from "@/components/ui/touchable";
-import { useServices } from "@/contexts/services-context";
+import { useOpenLegalPage } from "@/hooks/use-open-legal-page";
 
 const LEGAL_PAGES = [
   { page: "terms", icon: "document-text" },
@@ -14,16 +14,12 @@ const LEGAL_PAGES = [
 
 export function AboutSection(): ReactNode {
   const { t } = useTranslation("settings");
-  const { device, transport } = useServices();
+  const openLegalPage = useOpenLegalPage();
   return (
     <TitledSection title={t("sections.about")}>
       <ListCard>
         {LEGAL_PAGES.map(({ page, icon }) => (
-          <Touchable
-            key={page}
-            role="link"
-            onPress={() => device.openWebPage(`${transport.baseUrl}/legal/${page}`)}
-          >
+          <Touchable key={page} role="link" onPress={() => openLegalPage(page)}>
             <ListRow
               icon={icon}
               iconColor="night"

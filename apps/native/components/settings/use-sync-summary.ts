@@ -2,11 +2,12 @@ import { useTranslation } from "react-i18next";
 
 import { useAccountState } from "@/contexts/account-context";
 import { MINUTE_MS } from "@/domain/dates";
-import { roundDuration } from "@/domain/durations";
+import { useDurationFormatters } from "@/hooks/use-duration-formatters";
 import { useSyncStatus } from "@/hooks/use-sync-status";
 
 export function useSyncSummary(): string {
   const { t } = useTranslation("settings", { keyPrefix: "sync" });
+  const { formatDuration } = useDurationFormatters();
   const failure = useSyncStatus("failure");
   const lastSyncedAt = useSyncStatus("lastSyncedAt");
   const now = useAccountState((state) => state.minuteTimestamp);
@@ -14,6 +15,5 @@ export function useSyncSummary(): string {
   if (failure) return t(failure);
   if (lastSyncedAt === null) return t("syncing");
   if (now - lastSyncedAt < MINUTE_MS) return t("justNow");
-  const { unit, count } = roundDuration(now - lastSyncedAt);
-  return t(unit, { count });
+  return t("age", { duration: formatDuration(now - lastSyncedAt) });
 }

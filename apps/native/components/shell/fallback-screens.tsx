@@ -35,7 +35,7 @@ export function UnknownRouteScreen(): ReactNode {
       icon="compass"
       title={t("errors.notFoundTitle")}
       message={t("errors.notFound")}
-      action={{ label: t("errors.goToToday"), onPress: () => router.replace("/") }}
+      action={{ label: t("actions.goToToday"), onPress: () => router.replace("/") }}
     />
   );
 }

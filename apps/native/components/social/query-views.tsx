@@ -8,14 +8,13 @@ import { ScrollBody } from "@/components/ui/scroll-body";
 import { EmptyView, ErrorView, SkeletonView } from "@/components/ui/state-views";
 import { useAccountState } from "@/contexts/account-context";
 import { MINUTE_MS } from "@/domain/dates";
+import { useDurationFormatters } from "@/hooks/use-duration-formatters";
 import type { SocialQuery } from "@/hooks/use-social-data";
-
-import { useDurationFormatter } from "./use-duration-formatter";
 
 /** Shows the age of the data once a refetch has failed. */
 export function StaleDataBanner({ query }: { query: SocialQuery<unknown> }): ReactNode {
   const { t } = useTranslation("social", { keyPrefix: "stale" });
-  const formatDuration = useDurationFormatter();
+  const { formatDuration } = useDurationFormatters();
   const now = useAccountState((state) => state.minuteTimestamp);
   if (!query.error || !query.data) return null;
 

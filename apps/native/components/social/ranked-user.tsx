@@ -22,7 +22,7 @@ export function UserAvatar({ user, size }: AvatarProps): ReactNode {
   return <Avatar name={user.displayName} size={size} color={user.isOwn ? "accent" : undefined} />;
 }
 
-type FrameProps = { user: RankedUser; className?: string; children: ReactNode };
+type FrameProps = { user: RankedUser; children: ReactNode };
 
 /** Groups `children` as one element for screen readers: a button if `user` can be opened. */
 export function RankedUserFrame({ user, ...props }: FrameProps): ReactNode {

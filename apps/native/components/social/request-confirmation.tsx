@@ -1,10 +1,7 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import type { ApiClient } from "@/api/client";
-import { Button } from "@/components/ui/button";
-import { Sheet } from "@/components/ui/sheet";
+import { ConfirmationFrame } from "@/components/ui/confirmation-sheet";
 import { Text } from "@/components/ui/text";
 import { useCurrentOverlay } from "@/contexts/overlay-context";
 import { useShowToast } from "@/contexts/toast-context";
@@ -33,7 +30,6 @@ export function RequestConfirmation({
   sendRequest,
   onSuccess,
 }: Props): ReactNode {
-  const { t } = useTranslation();
   const { closeOverlay } = useCurrentOverlay();
   const showToast = useShowToast();
   const mutation = useSocialMutation(sendRequest, () => {
@@ -42,22 +38,19 @@ export function RequestConfirmation({
   });
 
   return (
-    <Sheet title={title}>
-      <Text color="muted">{message}</Text>
-      <View className="gap-2">
+    <ConfirmationFrame
+      title={title}
+      isCancelDisabled={mutation.isPending}
+      confirmButton={
         <SubmitButton
           variant={confirmVariant}
           label={confirmLabel}
           mutation={mutation}
           onPress={() => mutation.mutate(undefined, { onSuccess })}
         />
-        <Button
-          variant="secondary"
-          label={t("actions.cancel")}
-          isDisabled={mutation.isPending}
-          onPress={closeOverlay}
-        />
-      </View>
-    </Sheet>
+      }
+    >
+      <Text color="muted">{message}</Text>
+    </ConfirmationFrame>
   );
 }

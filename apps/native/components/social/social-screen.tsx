@@ -10,9 +10,8 @@ import { LeaderboardSection } from "@/components/leaderboards/leaderboard-sectio
 import { Screen } from "@/components/ui/screen";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { useAccountState } from "@/contexts/account-context";
+import { useDurationFormatters } from "@/hooks/use-duration-formatters";
 import { useChallenges, useFriends, useLeaderboard } from "@/hooks/use-social-data";
-
-import { useDurationFormatter } from "./use-duration-formatter";
 
 const SECTIONS = ["friends", "leaderboards", "challenges"] as const;
 
@@ -45,7 +44,7 @@ export function SocialScreen(): ReactNode {
 
 function useOverline(section: (typeof SECTIONS)[number]): string {
   const { t } = useTranslation("social");
-  const formatDuration = useDurationFormatter();
+  const { formatDuration } = useDurationFormatters();
   const now = useAccountState((state) => state.minuteTimestamp);
   const friendCount = useFriends().data?.body.friends.length;
   const resetsAt = useLeaderboard("friends").data?.body.resetsAt;

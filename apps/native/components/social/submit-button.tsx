@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Button, type ButtonProps } from "@/components/ui/button";
-import { FieldError } from "@/components/ui/text-field";
+import { FieldError } from "@/components/ui/field-error";
 
 import { useSocialErrorMessage } from "./use-social-error-message";
 

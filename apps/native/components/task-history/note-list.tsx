@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { NoteSheet } from "@/components/tasks/note-sheet";
@@ -11,6 +11,7 @@ import { useOpenOverlay } from "@/contexts/overlay-context";
 import { useFormatters } from "@/contexts/services-context";
 import type { Task } from "@/domain/rows";
 import type { TaskDay } from "@/domain/task-history";
+import { usePagedItems } from "@/hooks/use-paged-items";
 
 const PAGE_SIZE = 10;
 
@@ -19,12 +20,12 @@ export function NoteList({ task, days }: { task: Task; days: TaskDay[] }): React
   const { t } = useTranslation("calendar");
   const { formatDate } = useFormatters();
   const openOverlay = useOpenOverlay();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const notedDays = days.filter((day) => day.note).reverse();
+  const { visibleItems, hasNextPage, showNextPage } = usePagedItems(notedDays, PAGE_SIZE);
 
   return (
     <ListCard>
-      {notedDays.slice(0, visibleCount).map(({ date, outcome, note }) => (
+      {visibleItems.map(({ date, outcome, note }) => (
         <Touchable
           key={date}
           accessibilityHint={t("task.editNoteHint")}
@@ -40,13 +41,8 @@ export function NoteList({ task, days }: { task: Task; days: TaskDay[] }): React
           <Text>{note}</Text>
         </Touchable>
       ))}
-      {notedDays.length > visibleCount && (
-        <Button
-          variant="text"
-          size="small"
-          label={t("task.moreNotes")}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
+      {hasNextPage && (
+        <Button variant="text" size="small" label={t("task.moreNotes")} onPress={showNextPage} />
       )}
       {notedDays.length === 0 && (
         <ListRow

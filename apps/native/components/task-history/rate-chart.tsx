@@ -1,53 +1,32 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
-import { Text } from "@/components/ui/text";
+import { ColumnChart, type ChartColumn } from "@/components/ui/column-chart";
 import type { CompletionRate } from "@/domain/completion-rate";
-import type { ColorName } from "@/theme/palette";
 
-import { useRateText } from "./use-rate-text";
+import { useRateFormatters } from "./use-rate-text";
 
 type Bar = { label: string; shortLabel: string; rate: CompletionRate };
 
 export function RateChart({ bars }: { bars: Bar[] }): ReactNode {
-  const { t } = useTranslation("calendar");
-  const { formatPercent } = useRateText();
-  return (
-    <Card className="flex-row px-3">
-      {bars.map(({ label, shortLabel, rate }) => (
-        <View
-          key={label}
-          accessible
-          role="img"
-          aria-label={t("rate.bar", {
-            label,
-            value: rate.percent === null ? t("outcomes.notDue") : formatPercent(rate),
-          })}
-          className="flex-1 items-center gap-1.5"
-        >
-          <ChartLabel color="foreground">{formatPercent(rate)}</ChartLabel>
-          <View className="h-24 w-6 justify-end overflow-hidden rounded-[9px] bg-default">
-            <View className="rounded-[9px] bg-accent" style={{ height: `${rate.percent ?? 0}%` }} />
-          </View>
-          <ChartLabel color="muted">{shortLabel}</ChartLabel>
-        </View>
-      ))}
-    </Card>
-  );
-}
+  const { t } = useTranslation("common", { keyPrefix: "rate" });
+  const { formatRate } = useRateFormatters();
+  const columns = bars.map(({ label, shortLabel, rate }): ChartColumn => ({
+    key: label,
+    accessibilityLabel: t("bar", {
+      label,
+      value: rate.percent === null ? t("notDue") : formatRate(rate),
+    }),
+    fraction: (rate.percent ?? 0) / 100,
+    color: "accent",
+    axisText: shortLabel,
+    valueText: formatRate(rate),
+  }));
 
-export function ChartLabel({ color, children }: { color: ColorName; children: string }): ReactNode {
   return (
-    <Text
-      weight="bold"
-      color={color}
-      numberOfLines={1}
-      maxFontSizeMultiplier={1.15}
-      className="text-[11px] leading-[14px]"
-    >
-      {children}
-    </Text>
+    <Card className="px-3 py-3.5">
+      <ColumnChart hasTracks columns={columns} barHeight={96} textColor="muted" />
+    </Card>
   );
 }

@@ -6,15 +6,15 @@ import { ProgressRing } from "@/components/ui/progress";
 import { Text } from "@/components/ui/text";
 import type { CompletionRate } from "@/domain/completion-rate";
 
-import { useRateText } from "./use-rate-text";
+import { useRateFormatters } from "./use-rate-text";
 
 export function RecentRateHero({ rate, hint }: { rate: CompletionRate; hint: string }): ReactNode {
-  const { recentPeriodLabel, formatPercent, formatCounts } = useRateText();
+  const { recentPeriodLabel, formatRate, formatCounts } = useRateFormatters();
   return (
     <HeroCard accessible className="flex-row items-center gap-4">
       <ProgressRing size={88} fraction={(rate.percent ?? 0) / 100}>
         <Text variant="section" weight="extrabold" color="white" maxFontSizeMultiplier={1.1}>
-          {formatPercent(rate)}
+          {formatRate(rate)}
         </Text>
       </ProgressRing>
       <View className="flex-1 gap-0.5">

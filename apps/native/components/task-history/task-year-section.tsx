@@ -2,39 +2,38 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { IconButton } from "@/components/ui/icon-button";
 import { joinDetails } from "@/components/ui/join-details";
+import { PagerButtons } from "@/components/ui/pager-buttons";
 import { TitledSection } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useFormatters } from "@/contexts/services-context";
-import { getMonth } from "@/domain/dates";
-import { addMonths, getYear } from "@/domain/months";
+import { addMonths, getMonth, MONTHS_PER_YEAR } from "@/domain/months";
 import type { Task } from "@/domain/rows";
-import { getTaskYear, MONTHS_PER_YEAR } from "@/domain/task-history";
+import { getTaskYear } from "@/domain/task-history";
+import { useDayFormatters } from "@/hooks/use-day-formatters";
 import { useHabitHistory } from "@/hooks/use-habit-history";
 
 import { NoteList } from "./note-list";
 import { RateChart } from "./rate-chart";
-import { useRateText } from "./use-rate-text";
+import { useRateFormatters } from "./use-rate-text";
 import { YearGrid } from "./year-grid";
 
 /** Shows twelve months at a time, so that earlier months stay unread until the user pages back. */
 export function TaskYearSection({ task }: { task: Task }): ReactNode {
   const { t } = useTranslation("calendar", { keyPrefix: "task" });
   const { formatDate, formatWeekday } = useFormatters();
-  const { formatPercent, formatCounts } = useRateText();
+  const { formatRate, formatCounts } = useRateFormatters();
+  const { formatDayRange } = useDayFormatters();
   const history = useHabitHistory();
   const [yearOffset, setYearOffset] = useState(0);
   const lastMonth = addMonths(getMonth(history.today), yearOffset * MONTHS_PER_YEAR);
   const year = getTaskYear(history, task, lastMonth);
   const hasEarlierYear = task.startDate < year.startDate;
   const hasLaterYear = yearOffset < 0;
-  const rangeTitle = t("pastYear", {
-    startMonth: formatDate(year.startDate, "shortMonth"),
-    startYear: getYear(year.startDate),
-    endMonth: formatDate(year.endDate, "shortMonth"),
-    endYear: getYear(year.endDate),
-  });
+  const rangeTitle = formatDayRange(
+    formatDate(year.startDate, "shortMonthAndYear"),
+    formatDate(year.endDate, "shortMonthAndYear"),
+  );
 
   return (
     <>
@@ -45,26 +44,24 @@ export function TaskYearSection({ task }: { task: Task }): ReactNode {
           </Text>
           <Text variant="caption" color="muted">
             {joinDetails([
-              year.rate.percent !== null && formatPercent(year.rate),
+              year.rate.percent !== null && formatRate(year.rate),
               formatCounts(year.rate),
             ])}
           </Text>
         </View>
         {(hasEarlierYear || hasLaterYear) && (
-          <>
-            <IconButton
-              icon="chevron-back"
-              label={t("previousYear")}
-              isDisabled={!hasEarlierYear}
-              onPress={() => setYearOffset(yearOffset - 1)}
-            />
-            <IconButton
-              icon="chevron-forward"
-              label={t("nextYear")}
-              isDisabled={!hasLaterYear}
-              onPress={() => setYearOffset(yearOffset + 1)}
-            />
-          </>
+          <PagerButtons
+            previous={{
+              label: t("previousYear"),
+              isDisabled: !hasEarlierYear,
+              onPress: () => setYearOffset(yearOffset - 1),
+            }}
+            next={{
+              label: t("nextYear"),
+              isDisabled: !hasLaterYear,
+              onPress: () => setYearOffset(yearOffset + 1),
+            }}
+          />
         )}
       </View>
       <YearGrid year={year} />

@@ -1,18 +1,20 @@
 import { useTranslation } from "react-i18next";
 
 import { RECENT_DAY_COUNT, type CompletionRate } from "@/domain/completion-rate";
+import { useNumberFormatters } from "@/hooks/use-number-formatters";
 
-type RateText = {
+type RateFormatters = {
   recentPeriodLabel: string;
-  formatPercent: (rate: CompletionRate) => string;
+  formatRate: (rate: CompletionRate) => string;
   formatCounts: (rate: CompletionRate) => string;
 };
 
-export function useRateText(): RateText {
-  const { t } = useTranslation("calendar", { keyPrefix: "rate" });
+export function useRateFormatters(): RateFormatters {
+  const { t } = useTranslation("common", { keyPrefix: "rate" });
+  const { formatPercent } = useNumberFormatters();
   return {
     recentPeriodLabel: t("recentDays", { count: RECENT_DAY_COUNT }),
-    formatPercent: ({ percent }) => (percent === null ? t("none") : t("percent", { percent })),
+    formatRate: ({ percent }) => formatPercent(percent),
     formatCounts: ({ doneCount, dueCount }) =>
       dueCount === 0 ? t("empty") : t("summary", { doneCount, dueCount }),
   };

@@ -3,16 +3,14 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
-import { LegendItem } from "@/components/calendar/month-legend";
 import { MARKED_OUTCOMES, OUTCOME_STYLES } from "@/components/calendar/outcome-styles";
 import { Card } from "@/components/ui/card";
+import { ChartLabel } from "@/components/ui/chart-label";
+import { Legend, LegendItem } from "@/components/ui/legend";
 import { usePalette } from "@/contexts/palette-context";
 import { useFormatters } from "@/contexts/services-context";
-import { getMonth } from "@/domain/dates";
-import { getDayOfMonth, getMonthStart } from "@/domain/months";
+import { getDayOfMonth, getMonth, getMonthStart } from "@/domain/months";
 import type { TaskOutcome, TaskYear } from "@/domain/task-history";
-
-import { ChartLabel } from "./rate-chart";
 
 const COLUMN_COUNT = 31;
 const COLUMN_WIDTH = 9;
@@ -82,7 +80,7 @@ function YearLegend({ outcomes }: { outcomes: TaskOutcome[] }): ReactNode {
   const { t } = useTranslation("calendar");
   const markedOutcomes = MARKED_OUTCOMES.filter((outcome) => outcomes.includes(outcome));
   return (
-    <View className="flex-row flex-wrap justify-center gap-x-3 gap-y-1">
+    <Legend>
       {["complete" as const, ...markedOutcomes].map((outcome) => (
         <LegendItem key={outcome} label={t(`outcomes.${outcome}`)}>
           <Svg width={COLUMN_WIDTH} height={ROW_HEIGHT}>
@@ -90,7 +88,7 @@ function YearLegend({ outcomes }: { outcomes: TaskOutcome[] }): ReactNode {
           </Svg>
         </LegendItem>
       ))}
-    </View>
+    </Legend>
   );
 }
 

@@ -11,11 +11,10 @@ type Props = {
   task: Task;
   date: IsoDate;
   label?: string;
-  isDisabled?: boolean;
   onToggle?: () => void;
 };
 
-export function TaskCheckbox({ task, date, label, isDisabled, onToggle }: Props): ReactNode {
+export function TaskCheckbox({ task, date, label, onToggle }: Props): ReactNode {
   const { store } = useAccount();
   const state = useAccountState(({ completions }) => getTaskState(completions, task.id, date));
 
@@ -28,7 +27,6 @@ export function TaskCheckbox({ task, date, label, isDisabled, onToggle }: Props)
     <Checkbox
       label={label ?? task.title}
       isChecked={state === "done"}
-      isDisabled={isDisabled}
       uncheckedIcon={state === "skipped" ? "play-skip-forward" : undefined}
       onToggle={handleToggle}
     />

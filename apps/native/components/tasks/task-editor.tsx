@@ -3,7 +3,6 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { titledItemSchema } from "@/components/routines/routine-form";
 import { getRoutineIcon } from "@/components/routines/routine-icon";
 import { TitleListField } from "@/components/routines/title-list-field";
 import { Badge } from "@/components/ui/badge";
@@ -18,9 +17,10 @@ import { useCurrentOverlay } from "@/contexts/overlay-context";
 import { useShowToast } from "@/contexts/toast-context";
 import { listSubtasks } from "@/domain/habits";
 import type { Task } from "@/domain/rows";
+import { DAILY_SCHEDULE } from "@/domain/schedule";
 import { createRequiredTextSchema, TEXT_LIMITS } from "@/domain/text-limits";
 import { calculateTaskXp, XP_PER_SUBTASK } from "@/domain/xp";
-import { buildRoutineCreation, DAILY_SCHEDULE } from "@/stores/routine-writes";
+import { buildRoutineCreation } from "@/stores/routine-writes";
 import {
   buildSubtaskWrites,
   buildTaskCreation,
@@ -28,6 +28,7 @@ import {
   deleteTask,
   restoreTask,
 } from "@/stores/task-writes";
+import { titledItemSchema } from "@/stores/title-list-writes";
 
 import { GoalField } from "./goal-field";
 import { ReminderField } from "./reminder-field";

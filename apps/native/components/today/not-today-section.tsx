@@ -19,15 +19,14 @@ type Props = { routines: Routine[]; today: IsoDate; isInitiallyExpanded: boolean
 /** The routines that are paused or not scheduled today. */
 export function NotTodaySection({ routines, today, isInitiallyExpanded }: Props): ReactNode {
   const { t } = useTranslation("today");
-  const { formatDate, formatWeekday } = useFormatters();
+  const { formatDate, formatWeekdayList } = useFormatters();
   const openOverlay = useOpenOverlay();
   const [userChoice, setUserChoice] = useState<boolean>();
   const isExpanded = userChoice ?? isInitiallyExpanded;
 
   function describeRoutine(routine: Routine): string {
     const pause = findPauseOn(routine, today);
-    if (!pause)
-      return routine.weekdays.map((weekday) => formatWeekday(weekday, "shortWeekday")).join(", ");
+    if (!pause) return formatWeekdayList(routine.weekdays);
     return pause.endDate
       ? t("routine.pausedUntil", { date: formatDate(pause.endDate, "dayAndMonth") })
       : t("routine.paused");

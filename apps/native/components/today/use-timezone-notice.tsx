@@ -1,13 +1,13 @@
-import { useSyncExternalStore, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
 import { NoticeCard } from "@/components/ui/notice-card";
 import { Text } from "@/components/ui/text";
 import { useAccount, useAccountState } from "@/contexts/account-context";
-import { useServices } from "@/contexts/services-context";
 import { getLocalDate, getLocalTime } from "@/domain/dates";
 import { describeTimezone } from "@/domain/timezones";
+import { useDeviceTimezone } from "@/hooks/use-device-timezone";
 import { useDeviceValue } from "@/hooks/use-device-value";
 import type { DeviceValue } from "@/stores/device-values";
 import { updateProfile } from "@/stores/profile-writes";
@@ -19,10 +19,9 @@ const DISMISSED_TIMEZONE: DeviceValue<string | null> = {
 
 export function useTimezoneNotice(): ReactNode {
   const { t } = useTranslation("today", { keyPrefix: "notices.timezone" });
-  const { device } = useServices();
   const { store } = useAccount();
   const [dismissedTimezone, setDismissedTimezone] = useDeviceValue(DISMISSED_TIMEZONE);
-  const timezone = useSyncExternalStore(device.subscribeToForeground, device.getTimezone);
+  const timezone = useDeviceTimezone();
   const profileTimezone = useAccountState((state) => state.profile.timezone);
   // Compares the time and not the name, because one zone can have several names.
   const showsSameTime = useAccountState(

@@ -19,19 +19,11 @@ type Props = {
   isChecked: boolean;
   onToggle: () => void;
   isSmall?: boolean;
-  isDisabled?: boolean;
   /** Shown in the box while it is unchecked. */
   uncheckedIcon?: IconName;
 };
 
-export function Checkbox({
-  label,
-  isChecked,
-  onToggle,
-  isSmall,
-  isDisabled,
-  uncheckedIcon,
-}: Props): ReactNode {
+export function Checkbox({ label, isChecked, onToggle, isSmall, uncheckedIcon }: Props): ReactNode {
   const { device } = useServices();
   const scale = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
@@ -52,7 +44,6 @@ export function Checkbox({
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
-      disabled={isDisabled}
       onPress={handlePress}
       className="size-11 items-center justify-center"
     >

@@ -1,10 +1,11 @@
-import type { ReactNode } from "react";
+import { clsx } from "clsx";
+import type { ComponentProps, ReactNode } from "react";
 import { View } from "react-native";
 
 import { usePalette } from "@/contexts/palette-context";
 import { applyOpacity, type ColorName } from "@/theme/palette";
 
-import { Text } from "./text";
+import { ChartLabel } from "./chart-label";
 
 const MIN_BAR_HEIGHT = 4;
 const TEXT_HEIGHT = 22;
@@ -22,13 +23,21 @@ export type ChartColumn = {
   valueText?: string;
 };
 
-type Props = { columns: readonly ChartColumn[]; barHeight: number; textColor: ColorName };
+type Props = {
+  columns: readonly ChartColumn[];
+  barHeight: number;
+  textColor: ColorName;
+  /** Draws each bar in a narrow track of `barHeight`, for fractions of a known maximum. */
+  hasTracks?: boolean;
+};
 
-export function ColumnChart({ columns, barHeight, textColor }: Props): ReactNode {
+export function ColumnChart({ columns, barHeight, textColor, hasTracks }: Props): ReactNode {
   const palette = usePalette();
   const plotHeight = barHeight + (columns.some((column) => column.valueText) ? TEXT_HEIGHT : 0);
+  const minBarHeight = hasTracks ? 0 : MIN_BAR_HEIGHT;
+
   return (
-    <View className="flex-row" style={{ gap: TOTAL_GAP_WIDTH / columns.length }}>
+    <View className="flex-row" style={{ gap: hasTracks ? 0 : TOTAL_GAP_WIDTH / columns.length }}>
       {columns.map((column) => (
         <View
           key={column.key}
@@ -38,16 +47,29 @@ export function ColumnChart({ columns, barHeight, textColor }: Props): ReactNode
           className="flex-1 gap-1"
         >
           <View className="justify-end" style={{ height: plotHeight }}>
-            {column.valueText ? <ColumnText color={textColor} text={column.valueText} /> : null}
+            {column.valueText ? (
+              <ColumnText color={hasTracks ? "foreground" : textColor} isLarge={!hasTracks}>
+                {column.valueText}
+              </ColumnText>
+            ) : null}
             <View
-              className="rounded-[10px]"
-              style={{
-                height: Math.max(MIN_BAR_HEIGHT, column.fraction * barHeight),
-                backgroundColor: applyOpacity(palette[column.color], column.opacity ?? 1),
-              }}
-            />
+              className={clsx(
+                hasTracks &&
+                  "w-6 grow justify-end self-center overflow-hidden rounded-[10px] bg-default",
+              )}
+            >
+              <View
+                className="rounded-[10px]"
+                style={{
+                  height: Math.max(minBarHeight, column.fraction * barHeight),
+                  backgroundColor: applyOpacity(palette[column.color], column.opacity ?? 1),
+                }}
+              />
+            </View>
           </View>
-          <ColumnText color={textColor} text={column.axisText} />
+          <ColumnText color={textColor} isLarge={!hasTracks}>
+            {column.axisText}
+          </ColumnText>
         </View>
       ))}
     </View>
@@ -55,18 +77,10 @@ export function ColumnChart({ columns, barHeight, textColor }: Props): ReactNode
 }
 
 /** Centred on its column, which may be narrower than the text. */
-function ColumnText({ text, color }: { text?: string; color: ColorName }): ReactNode {
+function ColumnText(props: ComponentProps<typeof ChartLabel>): ReactNode {
   return (
-    <View className="w-8 justify-center self-center" style={{ height: TEXT_HEIGHT }}>
-      <Text
-        variant="caption"
-        weight="bold"
-        color={color}
-        allowFontScaling={false}
-        className="text-center text-[12px] leading-[16px]"
-      >
-        {text}
-      </Text>
+    <View className="w-14 items-center justify-center self-center" style={{ height: TEXT_HEIGHT }}>
+      <ChartLabel {...props} />
     </View>
   );
 }

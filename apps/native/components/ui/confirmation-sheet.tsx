@@ -8,6 +8,40 @@ import { Button } from "./button";
 import { Sheet } from "./sheet";
 import { Text } from "./text";
 
+type FrameProps = {
+  title: string;
+  confirmButton: ReactNode;
+  cancelLabel?: string;
+  isCancelDisabled?: boolean;
+  children: ReactNode;
+};
+
+export function ConfirmationFrame({
+  title,
+  confirmButton,
+  cancelLabel,
+  isCancelDisabled,
+  children,
+}: FrameProps): ReactNode {
+  const { t } = useTranslation();
+  const { closeOverlay } = useCurrentOverlay();
+
+  return (
+    <Sheet title={title}>
+      {children}
+      <View className="gap-2">
+        {confirmButton}
+        <Button
+          variant="secondary"
+          label={cancelLabel ?? t("actions.cancel")}
+          isDisabled={isCancelDisabled}
+          onPress={closeOverlay}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
 type Props = {
   title: string;
   message: string;
@@ -24,7 +58,6 @@ export function ConfirmationSheet({
   cancelLabel,
   onConfirm,
 }: Props): ReactNode {
-  const { t } = useTranslation();
   const { closeOverlay } = useCurrentOverlay();
 
   function handleConfirm(): void {
@@ -33,16 +66,12 @@ export function ConfirmationSheet({
   }
 
   return (
-    <Sheet title={title}>
+    <ConfirmationFrame
+      title={title}
+      cancelLabel={cancelLabel}
+      confirmButton={<Button variant="danger" label={confirmLabel} onPress={handleConfirm} />}
+    >
       <Text color="muted">{message}</Text>
-      <View className="gap-2">
-        <Button variant="danger" label={confirmLabel} onPress={handleConfirm} />
-        <Button
-          variant="secondary"
-          label={cancelLabel ?? t("actions.cancel")}
-          onPress={closeOverlay}
-        />
-      </View>
-    </Sheet>
+    </ConfirmationFrame>
   );
 }

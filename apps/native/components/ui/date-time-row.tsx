@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { usePalette } from "@/contexts/palette-context";
 import { useFormatters, useServices } from "@/contexts/services-context";
+import { MAX_DATE, MIN_DATE } from "@/domain/dates";
 import type { DateTimeInputProps } from "@/services/date-time-input";
 
 import { Button } from "./button";
@@ -10,12 +11,11 @@ import { ListRow, type ListRowProps } from "./list";
 type Props = Pick<ListRowProps, "title" | "subtitle" | "icon" | "iconColor"> &
   Pick<DateTimeInputProps, "mode" | "value" | "minDate" | "maxDate" | "onChange">;
 
-/** The default bounds are the dates that the server accepts. */
 export function DateTimeRow({
   mode,
   value,
-  minDate = "2000-01-01",
-  maxDate = "2100-12-31",
+  minDate = MIN_DATE,
+  maxDate = MAX_DATE,
   onChange,
   ...rowProps
 }: Props): ReactNode {

@@ -1,14 +1,6 @@
 import { useId, type ReactNode } from "react";
 import { View } from "react-native";
-import Svg, {
-  Circle,
-  Defs,
-  Ellipse,
-  LinearGradient,
-  RadialGradient,
-  Rect,
-  Stop,
-} from "react-native-svg";
+import Svg, { Defs, Ellipse, LinearGradient, RadialGradient, Rect, Stop } from "react-native-svg";
 
 /** The night sky with a rising glow behind Sign-in and celebrations. It fills its parent. */
 export function DawnBackdrop(): ReactNode {
@@ -30,28 +22,6 @@ export function DawnBackdrop(): ReactNode {
         <Rect width="100" height="100" fill={`url(#${id}sky)`} />
         <Ellipse cx="50" cy="106" rx="130" ry="42" fill={`url(#${id}sun)`} />
       </Svg>
-    </View>
-  );
-}
-
-/** Centres a warm glow of diameter `size` behind its children. */
-export function Glow({ size, children }: { size: number; children: ReactNode }): ReactNode {
-  const id = useId();
-  return (
-    <View className="items-center justify-center">
-      <View aria-hidden className="absolute" style={{ pointerEvents: "none" }}>
-        <Svg width={size} height={size} viewBox="0 0 100 100">
-          <Defs>
-            <RadialGradient id={id}>
-              <Stop offset="0" stopColor="#ff8a3d" stopOpacity={0.4} />
-              <Stop offset="0.5" stopColor="#ff8a3d" stopOpacity={0.12} />
-              <Stop offset="1" stopColor="#ff8a3d" stopOpacity={0} />
-            </RadialGradient>
-          </Defs>
-          <Circle cx="50" cy="50" r="50" fill={`url(#${id})`} />
-        </Svg>
-      </View>
-      <View>{children}</View>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { FieldError } from "./text-field";
+import { FieldError } from "./field-error";
 
 /** A failure that concerns a whole screen or action, and no single field. */
 export function ErrorBanner({ text }: { text: string }): ReactNode {

@@ -1,6 +1,6 @@
 import { DrawerActions } from "@react-navigation/native";
 import { Image } from "expo-image";
-import { router, useNavigation } from "expo-router";
+import { useNavigation } from "expo-router";
 import { use, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -10,6 +10,7 @@ import { BackgroundUriContext, PaletteContext, usePalette } from "@/contexts/pal
 import { adaptPaletteToPhoto } from "@/theme/palette";
 
 import { IconButton } from "./icon-button";
+import { navigateBack } from "./navigate-back";
 import { Text } from "./text";
 
 /** The page colour or the user's photo, with content that starts below the status bar. */
@@ -35,12 +36,6 @@ export function ScreenFrame({ children }: { children: ReactNode }): ReactNode {
       </PaletteContext>
     </View>
   );
-}
-
-/** A screen that a link opened has nothing beneath it, so it returns to Today. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace("/");
 }
 
 type Props = {

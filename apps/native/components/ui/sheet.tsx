@@ -86,12 +86,7 @@ export function SheetHeader({
   return (
     <View className="flex-row items-center gap-3 px-5 pb-3.5">
       <View className="flex-1">
-        <Text
-          role="heading"
-          variant="title"
-          numberOfLines={3}
-          className="text-[24px] leading-[30px]"
-        >
+        <Text role="heading" variant="headline" numberOfLines={3}>
           {title}
         </Text>
         {subtitle ? (

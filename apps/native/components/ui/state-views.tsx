@@ -12,8 +12,21 @@ import { ListCard } from "./list";
 import { Logo } from "./logo";
 import { Text } from "./text";
 
+export function CenteredMessage({ title, message }: { title: string; message: string }): ReactNode {
+  return (
+    <View className="gap-2 px-4">
+      <Text role="heading" variant="headline" className="text-center">
+        {title}
+      </Text>
+      <Text color="muted" className="text-center">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
 type EmptyViewProps = {
-  /** The picture's centre; the logo if omitted. */
+  /** The central icon; the logo if omitted. */
   icon?: IconName;
   iconColor?: ColorName;
   sideIcons?: readonly [IconName, IconName];
@@ -51,14 +64,7 @@ export function EmptyView({
           </View>
         )}
       </View>
-      <View className="gap-2 px-4">
-        <Text role="heading" variant="title" className="text-center text-[24px] leading-[30px]">
-          {title}
-        </Text>
-        <Text color="muted" className="text-center">
-          {message}
-        </Text>
-      </View>
+      <CenteredMessage title={title} message={message} />
       {action && <Button {...action} />}
     </View>
   );

@@ -4,7 +4,7 @@ import { TextInput, View } from "react-native";
 
 import { usePalette } from "@/contexts/palette-context";
 
-import { Icon } from "./icon";
+import { FieldError } from "./field-error";
 import { getTextClassName, Text } from "./text";
 
 type PlainTextInputProps = ComponentProps<typeof TextInput> & {
@@ -31,19 +31,7 @@ export function PlainTextInput({ label, className, ...props }: PlainTextInputPro
   );
 }
 
-export function FieldError({ message }: { message: string | undefined }): ReactNode {
-  if (!message) return null;
-  return (
-    <View accessible role="alert" aria-live="polite" className="flex-row gap-1.5 px-1">
-      <Icon name="alert-circle" color="danger" size={17} />
-      <Text variant="caption" weight="semibold" color="danger" className="flex-1">
-        {message}
-      </Text>
-    </View>
-  );
-}
-
-export type TextFieldProps = PlainTextInputProps & {
+export type TextFieldProps = Omit<PlainTextInputProps, "onFocus" | "onBlur"> & {
   error?: string;
   hint?: string;
   trailing?: ReactNode;
@@ -55,8 +43,6 @@ export function TextField({
   hint,
   trailing,
   className,
-  onFocus,
-  onBlur,
   ...props
 }: TextFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
@@ -88,14 +74,8 @@ export function TextField({
               props.multiline ? "min-h-24 pt-0.5" : "-mt-[26px] pt-7",
               className,
             )}
-            onFocus={(event) => {
-              setIsFocused(true);
-              onFocus?.(event);
-            }}
-            onBlur={(event) => {
-              setIsFocused(false);
-              onBlur?.(event);
-            }}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
           />
         </View>
         {trailing && <View className="pr-2">{trailing}</View>}

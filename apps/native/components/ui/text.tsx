@@ -10,6 +10,7 @@ export const getTextClassName = tv({
     variant: {
       display: "font-extrabold text-[44px] leading-[52px] tracking-[-1.2px]",
       title: "font-extrabold text-[28px] leading-[34px] tracking-[-0.6px]",
+      headline: "font-extrabold text-[24px] leading-[30px] tracking-[-0.6px]",
       section: "font-bold text-[20px] leading-[26px] tracking-[-0.2px]",
       row: "font-bold text-[16px] leading-[22px]",
       body: "font-medium text-[15px] leading-[22px]",
@@ -37,7 +38,7 @@ export function Text({
   ...props
 }: Props): ReactNode {
   const palette = usePalette();
-  const isLarge = variant === "display" || variant === "title";
+  const isLarge = variant === "display" || variant === "title" || variant === "headline";
   return (
     <NativeText
       maxFontSizeMultiplier={isLarge ? 1.3 : 2}

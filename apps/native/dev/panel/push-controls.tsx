@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
@@ -11,8 +11,9 @@ import { useFormatters, useServices } from "@/contexts/services-context";
 import { useOptionalAccount } from "@/contexts/session-context";
 import { getLocalDate, getLocalTime } from "@/domain/dates";
 import type { LocalNotification } from "@/domain/notifications";
+import { useProfileField } from "@/hooks/use-profile-field";
 import type { NotificationResponse } from "@/services/push";
-import { measureClockOffset } from "@/stores/clock-offset";
+import { measureClockOffset } from "@/stores/server-clock";
 
 import type { DevControls } from "../dev-services";
 import type { FakePush } from "../fakes/fake-push";
@@ -61,7 +62,8 @@ function FakePushControls({
         <ListCard>
           {visibleNotifications.map((notification) => (
             <PendingNotificationRow
-              key={notification.id}
+              // A new clock offset changes the timestamp, and the row then measures it again.
+              key={`${notification.id}/${notification.timestamp}`}
               notification={notification}
               onFire={(action) => push.fireNotification(notification.id, action)}
             />
@@ -81,9 +83,10 @@ function PendingNotificationRow({
 }): ReactNode {
   const { formatDate, formatTime } = useFormatters();
   const { clock } = useServices();
-  const store = useOptionalAccount()?.store;
-  const timezone = store?.getState().profile.timezone ?? "UTC";
-  const timestamp = notification.timestamp + measureClockOffset(store?.clock ?? clock, clock);
+  const appClock = useOptionalAccount()?.store.clock ?? clock;
+  const timezone = useProfileField("timezone") ?? "UTC";
+  const [clockOffset] = useState(() => measureClockOffset(appClock, clock));
+  const timestamp = notification.timestamp + clockOffset;
   const actions = notification.occurrence
     ? (["open", "done", "snooze"] as const)
     : (["open"] as const);

@@ -1,0 +1,4 @@
+/** Lets React render. It uses a timer, because React Native's `setImmediate` is a microtask. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
