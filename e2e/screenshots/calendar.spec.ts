@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { seedRoutine } from "@/dev/seed-habits";
-import { countDaysBetween, getWeekday } from "@/domain/dates";
+import { countDaysBetween, getWeekday } from "@/domain/time/dates";
 import { saveCompletionNote, skipTasks } from "@/stores/completion-writes";
 import { pauseRoutines } from "@/stores/routine-writes";
 

@@ -1,5 +1,5 @@
 import { seedRoutine } from "@/dev/seed-habits";
-import { addDays } from "@/domain/dates";
+import { addDays } from "@/domain/time/dates";
 import { buildInsert } from "@/stores/row-writes";
 
 import type { TestAccount } from "../support/accounts";

@@ -1,5 +1,5 @@
-import { addDays } from "@/domain/dates";
-import { AMBIENT_SOUNDS } from "@/domain/focus-sessions";
+import { AMBIENT_SOUNDS } from "@/domain/focus/focus-sessions";
+import { addDays } from "@/domain/time/dates";
 import { buildInsert } from "@/stores/row-writes";
 
 import type { TestAccount } from "../support/accounts";

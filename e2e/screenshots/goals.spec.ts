@@ -1,5 +1,5 @@
 import { seedRoutine } from "@/dev/seed-habits";
-import { getDayOfMonth } from "@/domain/months";
+import { getDayOfMonth } from "@/domain/time/months";
 import { createGoal, setGoalArchived } from "@/stores/goal-writes";
 
 import type { TestAccount } from "../support/accounts";

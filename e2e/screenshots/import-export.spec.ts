@@ -9,7 +9,7 @@ import {
   LOOP_HEADER,
 } from "@/dev/import-export-tools";
 import { seedRoutine } from "@/dev/seed-habits";
-import { listDates } from "@/domain/dates";
+import { listDates } from "@/domain/time/dates";
 
 import type { TestAccount } from "../support/accounts";
 import { getButton, getHeading, signIn } from "../support/actions";

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { seedRoutine } from "@/dev/seed-habits";
-import { getWeekday } from "@/domain/dates";
+import { getWeekday } from "@/domain/time/dates";
 import { pauseRoutines } from "@/stores/routine-writes";
 
 import type { TestAccount } from "../support/accounts";

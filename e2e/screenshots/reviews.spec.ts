@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 
 import { seedRoutine } from "@/dev/seed-habits";
-import { getWeekday } from "@/domain/dates";
+import { getWeekday } from "@/domain/time/dates";
 import { buildInsert } from "@/stores/row-writes";
 
 import type { TestAccount } from "../support/accounts";

@@ -1,5 +1,5 @@
 import { seedRoutine } from "@/dev/seed-habits";
-import { ROUTINE_KINDS } from "@/domain/habits";
+import { ROUTINE_KINDS } from "@/domain/habits/habits";
 
 import type { TestAccount } from "../support/accounts";
 import { getButton, getCheckbox, resumeApp, signIn } from "../support/actions";

@@ -1,6 +1,6 @@
-import { addDays, ALL_WEEKDAYS } from "@/domain/dates";
-import { listSubtasks } from "@/domain/habits";
+import { listSubtasks } from "@/domain/habits/habits";
 import { sortRows } from "@/domain/rows";
+import { addDays, ALL_WEEKDAYS } from "@/domain/time/dates";
 import type { AccountStore } from "@/stores/account-store";
 import { saveCompletionNote, skipTasks, toggleTask } from "@/stores/completion-writes";
 import { updateProfile } from "@/stores/profile-writes";

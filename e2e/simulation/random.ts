@@ -3,7 +3,7 @@ import { createHash } from "node:crypto";
 export type Random = {
   /** Returns an integer from 0 to `limit` - 1. */
   drawInteger: (limit: number) => number;
-  drawChance: (probability: number) => boolean;
+  drawBoolean: (probability: number) => boolean;
   drawItem: <Item>(items: readonly Item[]) => Item;
 };
 
@@ -16,7 +16,7 @@ export function createRandom(seed: number): Random {
   const drawInteger = (limit: number): number => Math.floor(drawFraction() * limit);
   return {
     drawInteger,
-    drawChance: (probability) => drawFraction() < probability,
+    drawBoolean: (probability) => drawFraction() < probability,
     drawItem: (items) => items[drawInteger(items.length)]!,
   };
 }

@@ -29,7 +29,7 @@ export function createSimulatedDevice(
     remainingWriteCount: Infinity,
   };
   const isKilled = () => faults.remainingWriteCount < 0;
-  const drawFault = (probability: number) => faults.areEnabled && random.drawChance(probability);
+  const drawFault = (probability: number) => faults.areEnabled && random.drawBoolean(probability);
   let session: Session | undefined;
 
   function openKillableStorage(id: string): KeyValueStorage {
@@ -95,12 +95,12 @@ export function createSimulatedDevice(
   }
 
   async function runRandomAction() {
-    if (drawFault(0.2)) faults.isOffline = random.drawChance(0.4);
+    if (drawFault(0.2)) faults.isOffline = random.drawBoolean(0.4);
     if (drawFault(0.05)) faults.clockSkew = random.drawItem(CLOCK_SKEWS);
     if (drawFault(0.15)) faults.remainingWriteCount = random.drawInteger(8);
     const { api, syncEngine } = await startAndSignIn();
     if (drawFault(0.04)) await api.DELETE("/auth/session");
-    if (random.drawChance(0.65)) editRows();
+    if (random.drawBoolean(0.65)) editRows();
     else await syncEngine.syncNow();
   }
 

@@ -17,7 +17,7 @@ function readField(row: object | undefined, field: string): unknown {
   return field === "deletedAt" ? value !== null : value;
 }
 
-/** An account of every write, kept apart from the merge code that it checks. */
+/** A log of every write, kept apart from the merge code that it checks. */
 export function createWriteLog() {
   const queuedIds = new Set<string>();
   const deliveredIds = new Set<string>();

@@ -2,8 +2,8 @@ import { randomUUID } from "node:crypto";
 
 import { readResponseData } from "@/api/client";
 import { createMemoryStorageServices } from "@/dev/fakes/memory-storage";
-import { formatTimestamp } from "@/domain/dates";
 import type { Changes, TableName } from "@/domain/rows";
+import { formatTimestamp } from "@/domain/time/dates";
 import { updateProfile, type ProfileChanges } from "@/stores/profile-writes";
 import type { Account } from "@/sync/account";
 import { createSession } from "@/sync/session";

@@ -6,7 +6,7 @@ export const LONGEST_NAME = "Maximiliana Wolfeschlegelstein-Hausenber";
 export const LONGEST_TITLE =
   "Walk the long way round the reservoir before breakfast, whatever the weather is.";
 
-const SETTLE_MS = 450;
+const TRANSITION_MS = 450;
 
 /** Reserves the status bar and the home bar, as a phone of the page's size does. */
 async function emulateSafeArea(page: Page): Promise<void> {
@@ -21,7 +21,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await emulateSafeArea(page);
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(SETTLE_MS);
+    await page.waitForTimeout(TRANSITION_MS);
     await page.screenshot({
       path: `screenshots/${name}.${colorScheme}.png`,
       style: '[aria-label="Dev panel"] { display: none }',

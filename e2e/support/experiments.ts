@@ -1,5 +1,5 @@
-import { addDays } from "@/domain/dates";
 import type { Experiment } from "@/domain/experiments";
+import { addDays } from "@/domain/time/dates";
 import type { AccountStore } from "@/stores/account-store";
 import { createExperiment, logExperimentDay } from "@/stores/experiment-writes";
 

@@ -1,8 +1,8 @@
 import type { Page } from "@playwright/test";
 
 import { readResponseData } from "@/api/client";
-import { addDays } from "@/domain/dates";
 import type { Schemas } from "@/domain/rows";
+import { addDays } from "@/domain/time/dates";
 
 import type { TestAccount } from "./accounts";
 import { getButton } from "./actions";

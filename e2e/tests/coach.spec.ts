@@ -1,5 +1,5 @@
 import { seedRoutine } from "@/dev/seed-habits";
-import { listActiveRoutines, listRoutineTasks } from "@/domain/habits";
+import { listActiveRoutines, listRoutineTasks } from "@/domain/habits/habits";
 
 import type { TestAccount } from "../support/accounts";
 import { getButton, getCheckbox, getHeading, openTab } from "../support/actions";

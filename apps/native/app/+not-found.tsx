@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from "@/components/shell/fallback-screens";
+export { UnknownRouteScreen as default } from "@/components/ui/fallback-screens";

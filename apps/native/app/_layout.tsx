@@ -1,2 +1,2 @@
-export { RecoveryScreen as ErrorBoundary } from "@/components/shell/fallback-screens";
+export { RecoveryScreen as ErrorBoundary } from "@/components/ui/fallback-screens";
 export { RootNavigator as default } from "@/components/shell/root-navigator";

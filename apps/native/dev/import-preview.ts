@@ -2,7 +2,7 @@
 import { readFile, stat } from "node:fs/promises";
 import path from "node:path";
 
-import { getLocalDate } from "@/domain/dates";
+import { getLocalDate } from "@/domain/time/dates";
 import { describeImportError, ImportError } from "@/import-export/import-error";
 import { readImportFile } from "@/import-export/import-file";
 import { createI18n } from "@/locales/i18n";

@@ -1,9 +1,9 @@
-import { deriveDatedRowId } from "@/domain/completions";
-import { addDays, getWeekday, listDates, type IsoDate } from "@/domain/dates";
-import { listRoutineTasks } from "@/domain/habits";
+import { deriveDatedRowId } from "@/domain/habits/completions";
+import { listRoutineTasks } from "@/domain/habits/habits";
+import { DAILY_SCHEDULE } from "@/domain/habits/schedule";
+import { calculateTaskXp } from "@/domain/progress/xp";
 import { requireRow, type Routine, type Task } from "@/domain/rows";
-import { DAILY_SCHEDULE } from "@/domain/schedule";
-import { calculateTaskXp } from "@/domain/xp";
+import { addDays, getWeekday, listDates, type IsoDate } from "@/domain/time/dates";
 import type { AccountStore } from "@/stores/account-store";
 import { buildRoutineCreation, type RoutineValues } from "@/stores/routine-writes";
 import { buildInsert, type RowWrite } from "@/stores/row-writes";

@@ -1,7 +1,8 @@
-import { sumXp } from "./completions";
-import { countDaysBetween, getLocalDate, type IsoDate } from "./dates";
-import { addInterval, type Interval } from "./durations";
-import { getMonth } from "./months";
+import { sumXp } from "@/domain/habits/completions";
+import { countDaysBetween, getLocalDate, type IsoDate } from "@/domain/time/dates";
+import { addInterval, type Interval } from "@/domain/time/durations";
+import { getMonth } from "@/domain/time/months";
+
 import { listUndeleted, type Completion, type MonthlyRows, type Row, type RowsByKey } from "./rows";
 
 export type TimeCapsule = Row<"timeCapsules">;
@@ -15,7 +16,7 @@ type PeriodSummary = { dayCount: number; completionCount: number; xp: number };
 const PREVIEW_LENGTH = 300;
 const DEFAULT_INTERVAL: Interval = { unit: "month", count: 1 };
 
-export const QUICK_INTERVALS: readonly Interval[] = [
+export const PRESET_INTERVALS: readonly Interval[] = [
   { unit: "week", count: 1 },
   DEFAULT_INTERVAL,
   { unit: "month", count: 3 },

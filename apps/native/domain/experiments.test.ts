@@ -1,6 +1,7 @@
 import fc from "fast-check";
 
-import { addDays } from "./dates";
+import { addDays } from "@/domain/time/dates";
+
 import { calculateMeanScore, listScores, suggestVariant, type DailyScore } from "./experiments";
 
 const START_DATE = "2027-01-01";

@@ -1,7 +1,8 @@
 import { v5 as createNameBasedUuid } from "uuid";
 
-import { addDays, sortByDate, type IsoDate } from "./dates";
-import { getMonth } from "./months";
+import { addDays, sortByDate, type IsoDate } from "@/domain/time/dates";
+import { getMonth } from "@/domain/time/months";
+
 import { listUndeleted, type MonthlyRows, type Row, type RowsByKey, type Schemas } from "./rows";
 
 export type Experiment = Row<"experiments">;

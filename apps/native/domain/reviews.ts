@@ -1,5 +1,6 @@
-import { addDays, getWeekStart, type IsoDate } from "./dates";
-import { getMonth, getMonthStart, getYear } from "./months";
+import { addDays, getWeekStart, type IsoDate } from "@/domain/time/dates";
+import { getMonth, getMonthStart, getYear } from "@/domain/time/months";
+
 import { listUndeleted, type MonthlyRows, type Row } from "./rows";
 
 export type Review = Row<"reviews">;

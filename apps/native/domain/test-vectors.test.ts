@@ -1,3 +1,6 @@
+import { calculateStreak } from "@/domain/progress/streak";
+import { calculateCompletionXp, calculateLevelProgress } from "@/domain/progress/xp";
+import { getLocalDate } from "@/domain/time/dates";
 // Runs the cases that the server's tests also run.
 import { createHistory } from "@/tests/habit-fixtures";
 
@@ -5,9 +8,6 @@ import levelCases from "../../../test-vectors/levels.json";
 import localDateCases from "../../../test-vectors/local-dates.json";
 import streakCases from "../../../test-vectors/streaks.json";
 import xpCases from "../../../test-vectors/xp.json";
-import { getLocalDate } from "./dates";
-import { calculateStreak } from "./streak";
-import { calculateCompletionXp, calculateLevelProgress } from "./xp";
 
 test.each(streakCases)("streak: $name", ({ today, routine: fields, tasks, expected }) => {
   const { history, routine } = createHistory(today, fields, tasks);

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-/** Lengths in Unicode code points. A test holds them equal to the server's OpenAPI file. */
+/** Lengths in Unicode code points. A test compares them with the server's OpenAPI file. */
 export const TEXT_LIMITS = {
   displayName: 40,
   title: 80,

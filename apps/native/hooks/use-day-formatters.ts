@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 
 import { useAccountState } from "@/contexts/account-context";
 import { useFormatters } from "@/contexts/services-context";
-import { addDays, type IsoDate } from "@/domain/dates";
-import { getYear } from "@/domain/months";
+import { addDays, type IsoDate } from "@/domain/time/dates";
+import { getYear } from "@/domain/time/months";
 
 const STYLE_WITH_YEAR = {
   weekdayAndDate: "fullDate",

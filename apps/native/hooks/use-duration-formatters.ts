@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { roundDuration } from "@/domain/durations";
+import { roundDuration } from "@/domain/time/durations";
 
 type DurationFormatters = {
   /** Uses the largest whole unit: "3 hours". */

@@ -1,5 +1,5 @@
 import { useAccountState } from "@/contexts/account-context";
-import type { HabitHistory } from "@/domain/routine-days";
+import type { HabitHistory } from "@/domain/habits/routine-days";
 
 /** Re-renders on every completion, so use it for statistics and not for a single row. */
 export function useHabitHistory(): HabitHistory {

@@ -11,8 +11,8 @@ import { useEffect } from "react";
 import { readResponseData, type ApiClient } from "@/api/client";
 import { getErrorCode } from "@/api/errors";
 import { useAccount } from "@/contexts/account-context";
-import type { Leaderboard, LeaderboardScope } from "@/domain/leaderboard";
 import type { Schemas } from "@/domain/rows";
+import type { Leaderboard, LeaderboardScope } from "@/domain/social/leaderboard";
 import { flushPendingWrites } from "@/sync/account";
 
 /** `loadedAt` is on the app's corrected clock, unlike the query's own `dataUpdatedAt`. */

@@ -1,13 +1,13 @@
 import { z } from "zod";
 
-import { getCompletionKey } from "@/domain/completions";
-import { MAX_DATE, MIN_DATE } from "@/domain/dates";
-import { ROUTINE_KINDS } from "@/domain/habits";
+import { getCompletionKey } from "@/domain/habits/completions";
+import { ROUTINE_KINDS } from "@/domain/habits/habits";
 import {
   createOptionalTextSchema,
   createRequiredTextSchema,
   TEXT_LIMITS,
 } from "@/domain/text-limits";
+import { MAX_DATE, MIN_DATE } from "@/domain/time/dates";
 import { yieldToEventLoop } from "@/services/event-loop";
 
 import { BACKUP_FORMAT, BACKUP_VERSION } from "./backup";

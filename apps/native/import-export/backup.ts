@@ -1,5 +1,5 @@
 import { readResponseData, type ApiClient } from "@/api/client";
-import { formatTimestamp } from "@/domain/dates";
+import type { Streak } from "@/domain/progress/streak";
 import {
   listUndeleted,
   type Changes,
@@ -9,7 +9,7 @@ import {
   type RowsByKey,
   type Schemas,
 } from "@/domain/rows";
-import type { Streak } from "@/domain/streak";
+import { formatTimestamp } from "@/domain/time/dates";
 import { yieldToEventLoop } from "@/services/event-loop";
 import type { AccountStore } from "@/stores/account-store";
 

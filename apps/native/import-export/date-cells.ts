@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { addDays, type IsoDate } from "@/domain/dates";
+import { addDays, type IsoDate } from "@/domain/time/dates";
 
 import { forEachInBatches } from "./batches";
 import type { AmbiguousDate, DateOrder } from "./import-data";

@@ -3,7 +3,7 @@ import Papa from "papaparse";
 
 import { exportAccount, importFile } from "@/dev/import-export-tools";
 import { seedRoutine } from "@/dev/seed-habits";
-import { getTaskState } from "@/domain/completions";
+import { getTaskState } from "@/domain/habits/completions";
 import type { PickedFile } from "@/services/files";
 import { reopenTasks, saveCompletionNote, skipTasks } from "@/stores/completion-writes";
 import { deleteRoutine, pauseRoutines } from "@/stores/routine-writes";

@@ -1,8 +1,8 @@
 import Papa from "papaparse";
 
-import { formatTimestamp } from "@/domain/dates";
+import { getRoutineIdOn } from "@/domain/habits/schedule";
 import { listUndeleted } from "@/domain/rows";
-import { getRoutineIdOn } from "@/domain/schedule";
+import { formatTimestamp } from "@/domain/time/dates";
 import type { AccountState } from "@/stores/account-state";
 
 import type { Backup } from "./backup";

@@ -1,20 +1,20 @@
 import type { TFunction } from "i18next";
 
-import { calculateCompletionRate, RECENT_DAY_COUNT } from "@/domain/completion-rate";
-import { addDays } from "@/domain/dates";
-import { listActiveRoutines, listActiveTasks } from "@/domain/habits";
-import type { HtmlContent } from "@/domain/html";
-import { getYear } from "@/domain/months";
+import { listActiveRoutines, listActiveTasks } from "@/domain/habits/habits";
+import { listRoutineDays } from "@/domain/habits/routine-days";
+import type { HtmlContent } from "@/domain/printing/html";
 import {
   renderFigures,
   renderPrintablePage,
   renderRateBar,
   renderSection,
   renderTable,
-} from "@/domain/printable-page";
-import { listRoutineDays } from "@/domain/routine-days";
+} from "@/domain/printing/printable-page";
+import { calculateCompletionRate, RECENT_DAY_COUNT } from "@/domain/progress/completion-rate";
+import { calculateLevelProgress } from "@/domain/progress/xp";
 import { listUndeleted, type Completion, type Routine } from "@/domain/rows";
-import { calculateLevelProgress } from "@/domain/xp";
+import { addDays } from "@/domain/time/dates";
+import { getYear } from "@/domain/time/months";
 import type { Formatters } from "@/locales/formatters";
 import type { AccountState } from "@/stores/account-state";
 

@@ -1,9 +1,9 @@
 import { v5 as createNameBasedUuid } from "uuid";
 
-import { addDays, ALL_WEEKDAYS, getEarlierDate, type IsoDate } from "@/domain/dates";
+import { DAILY_SCHEDULE } from "@/domain/habits/schedule";
 import type { Completion } from "@/domain/rows";
-import { DAILY_SCHEDULE } from "@/domain/schedule";
 import { countCodePoints, isValidCharacter, TEXT_LIMITS } from "@/domain/text-limits";
+import { addDays, ALL_WEEKDAYS, getEarlierDate, type IsoDate } from "@/domain/time/dates";
 
 import { forEachInBatches, mapInBatches } from "./batches";
 import type { CsvRow } from "./csv-reader";

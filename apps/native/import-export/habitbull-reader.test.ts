@@ -1,5 +1,5 @@
 import { createHabitBullFile, createPickedFile, HABITBULL_HEADER } from "@/dev/import-export-tools";
-import { listDates } from "@/domain/dates";
+import { listDates } from "@/domain/time/dates";
 import { TODAY } from "@/tests/test-device";
 
 import type { DateOrder } from "./import-data";

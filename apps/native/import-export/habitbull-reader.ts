@@ -1,4 +1,4 @@
-import { ALL_WEEKDAYS } from "@/domain/dates";
+import { ALL_WEEKDAYS } from "@/domain/time/dates";
 
 import { forEachInBatches } from "./batches";
 import { hasCsvHeader, readCsvRows, requireCell } from "./csv-reader";

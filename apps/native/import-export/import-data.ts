@@ -1,5 +1,5 @@
-import { addDays, MIN_DATE, type IsoDate } from "@/domain/dates";
 import type { Completion, Row } from "@/domain/rows";
+import { addDays, MIN_DATE, type IsoDate } from "@/domain/time/dates";
 
 export const MAX_IMPORT_MEGABYTES = 50;
 export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;

@@ -1,6 +1,6 @@
-import { deriveDatedRowId, findCompletion } from "@/domain/completions";
-import { getMonth } from "@/domain/months";
+import { deriveDatedRowId, findCompletion } from "@/domain/habits/completions";
 import { getNextSortOrder, listUndeleted, sortRows } from "@/domain/rows";
+import { getMonth } from "@/domain/time/months";
 import type { AccountState } from "@/stores/account-state";
 import type { AccountStore } from "@/stores/account-store";
 import { buildInsert, type RowWrite } from "@/stores/row-writes";

@@ -1,5 +1,5 @@
 import { createZipFile, importFile, LOOP_HEADER } from "@/dev/import-export-tools";
-import { listActiveRoutines } from "@/domain/habits";
+import { listActiveRoutines } from "@/domain/habits/habits";
 import { createSignedInDevice, TODAY } from "@/tests/test-device";
 
 import { readImportFile } from "./import-file";

@@ -1,4 +1,4 @@
-import { addDays, type IsoDate, type IsoTime } from "@/domain/dates";
+import { addDays, type IsoDate, type IsoTime } from "@/domain/time/dates";
 import type { DeviceLocale } from "@/services/device";
 
 const DATE_STYLES = {

@@ -1,7 +1,7 @@
 import * as Notifications from "expo-notifications";
 import { z } from "zod";
 
-import type { LocalNotification, TaskOccurrence } from "@/domain/notifications";
+import type { LocalNotification, TaskOccurrence } from "@/domain/notifications/notifications";
 
 import type { Subscribe } from "./emitter";
 
@@ -46,7 +46,7 @@ const REMINDER_CATEGORY_ID = "reminder";
 const MIN_TRIGGER_DELAY_MS = 2_000;
 
 /** iOS does not return a trigger's date, so `timestamp` is stored in the data as well. */
-const DATA_SCHEMA = z.object({
+const dataSchema = z.object({
   url: z
     .string()
     .regex(/^\/(?!\/)/)
@@ -55,8 +55,8 @@ const DATA_SCHEMA = z.object({
   occurrence: z.object({ taskId: z.string(), date: z.iso.date() }).optional().catch(undefined),
 });
 
-function parseData(request: Notifications.NotificationRequest): z.infer<typeof DATA_SCHEMA> {
-  return DATA_SCHEMA.parse(request.content.data ?? {});
+function parseData(request: Notifications.NotificationRequest): z.infer<typeof dataSchema> {
+  return dataSchema.parse(request.content.data ?? {});
 }
 
 function parsePermission(

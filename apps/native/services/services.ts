@@ -22,7 +22,7 @@ export type CoreServices = {
   secretStorage: SecretStorage;
 };
 
-/** Everything outside the app. Each entry builds its own and hands it to the root component. */
+/** Everything outside the app. Each entry builds its own and passes it to the root component. */
 export type Services = CoreServices & {
   device: Device;
   identity: Identity;

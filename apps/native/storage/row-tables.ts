@@ -1,6 +1,6 @@
-import { getCompletionKey } from "@/domain/completions";
-import { getMonth } from "@/domain/months";
+import { getCompletionKey } from "@/domain/habits/completions";
 import type { MonthlyRows, Row, RowsByKey, TableName } from "@/domain/rows";
+import { getMonth } from "@/domain/time/months";
 
 import type { JsonStorage } from "./json-storage";
 

@@ -1,8 +1,14 @@
-import { getLocalDate, getLocalTime, MINUTE_MS, type IsoDate, type IsoTime } from "@/domain/dates";
-import { listActiveTasks } from "@/domain/habits";
+import { listActiveTasks } from "@/domain/habits/habits";
+import type { Streak } from "@/domain/progress/streak";
+import type { TaskRunCheckpoint } from "@/domain/progress/task-runs";
 import type { MonthlyRows, Profile, Row, RowsByKey } from "@/domain/rows";
-import type { Streak } from "@/domain/streak";
-import type { TaskRunCheckpoint } from "@/domain/task-runs";
+import {
+  getLocalDate,
+  getLocalTime,
+  MINUTE_MS,
+  type IsoDate,
+  type IsoTime,
+} from "@/domain/time/dates";
 import type { RowTables } from "@/storage/row-tables";
 
 type TableState = {

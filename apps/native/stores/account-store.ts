@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { getMonthStart } from "@/domain/months";
 import type { Changes, Profile, Schemas } from "@/domain/rows";
+import { getMonthStart } from "@/domain/time/months";
 import { yieldToEventLoop } from "@/services/event-loop";
 import type { JsonStorage } from "@/storage/json-storage";
 import { createRowTables, type RowChange } from "@/storage/row-tables";

@@ -1,5 +1,5 @@
 import type { CapsuleDraft, TimeCapsule } from "@/domain/capsules";
-import { formatTimestamp } from "@/domain/dates";
+import { formatTimestamp } from "@/domain/time/dates";
 
 import type { AccountStore } from "./account-store";
 import type { DeviceValue } from "./device-values";

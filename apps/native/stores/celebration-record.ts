@@ -1,4 +1,4 @@
-import type { CelebrationRecord } from "@/domain/milestones";
+import type { CelebrationRecord } from "@/domain/progress/milestones";
 
 import type { DeviceValue } from "./device-values";
 

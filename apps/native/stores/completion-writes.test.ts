@@ -1,5 +1,5 @@
 import { seedRoutine } from "@/dev/seed-habits";
-import { listSubtasks } from "@/domain/habits";
+import { listSubtasks } from "@/domain/habits/habits";
 import { createSignedInDevice, TODAY } from "@/tests/test-device";
 
 import { completeTask, reopenTasks, skipTasks } from "./completion-writes";

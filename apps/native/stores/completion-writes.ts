@@ -3,18 +3,18 @@ import {
   findCompletion,
   getCompletionState,
   getTaskState,
-} from "@/domain/completions";
+} from "@/domain/habits/completions";
+import { listSubtasks } from "@/domain/habits/habits";
+import { closeRoutineHistory, getRoutineIdOn } from "@/domain/habits/schedule";
+import { calculateCompletionXp } from "@/domain/progress/xp";
+import { requireRow, type Completion, type Task } from "@/domain/rows";
 import {
   addDays,
   formatTimestamp,
   getEarlierDate,
   getLocalDate,
   type IsoDate,
-} from "@/domain/dates";
-import { listSubtasks } from "@/domain/habits";
-import { requireRow, type Completion, type Task } from "@/domain/rows";
-import { closeRoutineHistory, getRoutineIdOn } from "@/domain/schedule";
-import { calculateCompletionXp } from "@/domain/xp";
+} from "@/domain/time/dates";
 
 import type { AccountStore } from "./account-store";
 import { buildDeletion, buildUpdate, buildUpsert, type RowWrite } from "./row-writes";

@@ -1,7 +1,7 @@
-import { deriveDatedRowId } from "@/domain/completions";
-import { formatTimestamp } from "@/domain/dates";
 import { listExperimentLogs, type DailyScore, type Experiment } from "@/domain/experiments";
+import { deriveDatedRowId } from "@/domain/habits/completions";
 import { requireRow } from "@/domain/rows";
+import { formatTimestamp } from "@/domain/time/dates";
 
 import type { AccountStore } from "./account-store";
 import { buildDeletion, buildInsert, buildUpdate, buildUpsert } from "./row-writes";

@@ -1,14 +1,14 @@
-import { formatTimestamp } from "@/domain/dates";
-import type { FocusSession, FocusSound } from "@/domain/focus-sessions";
+import type { FocusSession, FocusSound } from "@/domain/focus/focus-sessions";
 import {
   getFocusStatus,
   getLastRunningTimestamp,
   setTimerPaused,
   type FocusDurations,
   type FocusTimer,
-} from "@/domain/focus-timer";
-import { getMonth } from "@/domain/months";
+} from "@/domain/focus/focus-timer";
 import { requireRow } from "@/domain/rows";
+import { formatTimestamp } from "@/domain/time/dates";
+import { getMonth } from "@/domain/time/months";
 
 import type { AccountStore } from "./account-store";
 import type { DeviceValue, DeviceValueStore } from "./device-values";

@@ -1,6 +1,6 @@
-import { MINUTE_MS } from "@/domain/dates";
-import type { Snooze } from "@/domain/notification-plan";
-import type { TaskOccurrence } from "@/domain/notifications";
+import type { Snooze } from "@/domain/notifications/notification-plan";
+import type { TaskOccurrence } from "@/domain/notifications/notifications";
+import { MINUTE_MS } from "@/domain/time/dates";
 
 import type { DeviceValue, DeviceValueStore } from "./device-values";
 

@@ -1,10 +1,10 @@
-import { findCompletion, getCompletionState, sumXp } from "@/domain/completions";
-import { listActiveRoutines } from "@/domain/habits";
-import { getMonth } from "@/domain/months";
-import type { HabitHistory } from "@/domain/routine-days";
+import { findCompletion, getCompletionState, sumXp } from "@/domain/habits/completions";
+import { listActiveRoutines } from "@/domain/habits/habits";
+import type { HabitHistory } from "@/domain/habits/routine-days";
+import { calculateStreak, type Streak, type StreakCheckpoint } from "@/domain/progress/streak";
+import { advanceTaskRunCheckpoint, type TaskRunCheckpoint } from "@/domain/progress/task-runs";
 import type { RowsByKey } from "@/domain/rows";
-import { calculateStreak, type Streak, type StreakCheckpoint } from "@/domain/streak";
-import { advanceTaskRunCheckpoint, type TaskRunCheckpoint } from "@/domain/task-runs";
+import { getMonth } from "@/domain/time/months";
 import type { JsonStorage } from "@/storage/json-storage";
 import type { RowChange, RowTables } from "@/storage/row-tables";
 

@@ -1,11 +1,7 @@
-import {
-  buildCreateAction,
-  buildProposal,
-  buildUpdateAction,
-} from "@/components/coach/message-fixtures";
 import { seedRoutine } from "@/dev/seed-habits";
-import { addDays } from "@/domain/dates";
-import { findActionConflict, getProposalState, type CoachAction } from "@/domain/proposals";
+import { findActionConflict, getProposalState, type CoachAction } from "@/domain/coach/proposals";
+import { addDays } from "@/domain/time/dates";
+import { buildCreateAction, buildProposal, buildUpdateAction } from "@/tests/message-fixtures";
 import { createSignedInDevice, TODAY } from "@/tests/test-device";
 
 import { completeTask } from "./completion-writes";

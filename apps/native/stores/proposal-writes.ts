@@ -3,7 +3,7 @@ import {
   findTargetRoutine,
   type Proposal,
   type TaskAction,
-} from "@/domain/proposals";
+} from "@/domain/coach/proposals";
 import { requireRow } from "@/domain/rows";
 
 import type { AccountStore } from "./account-store";

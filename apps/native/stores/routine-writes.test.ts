@@ -1,5 +1,5 @@
 import { seedRoutine } from "@/dev/seed-habits";
-import { countTasks, listRoutineDays } from "@/domain/routine-days";
+import { countTasks, listRoutineDays } from "@/domain/habits/routine-days";
 import { createSignedInDevice, TODAY } from "@/tests/test-device";
 
 import type { AccountStore } from "./account-store";

@@ -1,6 +1,6 @@
-import { addDays, formatTimestamp } from "@/domain/dates";
-import { endPauses, type PauseRange } from "@/domain/pauses";
-import { isCompleteToday } from "@/domain/routine-days";
+import { endPauses, type PauseRange } from "@/domain/habits/pauses";
+import { isCompleteToday } from "@/domain/habits/routine-days";
+import { closeScheduleHistory } from "@/domain/habits/schedule";
 import {
   getNextSortOrder,
   listUndeleted,
@@ -8,7 +8,7 @@ import {
   type Routine,
   type Task,
 } from "@/domain/rows";
-import { closeScheduleHistory } from "@/domain/schedule";
+import { addDays, formatTimestamp } from "@/domain/time/dates";
 
 import type { AccountState } from "./account-state";
 import type { AccountStore } from "./account-store";

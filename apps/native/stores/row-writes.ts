@@ -1,5 +1,5 @@
-import { formatTimestamp } from "@/domain/dates";
 import type { Row, WritableTableName } from "@/domain/rows";
+import { formatTimestamp } from "@/domain/time/dates";
 import type { RowTables, TableRow } from "@/storage/row-tables";
 import type { QueuedOperation } from "@/storage/sync-queue";
 

@@ -1,4 +1,4 @@
-import { SECOND_MS } from "@/domain/dates";
+import { SECOND_MS } from "@/domain/time/dates";
 import type { Clock } from "@/services/device";
 import type { JsonStorage } from "@/storage/json-storage";
 

@@ -1,9 +1,9 @@
-import { getTaskState } from "@/domain/completions";
-import { addDays, formatTimestamp, type IsoDate } from "@/domain/dates";
-import { listRoutineTasks } from "@/domain/habits";
-import { isCompleteToday } from "@/domain/routine-days";
+import { getTaskState } from "@/domain/habits/completions";
+import { listRoutineTasks } from "@/domain/habits/habits";
+import { isCompleteToday } from "@/domain/habits/routine-days";
+import { closeRoutineHistory } from "@/domain/habits/schedule";
 import { getNextSortOrder, requireRow, type Subtask, type Task } from "@/domain/rows";
-import { closeRoutineHistory } from "@/domain/schedule";
+import { addDays, formatTimestamp, type IsoDate } from "@/domain/time/dates";
 
 import type { AccountState } from "./account-state";
 import type { AccountStore } from "./account-store";

@@ -1,4 +1,4 @@
-import type { UnsentMessage } from "@/domain/chat";
+import type { UnsentMessage } from "@/domain/coach/chat";
 
 import type { DeviceValue, DeviceValueStore } from "./device-values";
 

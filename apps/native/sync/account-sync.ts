@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "@/domain/dates";
+import { MINUTE_MS } from "@/domain/time/dates";
 import type { Device } from "@/services/device";
 import { combineSubscriptions } from "@/services/emitter";
 import type { AccountStore } from "@/stores/account-store";

@@ -1,6 +1,6 @@
 import { REQUEST_TIMEOUT_MS } from "@/api/client";
-import { formatTimestamp } from "@/domain/dates";
 import type { Schemas } from "@/domain/rows";
+import { formatTimestamp } from "@/domain/time/dates";
 import type { Services } from "@/services/services";
 import { removeUnsentMessage, saveUnsentMessage } from "@/stores/unsent-messages";
 

@@ -6,25 +6,25 @@ type SessionTokens = {
   /** Rejects while the phone is locked. Resolves with "" if no token is stored. */
   readToken: (userId: string) => Promise<string>;
   saveToken: (userId: string, token: string) => Promise<void>;
-  /** Moves the token to the retired ones, which `revokeRetiredTokens` ends on the server. */
-  retireToken: (userId: string) => Promise<void>;
+  /** Moves the token to the queue that `revokeQueuedTokens` sends to the server. */
+  queueRevocation: (userId: string) => Promise<void>;
   /** Keeps the tokens on failure, so that a sign-out made offline still stops notifications. */
-  revokeRetiredTokens: () => Promise<void>;
+  revokeQueuedTokens: () => Promise<void>;
 };
 
-const RETIRED_TOKENS_KEY = "retired-session-tokens";
+const REVOCATION_QUEUE_KEY = "revocation-queue";
 
 function getTokenKey(userId: string): string {
   return `session-token.${userId}`;
 }
 
 export function createSessionTokens({ secretStorage, transport }: CoreServices): SessionTokens {
-  async function readRetiredTokens(): Promise<string[]> {
-    return JSON.parse((await secretStorage.readSecret(RETIRED_TOKENS_KEY)) ?? "[]");
+  async function readQueuedTokens(): Promise<string[]> {
+    return JSON.parse((await secretStorage.readSecret(REVOCATION_QUEUE_KEY)) ?? "[]");
   }
 
-  function saveRetiredTokens(tokens: string[]): Promise<void> {
-    return secretStorage.writeSecret(RETIRED_TOKENS_KEY, JSON.stringify(tokens));
+  function saveQueuedTokens(tokens: string[]): Promise<void> {
+    return secretStorage.writeSecret(REVOCATION_QUEUE_KEY, JSON.stringify(tokens));
   }
 
   async function revokeToken(token: string): Promise<void> {
@@ -33,7 +33,7 @@ export function createSessionTokens({ secretStorage, transport }: CoreServices):
     } catch (error) {
       if (getErrorCode(error) !== "unauthorized") throw error;
     }
-    await saveRetiredTokens((await readRetiredTokens()).filter((retired) => retired !== token));
+    await saveQueuedTokens((await readQueuedTokens()).filter((queued) => queued !== token));
   }
 
   return {
@@ -41,16 +41,16 @@ export function createSessionTokens({ secretStorage, transport }: CoreServices):
 
     saveToken: (userId, token) => secretStorage.writeSecret(getTokenKey(userId), token),
 
-    async retireToken(userId) {
+    async queueRevocation(userId) {
       const token = await secretStorage.readSecret(getTokenKey(userId));
       if (token === null) return;
-      await saveRetiredTokens([...(await readRetiredTokens()), token]);
+      await saveQueuedTokens([...(await readQueuedTokens()), token]);
       await secretStorage.deleteSecret(getTokenKey(userId));
     },
 
-    async revokeRetiredTokens() {
+    async revokeQueuedTokens() {
       try {
-        for (const token of await readRetiredTokens()) await revokeToken(token);
+        for (const token of await readQueuedTokens()) await revokeToken(token);
       } catch {
         // The next start-up or network change tries again.
       }

@@ -77,10 +77,10 @@ test("a sign-out made offline ends the server's session later", async () => {
   const { session, network, backend } = await createSignedInDevice();
   network.isOnline = false;
   await session.signOut(session.getState().account!);
-  await session.revokeRetiredTokens();
+  await session.revokeQueuedTokens();
   network.isOnline = true;
 
-  await session.revokeRetiredTokens();
+  await session.revokeQueuedTokens();
 
   expect(backend.countSessions()).toBe(0);
 });

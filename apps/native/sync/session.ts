@@ -17,7 +17,7 @@ export type Session = Omit<StoreApi<SessionState>, "setState"> & {
   signIn: (idToken: string) => Promise<{ deletionCancelled: boolean }>;
   /** Erases the local data of `account`, queued writes included, even offline or once expired. */
   signOut: (account: Account, reason?: SignOutReason) => Promise<void>;
-  revokeRetiredTokens: () => Promise<void>;
+  revokeQueuedTokens: () => Promise<void>;
 };
 
 const ACTIVE_USER_ID_KEY = "activeUserId";
@@ -59,7 +59,7 @@ export function createSession(services: CoreServices): Session {
 
   return {
     ...stateApi,
-    revokeRetiredTokens: tokens.revokeRetiredTokens,
+    revokeQueuedTokens: tokens.revokeQueuedTokens,
 
     async signIn(idToken) {
       const api = createApiClient(services.transport);
@@ -77,10 +77,10 @@ export function createSession(services: CoreServices): Session {
       // A later sign-in owns the token and the storage.
       const activeAccount = stateApi.getState().account;
       if (activeAccount !== null && activeAccount !== account) return;
-      await tokens.retireToken(account.userId);
+      await tokens.queueRevocation(account.userId);
       closeAccount(account, reason ?? null);
       account.eraseLocalData();
-      void tokens.revokeRetiredTokens();
+      void tokens.revokeQueuedTokens();
     },
   };
 }

@@ -1,5 +1,5 @@
 import { seedRoutine } from "@/dev/seed-habits";
-import { findCompletion } from "@/domain/completions";
+import { findCompletion } from "@/domain/habits/completions";
 import { completeTask, saveCompletionNote } from "@/stores/completion-writes";
 import { updateProfile } from "@/stores/profile-writes";
 import { pauseRoutines } from "@/stores/routine-writes";

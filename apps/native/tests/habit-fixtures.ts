@@ -1,7 +1,7 @@
-import { getCompletionKey } from "@/domain/completions";
-import { ALL_WEEKDAYS } from "@/domain/dates";
-import type { HabitHistory } from "@/domain/routine-days";
+import { getCompletionKey } from "@/domain/habits/completions";
+import type { HabitHistory } from "@/domain/habits/routine-days";
 import type { Routine, Task } from "@/domain/rows";
+import { ALL_WEEKDAYS } from "@/domain/time/dates";
 
 type TaskFixture = Partial<Task> & { doneDates: string[]; skippedDates?: string[] };
 

@@ -11,7 +11,7 @@ import { createSession } from "@/sync/session";
 export const TODAY = "2027-01-22";
 const ACCOUNT_NAME = "Maya";
 
-/** A clock that stands still until it is set. */
+/** A clock that changes only through `setNow`. */
 export function createTestClock(start = `${TODAY}T13:00:00Z`) {
   let now = Date.parse(start);
   return {

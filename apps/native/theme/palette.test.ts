@@ -1,4 +1,4 @@
-import { PARTIAL_OPACITIES } from "@/components/calendar/outcome-styles";
+import { PARTIAL_OPACITIES } from "@/components/ui/outcome-styles";
 
 import {
   adaptPaletteToPhoto,

@@ -4,16 +4,15 @@ import { useTranslation } from "react-i18next";
 import { View, type ViewStyle } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
+import { getPartialOpacity, MARKED_OUTCOMES, OUTCOME_STYLES } from "@/components/ui/outcome-styles";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { usePalette } from "@/contexts/palette-context";
 import { useFormatters } from "@/contexts/services-context";
-import type { CalendarDay } from "@/domain/calendar";
-import type { IsoDate } from "@/domain/dates";
-import { getDayOfMonth } from "@/domain/months";
+import type { CalendarDay } from "@/domain/progress/calendar";
+import type { IsoDate } from "@/domain/time/dates";
+import { getDayOfMonth } from "@/domain/time/months";
 import { applyOpacity, type ColorName, type Palette } from "@/theme/palette";
-
-import { getPartialOpacity, MARKED_OUTCOMES, OUTCOME_STYLES } from "./outcome-styles";
 
 type Props = {
   day: CalendarDay;

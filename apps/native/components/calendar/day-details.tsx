@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useSkipDay } from "@/components/routines/use-skip-day";
 import { Badge } from "@/components/ui/badge";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
@@ -10,18 +9,19 @@ import { joinDetails } from "@/components/ui/join-details";
 import { ListCard, ListRow } from "@/components/ui/list";
 import { Text } from "@/components/ui/text";
 import { useFormatters } from "@/contexts/services-context";
+import { sumXp } from "@/domain/habits/completions";
+import { listSkippableTasks } from "@/domain/habits/day-plan";
 import {
   EDITABLE_DATE_COUNT,
   isEditableDate,
   listDayEntries,
   type CalendarDay,
-} from "@/domain/calendar";
-import { sumXp } from "@/domain/completions";
-import { addDays } from "@/domain/dates";
-import { listSkippableTasks } from "@/domain/day-plan";
-import { getDayOfMonth } from "@/domain/months";
+} from "@/domain/progress/calendar";
+import { addDays } from "@/domain/time/dates";
+import { getDayOfMonth } from "@/domain/time/months";
 import { useDayFormatters } from "@/hooks/use-day-formatters";
 import { useHabitHistory } from "@/hooks/use-habit-history";
+import { useSkipDay } from "@/hooks/use-skip-day";
 
 import { DayEntryRow } from "./day-entry-row";
 

@@ -7,16 +7,15 @@ import { TaskCheckbox } from "@/components/tasks/task-checkbox";
 import { TaskMenu } from "@/components/tasks/task-menu";
 import { IconTile } from "@/components/ui/icon";
 import { joinDetails } from "@/components/ui/join-details";
+import { OUTCOME_STYLES } from "@/components/ui/outcome-styles";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useAccount, useAccountState } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
 import { useFormatters } from "@/contexts/services-context";
 import { useShowToast } from "@/contexts/toast-context";
-import { isEditableDate, type DayEntry } from "@/domain/calendar";
-import { getLocalDate, getLocalTime, type IsoDate } from "@/domain/dates";
-
-import { OUTCOME_STYLES } from "./outcome-styles";
+import { isEditableDate, type DayEntry } from "@/domain/progress/calendar";
+import { getLocalDate, getLocalTime, type IsoDate } from "@/domain/time/dates";
 
 type Props = { entry: DayEntry; date: IsoDate; today: IsoDate };
 
@@ -33,7 +32,7 @@ export function DayEntryRow({ entry, date, today }: Props): ReactNode {
   const hasMenu = isEditable && task.deletedAt === null && routine.deletedAt === null;
   const { icon, color } = OUTCOME_STYLES[outcome];
 
-  function announceRepair(): void {
+  function announceStreakIncrease(): void {
     const count = store.getState().streaks[routine.id]?.current ?? 0;
     if (date < today && count > streak) {
       showToast({ message: t("day.streakRepaired", { name: routine.name, count }) });
@@ -48,7 +47,7 @@ export function DayEntryRow({ entry, date, today }: Props): ReactNode {
   return (
     <View className="-ml-2 flex-row items-center">
       {isEditable ? (
-        <TaskCheckbox task={task} date={date} onToggle={announceRepair} />
+        <TaskCheckbox task={task} date={date} onToggle={announceStreakIncrease} />
       ) : (
         <View className="w-11 items-center">
           <IconTile name={icon} color={color} size={30} />

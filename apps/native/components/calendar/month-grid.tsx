@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { useFormatters } from "@/contexts/services-context";
-import type { CalendarDay } from "@/domain/calendar";
+import type { CalendarDay } from "@/domain/progress/calendar";
 import {
   addDays,
   ALL_WEEKDAYS,
@@ -12,8 +12,8 @@ import {
   getWeekStart,
   listDates,
   type IsoDate,
-} from "@/domain/dates";
-import { getMonth, getMonthEnd, getMonthStart, type IsoMonth } from "@/domain/months";
+} from "@/domain/time/dates";
+import { getMonth, getMonthEnd, getMonthStart, type IsoMonth } from "@/domain/time/months";
 
 import { DayCell, FutureDayCell } from "./day-cell";
 import { MonthLegend } from "./month-legend";

@@ -4,12 +4,11 @@ import { View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import { Legend, LegendItem } from "@/components/ui/legend";
+import { MARKED_OUTCOMES, OUTCOME_STYLES, PARTIAL_OPACITIES } from "@/components/ui/outcome-styles";
 import { Text } from "@/components/ui/text";
 import { usePalette } from "@/contexts/palette-context";
-import type { CalendarDay } from "@/domain/calendar";
+import type { CalendarDay } from "@/domain/progress/calendar";
 import { applyOpacity } from "@/theme/palette";
-
-import { MARKED_OUTCOMES, OUTCOME_STYLES, PARTIAL_OPACITIES } from "./outcome-styles";
 
 /** Explains the intensity scale, and those markers that occur in `days`. */
 export function MonthLegend({ days }: { days: CalendarDay[] }): ReactNode {

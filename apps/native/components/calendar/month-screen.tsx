@@ -14,9 +14,9 @@ import { Text } from "@/components/ui/text";
 import { useAccount, useAccountState } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
 import { useFormatters } from "@/contexts/services-context";
-import { getCalendarMonth, getFirstMonth } from "@/domain/calendar";
-import { getEarlierDate, type IsoDate } from "@/domain/dates";
-import { addMonths, getMonth, getMonthEnd, getYear } from "@/domain/months";
+import { getCalendarMonth, getFirstMonth } from "@/domain/progress/calendar";
+import { getEarlierDate, type IsoDate } from "@/domain/time/dates";
+import { addMonths, getMonth, getMonthEnd, getYear } from "@/domain/time/months";
 import { useHabitHistory } from "@/hooks/use-habit-history";
 
 import { DayDetails } from "./day-details";

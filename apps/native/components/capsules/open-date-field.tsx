@@ -7,16 +7,16 @@ import { DateTimeRow } from "@/components/ui/date-time-row";
 import { FieldError } from "@/components/ui/field-error";
 import { ListCard } from "@/components/ui/list";
 import { useAccountState } from "@/contexts/account-context";
-import { QUICK_INTERVALS } from "@/domain/capsules";
-import { addDays, type IsoDate } from "@/domain/dates";
-import { addInterval } from "@/domain/durations";
+import { PRESET_INTERVALS } from "@/domain/capsules";
+import { addDays, type IsoDate } from "@/domain/time/dates";
+import { addInterval } from "@/domain/time/durations";
 
 type Props = { value: IsoDate; error: string | undefined; onChange: (date: IsoDate) => void };
 
 export function OpenDateField({ value, error, onChange }: Props): ReactNode {
   const { t } = useTranslation(["capsules", "common"]);
   const today = useAccountState((state) => state.today);
-  const choices = QUICK_INTERVALS.map((interval) => ({
+  const choices = PRESET_INTERVALS.map((interval) => ({
     value: addInterval(today, interval),
     label: t(`common:duration.${interval.unit}`, { count: interval.count }),
   }));

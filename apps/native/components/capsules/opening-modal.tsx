@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, useWindowDimensions, View } from "react-native";
 import Animated, { FadeInDown, useReducedMotion } from "react-native-reanimated";
 
-import { Confetti } from "@/components/celebrations/confetti";
 import { Button } from "@/components/ui/button";
+import { Confetti } from "@/components/ui/confetti";
 import { DarkScope } from "@/components/ui/dark-scope";
 import { DawnBackdrop } from "@/components/ui/dawn-backdrop";
 import { ErrorBanner } from "@/components/ui/error-banner";

@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 
 import { useAccountState } from "@/contexts/account-context";
 import { calculateElapsedFraction, getSealedPeriod, type TimeCapsule } from "@/domain/capsules";
-import { countDaysBetween } from "@/domain/dates";
-import { measureInterval } from "@/domain/durations";
+import { countDaysBetween } from "@/domain/time/dates";
+import { measureInterval } from "@/domain/time/durations";
 import { useDayFormatters } from "@/hooks/use-day-formatters";
 
 type CapsuleDescription = {

@@ -3,21 +3,25 @@ import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 
-import { DayTiles } from "@/components/progress/day-tiles";
-import { Medal, type MedalDesign } from "@/components/progress/medal";
 import { Button } from "@/components/ui/button";
+import { Confetti } from "@/components/ui/confetti";
 import { DarkScope } from "@/components/ui/dark-scope";
 import { DawnBackdrop } from "@/components/ui/dawn-backdrop";
+import { DayTiles } from "@/components/ui/day-tiles";
 import { Glow } from "@/components/ui/glow";
+import { Medal, type MedalDesign } from "@/components/ui/medal";
 import { ModalScreen } from "@/components/ui/modal-screen";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { Text } from "@/components/ui/text";
 import { useCurrentOverlay } from "@/contexts/overlay-context";
 import { useServices } from "@/contexts/services-context";
-import { listLastSevenDays, type Milestone, type StreakMilestone } from "@/domain/milestones";
+import {
+  listLastSevenDays,
+  type Milestone,
+  type StreakMilestone,
+} from "@/domain/progress/milestones";
 import { useHabitHistory } from "@/hooks/use-habit-history";
 
-import { Confetti } from "./confetti";
 import { MilestoneChips } from "./milestone-chips";
 import { useMilestoneDescription } from "./use-milestone-description";
 

@@ -1,17 +1,21 @@
 import { useEffect, useEffectEvent } from "react";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
-import { useAchievementCatalogue } from "@/components/progress/use-achievement-catalogue";
 import { useAccount, useAccountState } from "@/contexts/account-context";
 import { useHasOpenOverlay, useOpenOverlay } from "@/contexts/overlay-context";
-import { createCelebrationRecord, listNewMilestones, recordMilestone } from "@/domain/milestones";
+import {
+  createCelebrationRecord,
+  listNewMilestones,
+  recordMilestone,
+} from "@/domain/progress/milestones";
+import { useAchievementCatalogue } from "@/hooks/use-achievement-catalogue";
 import { useDeviceValue } from "@/hooks/use-device-value";
 import { combineSubscriptions } from "@/services/emitter";
 import { CELEBRATION_RECORD } from "@/stores/celebration-record";
 
 import { CelebrationModal } from "./celebration-modal";
 
-// Lets the checkbox finish its animation, and a quick run of completions end.
+// Lets the checkbox finish its animation, and debounces consecutive completions.
 const IDLE_DELAY_MS = 700;
 // Gives a running sync time to deliver the achievements that the same completion unlocked.
 const SYNC_TIMEOUT_MS = 4_000;

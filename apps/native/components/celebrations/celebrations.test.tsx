@@ -1,15 +1,15 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { stubAchievements, unlockAchievement } from "@/dev/backend/achievement-stubs";
 import { seedRoutine } from "@/dev/seed-habits";
-import { listDates } from "@/domain/dates";
+import { listDates } from "@/domain/time/dates";
 import { CELEBRATION_RECORD } from "@/stores/celebration-record";
 import { completeTask } from "@/stores/completion-writes";
+import { stubAchievements, unlockAchievement } from "@/tests/achievement-fixtures";
 import { pressButton, pressControl } from "@/tests/interactions";
 import { advanceTimers, renderApp } from "@/tests/render-app";
 import { createDevice, createSignedInDevice, TODAY } from "@/tests/test-device";
 
-const SETTLE_MS = 800;
+const IDLE_WAIT_MS = 800;
 
 /** Opens Today with one task, "Stretch", done on each of the previous `streakDayCount` days. */
 async function renderStreak(streakDayCount: number, seed = {}) {
@@ -28,13 +28,13 @@ async function toggleTask() {
 
 /** Waits past the idle delay, and returns the title of the celebration on screen, if any. */
 async function findCelebrationTitle() {
-  await advanceTimers(SETTLE_MS);
+  await advanceTimers(IDLE_WAIT_MS);
   const isOpen = screen.queryByRole("button", { name: "Keep going" }) !== null;
   return isOpen ? screen.getByRole("heading").props.children : null;
 }
 
 async function dismissCelebration() {
-  await advanceTimers(SETTLE_MS);
+  await advanceTimers(IDLE_WAIT_MS);
   await pressButton("Keep going");
 }
 
@@ -107,7 +107,7 @@ describe("Nothing is celebrated twice", () => {
     await dismissCelebration();
 
     await toggleTask();
-    await advanceTimers(SETTLE_MS);
+    await advanceTimers(IDLE_WAIT_MS);
     await toggleTask();
 
     expect(await findCelebrationTitle()).toBeNull();

@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Medal } from "@/components/progress/medal";
 import { joinDetails } from "@/components/ui/join-details";
+import { Medal } from "@/components/ui/medal";
 import { Text } from "@/components/ui/text";
-import type { Milestone } from "@/domain/milestones";
+import type { Milestone } from "@/domain/progress/milestones";
 
 import { useMilestoneDescription } from "./use-milestone-description";
 

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
-import { getMedalDesign, type MedalDesign } from "@/components/progress/medal";
+import { getMedalDesign, type MedalDesign } from "@/components/ui/medal";
 import { useAccountState } from "@/contexts/account-context";
-import type { Milestone } from "@/domain/milestones";
-import { calculateLevelProgress } from "@/domain/xp";
+import type { Milestone } from "@/domain/progress/milestones";
+import { calculateLevelProgress } from "@/domain/progress/xp";
 
 type MilestoneDescription = {
   overline: string;

@@ -11,7 +11,7 @@ import { ListRow } from "@/components/ui/list";
 import { ProgressBar } from "@/components/ui/progress";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import type { Challenge } from "@/domain/challenges";
+import type { Challenge } from "@/domain/social/challenges";
 
 import { useChallengeFormatters } from "./use-challenge-formatters";
 

@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
 import { createErrorResponse } from "@/dev/backend/memory-backend";
-import { buildChallenge } from "@/dev/backend/social-samples";
 import { seedRoutine } from "@/dev/seed-habits";
 import { enterText, pressButton, pressControl } from "@/tests/interactions";
 import { renderApp } from "@/tests/render-app";
+import { buildChallenge } from "@/tests/social-fixtures";
 import { createSignedInDevice, TODAY } from "@/tests/test-device";
 
 const END_DATE_ERROR = "The end date can’t be in the past or before the start.";

@@ -21,7 +21,7 @@ import {
   getNewChallengeValues,
   MAX_CHALLENGE_TARGET,
   type Challenge,
-} from "@/domain/challenges";
+} from "@/domain/social/challenges";
 import { TEXT_LIMITS } from "@/domain/text-limits";
 
 import { ScopeField } from "./scope-field";

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { HeroCard } from "@/components/ui/hero-card";
 import { ProgressRing } from "@/components/ui/progress";
 import { Text } from "@/components/ui/text";
-import type { Challenge } from "@/domain/challenges";
+import type { Challenge } from "@/domain/social/challenges";
 import { useDayFormatters } from "@/hooks/use-day-formatters";
 import { useNumberFormatters } from "@/hooks/use-number-formatters";
 

@@ -7,7 +7,7 @@ import { RequestConfirmation } from "@/components/social/request-confirmation";
 import { MenuItem, MenuSheet } from "@/components/ui/menu-sheet";
 import { navigateBack } from "@/components/ui/navigate-back";
 import { useOpenOverlay } from "@/contexts/overlay-context";
-import type { Challenge } from "@/domain/challenges";
+import type { Challenge } from "@/domain/social/challenges";
 
 import { ChallengeEditor } from "./challenge-editor";
 

@@ -12,7 +12,7 @@ import { Screen } from "@/components/ui/screen";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { useOpenOverlay } from "@/contexts/overlay-context";
 import { useServices } from "@/contexts/services-context";
-import type { Challenge } from "@/domain/challenges";
+import type { Challenge } from "@/domain/social/challenges";
 import { useChallenges } from "@/hooks/use-social-data";
 
 import { ChallengeGoalRow } from "./challenge-goal-row";

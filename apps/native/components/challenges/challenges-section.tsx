@@ -17,7 +17,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useAccount } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
-import type { Challenge } from "@/domain/challenges";
+import type { Challenge } from "@/domain/social/challenges";
 import { useChallenges } from "@/hooks/use-social-data";
 
 import { ChallengeCard } from "./challenge-card";

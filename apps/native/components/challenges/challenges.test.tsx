@@ -1,11 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
 import { createErrorResponse } from "@/dev/backend/memory-backend";
-import { buildChallenge } from "@/dev/backend/social-samples";
 import { seedRoutine } from "@/dev/seed-habits";
-import type { Challenge } from "@/domain/challenges";
+import type { Challenge } from "@/domain/social/challenges";
 import { enterText, pressButton, pressControl } from "@/tests/interactions";
 import { renderApp } from "@/tests/render-app";
+import { buildChallenge } from "@/tests/social-fixtures";
 import { createSignedInDevice } from "@/tests/test-device";
 
 const LIST_PATH = "/social?section=challenges";

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Podium } from "@/components/leaderboards/podium";
+import { Podium } from "@/components/social/podium";
 import { RankedUserFrame } from "@/components/social/ranked-user";
 import { useRankedUsers } from "@/components/social/use-ranked-users";
 import { UserProgressRow } from "@/components/social/user-progress-row";
 import { ListCard } from "@/components/ui/list";
 import { TitledSection } from "@/components/ui/section";
-import type { Challenge } from "@/domain/challenges";
+import type { Challenge } from "@/domain/social/challenges";
 
 import { useChallengeFormatters } from "./use-challenge-formatters";
 

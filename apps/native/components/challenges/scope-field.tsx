@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { OptionCard } from "@/components/ui/card";
 import { TitledSection } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
-import type { Challenge } from "@/domain/challenges";
+import type { Challenge } from "@/domain/social/challenges";
 
 const SCOPES = ["all", "selected"] as const;
 

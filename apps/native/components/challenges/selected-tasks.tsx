@@ -9,7 +9,7 @@ import { NoticeCard } from "@/components/ui/notice-card";
 import { Text } from "@/components/ui/text";
 import { useAccountState } from "@/contexts/account-context";
 import { useCurrentOverlay, useOpenOverlay } from "@/contexts/overlay-context";
-import type { Challenge } from "@/domain/challenges";
+import type { Challenge } from "@/domain/social/challenges";
 import { useSocialMutation } from "@/hooks/use-social-data";
 
 import { TaskPicker } from "./task-picker";

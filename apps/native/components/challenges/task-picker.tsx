@@ -8,7 +8,7 @@ import { ListCard, ListRow } from "@/components/ui/list";
 import { Touchable } from "@/components/ui/touchable";
 import { useAccountState } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
-import { listActiveTasks } from "@/domain/habits";
+import { listActiveTasks } from "@/domain/habits/habits";
 
 type Props = { taskIds: string[]; onChange: (taskIds: string[]) => void };
 

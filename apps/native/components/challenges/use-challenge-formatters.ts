@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import { useAccountState } from "@/contexts/account-context";
-import type { Challenge } from "@/domain/challenges";
-import { getLocalDate } from "@/domain/dates";
+import type { Challenge } from "@/domain/social/challenges";
+import { getLocalDate } from "@/domain/time/dates";
 import { useDayFormatters } from "@/hooks/use-day-formatters";
 
 type ChallengeFormatters = {

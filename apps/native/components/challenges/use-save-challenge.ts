@@ -3,7 +3,7 @@ import { router } from "expo-router";
 
 import { readResponseData, type ApiClient } from "@/api/client";
 import { useCurrentOverlay } from "@/contexts/overlay-context";
-import type { Challenge, ChallengeValues } from "@/domain/challenges";
+import type { Challenge, ChallengeValues } from "@/domain/social/challenges";
 import { useSocialMutation } from "@/hooks/use-social-data";
 
 /** Updates the challenge `id`, or creates and opens one, and closes the current overlay. */

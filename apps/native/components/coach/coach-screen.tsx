@@ -6,7 +6,7 @@ import { KeyboardAvoidingView, useKeyboardState } from "react-native-keyboard-co
 import { FirstSyncGate } from "@/components/sync/first-sync-gate";
 import { Screen } from "@/components/ui/screen";
 import { useAccount, useAccountState } from "@/contexts/account-context";
-import { findPageStartMonth, isStoredMessage, listMessages } from "@/domain/chat";
+import { findPageStartMonth, isStoredMessage, listMessages } from "@/domain/coach/chat";
 import { useDeviceValue } from "@/hooks/use-device-value";
 import { useSyncStatus } from "@/hooks/use-sync-status";
 import { UNSENT_MESSAGES } from "@/stores/unsent-messages";

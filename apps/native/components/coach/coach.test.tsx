@@ -5,10 +5,9 @@ import { createErrorResponse } from "@/dev/backend/memory-backend";
 import type { EventStreamOptions } from "@/services/event-stream";
 import type { CoachRequest } from "@/sync/coach-messages";
 import { enterText, pressButton, pressControl } from "@/tests/interactions";
+import { buildMessage } from "@/tests/message-fixtures";
 import { advanceTimers, renderApp } from "@/tests/render-app";
 import { createSignedInDevice } from "@/tests/test-device";
-
-import { buildMessage } from "./message-fixtures";
 
 const INPUT_LABEL = "Message your coach";
 const UNAVAILABLE_TEXT = "Coach is unavailable, try again";

@@ -6,7 +6,7 @@ import { Banner } from "@/components/ui/banner";
 import { ErrorBanner } from "@/components/ui/error-banner";
 import { useAccountState } from "@/contexts/account-context";
 import { useFormatters } from "@/contexts/services-context";
-import { getLocalTime } from "@/domain/dates";
+import { getLocalTime } from "@/domain/time/dates";
 
 import { useAllowance } from "./use-allowance";
 

@@ -5,8 +5,8 @@ import { View } from "react-native";
 import { GUTTER } from "@/components/ui/scroll-body";
 import { Text } from "@/components/ui/text";
 import { useAccountState } from "@/contexts/account-context";
-import { isStoredMessage, type ListedMessage } from "@/domain/chat";
-import { getLocalDate } from "@/domain/dates";
+import { isStoredMessage, type ListedMessage } from "@/domain/coach/chat";
+import { getLocalDate } from "@/domain/time/dates";
 import { useDayFormatters } from "@/hooks/use-day-formatters";
 
 import { StoredMessageRow } from "./stored-message-row";

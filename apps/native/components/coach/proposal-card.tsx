@@ -9,7 +9,7 @@ import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { useAccount, useAccountState } from "@/contexts/account-context";
 import { useServices } from "@/contexts/services-context";
-import { findActionConflict, getProposalState, type Proposal } from "@/domain/proposals";
+import { findActionConflict, getProposalState, type Proposal } from "@/domain/coach/proposals";
 import { confirmProposal, dismissProposal } from "@/stores/proposal-writes";
 
 import { ProposalDetails } from "./proposal-details";

@@ -2,18 +2,18 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { getRoutineIcon } from "@/components/routines/routine-icon";
 import { Icon } from "@/components/ui/icon";
 import { joinDetails } from "@/components/ui/join-details";
 import { ListRow } from "@/components/ui/list";
+import { getRoutineIcon } from "@/components/ui/routine-icon";
 import { Text } from "@/components/ui/text";
 import { useAccountState } from "@/contexts/account-context";
 import { useFormatters } from "@/contexts/services-context";
-import { findCompletion, getCompletionState } from "@/domain/completions";
-import { listSubtasks } from "@/domain/habits";
-import { findTargetRoutine, type CoachAction, type TaskAction } from "@/domain/proposals";
+import { findTargetRoutine, type CoachAction, type TaskAction } from "@/domain/coach/proposals";
+import { findCompletion, getCompletionState } from "@/domain/habits/completions";
+import { listSubtasks } from "@/domain/habits/habits";
+import { calculateCompletionXp, calculateTaskXp } from "@/domain/progress/xp";
 import type { Routine, RoutineKind, Schemas, Task } from "@/domain/rows";
-import { calculateCompletionXp, calculateTaskXp } from "@/domain/xp";
 import { useDayFormatters } from "@/hooks/use-day-formatters";
 
 type Props<Action> = { action: Action; isApplied: boolean };

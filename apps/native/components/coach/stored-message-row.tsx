@@ -7,8 +7,8 @@ import { MenuItem, MenuSheet } from "@/components/ui/menu-sheet";
 import { useOpenOverlay } from "@/contexts/overlay-context";
 import { useServices } from "@/contexts/services-context";
 import { useShowToast } from "@/contexts/toast-context";
-import type { StoredMessage } from "@/domain/chat";
-import { isProposal } from "@/domain/proposals";
+import type { StoredMessage } from "@/domain/coach/chat";
+import { isProposal } from "@/domain/coach/proposals";
 
 import { CoachBubble, UserBubble } from "./message-bubbles";
 import { ProposalCard } from "./proposal-card";

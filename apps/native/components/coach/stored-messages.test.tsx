@@ -1,18 +1,17 @@
 import { screen } from "@testing-library/react-native";
 
 import { seedRoutine } from "@/dev/seed-habits";
-import type { StoredMessage } from "@/domain/chat";
+import type { StoredMessage } from "@/domain/coach/chat";
 import type { Task } from "@/domain/rows";
 import { pressButton } from "@/tests/interactions";
-import { advanceTimers, renderApp } from "@/tests/render-app";
-import { createSignedInDevice, TODAY } from "@/tests/test-device";
-
 import {
   buildCreateAction,
   buildMessage,
   buildProposal,
   buildUpdateAction,
-} from "./message-fixtures";
+} from "@/tests/message-fixtures";
+import { advanceTimers, renderApp } from "@/tests/render-app";
+import { createSignedInDevice, TODAY } from "@/tests/test-device";
 
 async function renderMessages(buildMessages: (task: Task) => StoredMessage[], path = "/coach") {
   const device = await createSignedInDevice();

@@ -26,7 +26,7 @@ const CHIP_PROMPTS = [
 
 type Props = { isDisabled: boolean; onSelect: (text: string) => void };
 
-/** Stands in for the conversation until the first message. */
+/** Replaces the message list until the first message. */
 export function CoachWelcome({ isDisabled, onSelect }: Props): ReactNode {
   const { t } = useTranslation("coach");
   return (

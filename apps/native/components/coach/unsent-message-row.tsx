@@ -7,7 +7,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { useAccount } from "@/contexts/account-context";
 import { useShowToast } from "@/contexts/toast-context";
-import type { UnsentMessage } from "@/domain/chat";
+import type { UnsentMessage } from "@/domain/coach/chat";
 import { useSyncStatus } from "@/hooks/use-sync-status";
 import { removeUnsentMessage, saveUnsentMessage } from "@/stores/unsent-messages";
 

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { MarkdownText } from "@/components/ui/markdown-text";
 import { NoticeCard } from "@/components/ui/notice-card";
 import { useAccountState } from "@/contexts/account-context";
-import { findRecentCoachNotice } from "@/domain/chat";
+import { findRecentCoachNotice } from "@/domain/coach/chat";
 import { useDeviceValue } from "@/hooks/use-device-value";
 import type { DeviceValue } from "@/stores/device-values";
 

@@ -11,9 +11,8 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { calculateMeanScore, listScores, VARIANTS, type Experiment } from "@/domain/experiments";
 
-import { StatusTag } from "./status-tag";
+import { ExperimentStatusBadge, VerdictBadge } from "./experiment-badges";
 import { useExperimentProgress } from "./use-experiment-progress";
-import { VerdictTag } from "./variant-comparison";
 import { VariantMark } from "./variant-mark";
 
 export function ExperimentCard({ experiment }: { experiment: Experiment }): ReactNode {
@@ -43,7 +42,7 @@ export function ExperimentCard({ experiment }: { experiment: Experiment }): Reac
           {status === "running" && !todayLog ? (
             <Badge color="streak" icon="create" text={t("logDue")} />
           ) : (
-            <StatusTag status={status} />
+            <ExperimentStatusBadge status={status} />
           )}
         </View>
         {status !== "done" && (
@@ -62,7 +61,7 @@ export function ExperimentCard({ experiment }: { experiment: Experiment }): Reac
                 <Text weight="semibold" numberOfLines={1} className="flex-1">
                   {experiment[`variant${variant}`]}
                 </Text>
-                <VerdictTag result={result} variant={variant} />
+                <VerdictBadge result={result} variant={variant} />
                 {mean !== null && <Text variant="row">{t("mean", { mean })}</Text>}
               </View>
             );

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ProNotice } from "@/components/reviews/pro-notice";
+import { ProNotice } from "@/components/paywall/pro-notice";
 import { FirstSyncGate } from "@/components/sync/first-sync-gate";
 import { Button } from "@/components/ui/button";
 import { navigateBack } from "@/components/ui/navigate-back";
@@ -17,9 +17,9 @@ import { findUndeleted } from "@/domain/rows";
 import { deleteExperiment, restoreExperiment } from "@/stores/experiment-writes";
 
 import { DailyLogForm } from "./daily-log-form";
+import { ExperimentStatusBadge } from "./experiment-badges";
 import { ExperimentInsight } from "./experiment-insight";
 import { ScoreChart } from "./score-chart";
-import { StatusTag } from "./status-tag";
 import { useExperimentProgress } from "./use-experiment-progress";
 import { useOpenExperimentEditor } from "./use-open-experiment-editor";
 import { VariantComparison } from "./variant-comparison";
@@ -73,7 +73,7 @@ function ExperimentDetail({ experiment }: { experiment: Experiment }): ReactNode
       hasBackButton
       title={taskTitle}
       overline={t("detail.overline", { days })}
-      actions={<StatusTag status={status} />}
+      actions={<ExperimentStatusBadge status={status} />}
     >
       <ScrollBody
         onRefresh={syncEngine.syncNow}

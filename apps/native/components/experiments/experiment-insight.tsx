@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { readResponseData } from "@/api/client";
-import { ReportCard } from "@/components/reviews/report-card";
-import { useReportRequest } from "@/components/reviews/use-report-request";
+import { CoachReportCard } from "@/components/coach/coach-report-card";
+import { useCoachReportRequest } from "@/components/coach/use-coach-report-request";
 import { useAccount } from "@/contexts/account-context";
 import { listScores, serializeLogs, VARIANTS, type Experiment } from "@/domain/experiments";
 
@@ -15,7 +15,7 @@ export function ExperimentInsight({ experiment }: { experiment: Experiment }): R
   const { status, logs, result } = useExperimentProgress(experiment);
   const isDone = status === "done";
   const insight = result && experiment.insight;
-  const request = useReportRequest({
+  const request = useCoachReportRequest({
     feature: "experiments",
     // A log that changes during a request needs a request of its own.
     reportId: `${experiment.id}:${serializeLogs(logs)}`,
@@ -31,7 +31,7 @@ export function ExperimentInsight({ experiment }: { experiment: Experiment }): R
 
   const prompt = { message: t("early", { days: experiment.days }), actionLabel: t("request") };
   return (
-    <ReportCard
+    <CoachReportCard
       title={t("title")}
       markdown={insight}
       request={request}

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { getRoutineIcon } from "@/components/routines/routine-icon";
 import { Icon } from "@/components/ui/icon";
 import { ListRow, type ListRowProps } from "@/components/ui/list";
 import { MenuItem, MenuSheet } from "@/components/ui/menu-sheet";
+import { getRoutineIcon } from "@/components/ui/routine-icon";
 import { useAccountState } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
-import { listActiveTasks } from "@/domain/habits";
+import { listActiveTasks } from "@/domain/habits/habits";
 import { requireRow, type Task } from "@/domain/rows";
 
 type Props = { value: string; onChange: (taskId: string) => void };

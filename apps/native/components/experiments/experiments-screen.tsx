@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ProNotice } from "@/components/reviews/pro-notice";
+import { ProNotice } from "@/components/paywall/pro-notice";
 import { FirstSyncGate } from "@/components/sync/first-sync-gate";
 import { SyncBanner } from "@/components/sync/sync-banner";
 import { Button } from "@/components/ui/button";
@@ -39,7 +39,7 @@ export function ExperimentsScreen(): ReactNode {
         >
           <SyncBanner />
           <ProNotice feature="experiments" />
-          {experiments.length === 0 && <LabIntroduction />}
+          {experiments.length === 0 && <ExperimentIntroduction />}
           <ExperimentSection title={t("sections.running")} experiments={unfinishedExperiments} />
           <ExperimentSection title={t("sections.done")} experiments={finishedExperiments} />
         </ScrollBody>
@@ -61,7 +61,7 @@ function ExperimentSection({ title, experiments }: SectionProps): ReactNode {
   );
 }
 
-function LabIntroduction(): ReactNode {
+function ExperimentIntroduction(): ReactNode {
   const { t } = useTranslation("experiments");
   return (
     <>

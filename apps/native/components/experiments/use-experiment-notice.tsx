@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 
 import { useAccountState } from "@/contexts/account-context";
-import type { IsoDate } from "@/domain/dates";
-import { listActiveRoutineDays } from "@/domain/day-plan";
 import {
   listExperimentLogs,
   listUnfinishedExperiments,
   type Experiment,
 } from "@/domain/experiments";
+import { listActiveRoutineDays } from "@/domain/habits/day-plan";
+import type { IsoDate } from "@/domain/time/dates";
 import { useDeviceValue } from "@/hooks/use-device-value";
 import type { AccountState } from "@/stores/account-state";
 import type { DeviceValue } from "@/stores/device-values";

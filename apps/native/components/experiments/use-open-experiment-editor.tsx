@@ -5,7 +5,7 @@ import { TaskEditor } from "@/components/tasks/task-editor";
 import { MenuItem, MenuSheet } from "@/components/ui/menu-sheet";
 import { useAccount } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
-import { listActiveTasks } from "@/domain/habits";
+import { listActiveTasks } from "@/domain/habits/habits";
 
 import { ExperimentEditor } from "./experiment-editor";
 

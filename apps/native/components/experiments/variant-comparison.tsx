@@ -3,31 +3,15 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
-import {
-  calculateMeanScore,
-  listScores,
-  VARIANTS,
-  type Experiment,
-  type Variant,
-} from "@/domain/experiments";
+import { calculateMeanScore, listScores, VARIANTS, type Experiment } from "@/domain/experiments";
 
+import { VerdictBadge } from "./experiment-badges";
 import { useExperimentProgress } from "./use-experiment-progress";
 import { VariantMark } from "./variant-mark";
 
 const MAX_COLUMN_TEXT_LENGTH = 50;
-
-type VerdictTagProps = { result: Experiment["result"]; variant: Variant };
-
-/** Marks `variant` if the server's test favours it. A higher mean alone is not enough. */
-export function VerdictTag({ result, variant }: VerdictTagProps): ReactNode {
-  const { t } = useTranslation("experiments");
-  if (result?.leadingVariant !== variant) return null;
-  const color = result.verdict === "winner" ? "accent" : "muted";
-  return <Badge color={color} text={t(`verdicts.${result.verdict}`)} />;
-}
 
 export function VariantComparison({ experiment }: { experiment: Experiment }): ReactNode {
   const { t } = useTranslation(["experiments", "common"]);
@@ -46,7 +30,7 @@ export function VariantComparison({ experiment }: { experiment: Experiment }): R
             <Card accessible tone={isWinner ? "selected" : "plain"} className="grow pr-3">
               <View className="flex-row flex-wrap items-center justify-between">
                 <VariantMark variant={variant} />
-                <VerdictTag result={result} variant={variant} />
+                <VerdictBadge result={result} variant={variant} />
               </View>
               <Text
                 variant="display"

@@ -12,7 +12,7 @@ import { Stepper } from "@/components/ui/stepper";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useCurrentOverlay, useOpenOverlay } from "@/contexts/overlay-context";
-import { TIMED_PHASES, type TimedPhase } from "@/domain/focus-timer";
+import { TIMED_PHASES, type TimedPhase } from "@/domain/focus/focus-timer";
 import { useDeviceValue } from "@/hooks/use-device-value";
 import { FOCUS_SETTINGS } from "@/stores/focus-writes";
 

@@ -11,19 +11,19 @@ import { useAccount, useAccountState } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
 import { useFormatters } from "@/contexts/services-context";
 import { useShowToast } from "@/contexts/toast-context";
-import { getLocalTime } from "@/domain/dates";
 import {
   countFocusMinutes,
   parseFocusSound,
   type FocusDay,
   type FocusSession,
-} from "@/domain/focus-sessions";
+} from "@/domain/focus/focus-sessions";
+import { getLocalTime } from "@/domain/time/dates";
 import { useDayFormatters } from "@/hooks/use-day-formatters";
 import { useDeviceValue } from "@/hooks/use-device-value";
 import { useDurationFormatters } from "@/hooks/use-duration-formatters";
 import { deleteFocusSession, FOCUS_TIMER, restoreFocusSession } from "@/stores/focus-writes";
 
-import { SOUNDS } from "./sounds";
+import { SOUND_CONFIGS } from "./sounds";
 
 export function FocusDaySection({ day }: { day: FocusDay }): ReactNode {
   const { findDayName, formatDay } = useDayFormatters();
@@ -75,8 +75,8 @@ function SessionRow({ session }: { session: FocusSession }): ReactNode {
   );
   return (
     <ListRow
-      icon={SOUNDS[sound].icon}
-      iconColor={SOUNDS[sound].color}
+      icon={SOUND_CONFIGS[sound].icon}
+      iconColor={SOUND_CONFIGS[sound].color}
       title={title}
       subtitle={joinDetails([
         formatTime(getLocalTime(startedAt, timezone)),

@@ -13,8 +13,8 @@ import { GUTTER, ScrollBody, useBottomInset } from "@/components/ui/scroll-body"
 import { EmptyView } from "@/components/ui/state-views";
 import { useAccount, useAccountState } from "@/contexts/account-context";
 import { useFormatters } from "@/contexts/services-context";
-import { addDays, listDates } from "@/domain/dates";
-import { getFocusMinutesOn, listFocusDays, type FocusDay } from "@/domain/focus-sessions";
+import { getFocusMinutesOn, listFocusDays, type FocusDay } from "@/domain/focus/focus-sessions";
+import { addDays, listDates } from "@/domain/time/dates";
 import { useDurationFormatters } from "@/hooks/use-duration-formatters";
 
 import { FocusDaySection } from "./focus-day-section";

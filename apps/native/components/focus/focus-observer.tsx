@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 
 import { useAccount, useAccountState } from "@/contexts/account-context";
-import { hasTimedOut } from "@/domain/focus-timer";
+import { hasTimedOut } from "@/domain/focus/focus-timer";
 import { endFocusSession, logFocusCycle } from "@/stores/focus-writes";
 
 import { useAmbientSound } from "./use-ambient-sound";

@@ -3,14 +3,14 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { ProNotice } from "@/components/paywall/pro-notice";
 import { useProGate } from "@/components/paywall/use-pro-gate";
-import { ProNotice } from "@/components/reviews/pro-notice";
 import { Banner } from "@/components/ui/banner";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { useAccount, useAccountState } from "@/contexts/account-context";
-import { getFocusMinutesOn, listFocusDays } from "@/domain/focus-sessions";
+import { getFocusMinutesOn, listFocusDays } from "@/domain/focus/focus-sessions";
 import { useNotificationPermission } from "@/hooks/use-notification-permission";
 import { startFocusCycle } from "@/stores/focus-writes";
 

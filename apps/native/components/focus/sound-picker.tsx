@@ -8,11 +8,11 @@ import { Icon } from "@/components/ui/icon";
 import { SectionTitle } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { AMBIENT_SOUNDS } from "@/domain/focus-sessions";
+import { AMBIENT_SOUNDS } from "@/domain/focus/focus-sessions";
 import { useDeviceValue } from "@/hooks/use-device-value";
 import { FOCUS_SETTINGS } from "@/stores/focus-writes";
 
-import { SOUNDS } from "./sounds";
+import { SOUND_CONFIGS } from "./sounds";
 
 export function SoundPicker(): ReactNode {
   const { t } = useTranslation("focus");
@@ -30,7 +30,7 @@ export function SoundPicker(): ReactNode {
           className="min-h-11 justify-center"
         >
           <Badge
-            icon={isSilent ? "checkmark" : SOUNDS.silence.icon}
+            icon={isSilent ? "checkmark" : SOUND_CONFIGS.silence.icon}
             color={isSilent ? "accent" : "muted"}
             text={t("sounds.silence")}
           />
@@ -45,7 +45,7 @@ export function SoundPicker(): ReactNode {
             onSelect={() => setSettings({ ...settings, sound })}
             className="min-h-[84px] flex-1 items-center justify-center gap-1.5 p-0"
           >
-            <Icon name={SOUNDS[sound].icon} color={SOUNDS[sound].color} size={28} />
+            <Icon name={SOUND_CONFIGS[sound].icon} color={SOUND_CONFIGS[sound].color} size={28} />
             <Text
               variant="caption"
               weight="bold"

@@ -1,8 +1,8 @@
 import type { IconName } from "@/components/ui/icon";
-import type { FocusSound } from "@/domain/focus-sessions";
+import type { FocusSound } from "@/domain/focus/focus-sessions";
 import type { ColorName } from "@/theme/palette";
 
-export const SOUNDS: Record<
+export const SOUND_CONFIGS: Record<
   FocusSound,
   { icon: IconName; color: ColorName; asset: number | null }
 > = {

@@ -7,7 +7,7 @@ import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { usePalette } from "@/contexts/palette-context";
-import { MINUTE_MS, SECOND_MS } from "@/domain/dates";
+import { MINUTE_MS, SECOND_MS } from "@/domain/time/dates";
 import { useDeviceValue } from "@/hooks/use-device-value";
 import { FOCUS_SETTINGS } from "@/stores/focus-writes";
 

@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 import { useAccount } from "@/contexts/account-context";
 import { useServices } from "@/contexts/services-context";
 import { useShowToast } from "@/contexts/toast-context";
-import type { FocusSound } from "@/domain/focus-sessions";
-import { getFocusStatus } from "@/domain/focus-timer";
+import type { FocusSound } from "@/domain/focus/focus-sessions";
+import { getFocusStatus } from "@/domain/focus/focus-timer";
 import { useDeviceValue } from "@/hooks/use-device-value";
 import { FOCUS_SETTINGS, FOCUS_TIMER } from "@/stores/focus-writes";
 
-import { SOUNDS } from "./sounds";
+import { SOUND_CONFIGS } from "./sounds";
 
 export function useAmbientSound(isTimerRunning: boolean): void {
   const { t } = useTranslation("focus");
@@ -26,7 +26,7 @@ export function useAmbientSound(isTimerRunning: boolean): void {
   }
 
   const playSound = useEffectEvent((name: FocusSound) => {
-    const { asset } = SOUNDS[name];
+    const { asset } = SOUND_CONFIGS[name];
     if (asset === null) return;
     ambientPlayer
       .playLoop({ asset, title: t(`sounds.${name}`), volume, shouldStop })

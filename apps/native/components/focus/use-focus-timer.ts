@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react";
 
 import { useAccount } from "@/contexts/account-context";
-import { SECOND_MS } from "@/domain/dates";
-import { getFocusStatus, type FocusStatus, type FocusTimer } from "@/domain/focus-timer";
+import { getFocusStatus, type FocusStatus, type FocusTimer } from "@/domain/focus/focus-timer";
+import { SECOND_MS } from "@/domain/time/dates";
 import { useDeviceValue } from "@/hooks/use-device-value";
 import { FOCUS_TIMER } from "@/stores/focus-writes";
 

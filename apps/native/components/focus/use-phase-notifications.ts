@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { useAccount } from "@/contexts/account-context";
 import { useServices } from "@/contexts/services-context";
-import { getPhaseEndTimestamp, TIMED_PHASES } from "@/domain/focus-timer";
-import { FOCUS_NOTIFICATION_ID_PREFIX } from "@/domain/notifications";
+import { getPhaseEndTimestamp, TIMED_PHASES } from "@/domain/focus/focus-timer";
+import { FOCUS_NOTIFICATION_ID_PREFIX } from "@/domain/notifications/notifications";
 import { useDeviceValue } from "@/hooks/use-device-value";
 import { useNotificationPermission } from "@/hooks/use-notification-permission";
 import { FOCUS_TIMER } from "@/stores/focus-writes";

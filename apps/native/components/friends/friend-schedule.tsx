@@ -3,18 +3,18 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useProGate } from "@/components/paywall/use-pro-gate";
-import { getRoutineIcon } from "@/components/routines/routine-icon";
 import { QueryView } from "@/components/social/query-views";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon";
 import { joinDetails } from "@/components/ui/join-details";
 import { ListCard, ListRow } from "@/components/ui/list";
+import { getRoutineIcon } from "@/components/ui/routine-icon";
 import { SkeletonView } from "@/components/ui/state-views";
 import { Text } from "@/components/ui/text";
 import { useFormatters } from "@/contexts/services-context";
-import { ALL_WEEKDAYS } from "@/domain/dates";
 import type { Schemas } from "@/domain/rows";
+import { ALL_WEEKDAYS } from "@/domain/time/dates";
 import { useFriendSchedule } from "@/hooks/use-social-data";
 
 const NOTICE_ICONS = {

@@ -12,7 +12,7 @@ import { TitledSection } from "@/components/ui/section";
 import { useAccountState } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
 import { useFormatters } from "@/contexts/services-context";
-import { getLocalDate } from "@/domain/dates";
+import { getLocalDate } from "@/domain/time/dates";
 import { useFriends, useReloadSocialData } from "@/hooks/use-social-data";
 
 import { FriendSchedule } from "./friend-schedule";

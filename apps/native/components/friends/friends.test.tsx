@@ -2,10 +2,10 @@ import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
 import { createErrorResponse } from "@/dev/backend/memory-backend";
-import { buildFriend, buildLeaderboard } from "@/dev/backend/social-samples";
 import type { Schemas } from "@/domain/rows";
 import { enterText, pressButton, pressControl } from "@/tests/interactions";
 import { advanceTimers, renderApp } from "@/tests/render-app";
+import { buildFriend, buildLeaderboard } from "@/tests/social-fixtures";
 import { createSignedInDevice, TODAY } from "@/tests/test-device";
 
 const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";

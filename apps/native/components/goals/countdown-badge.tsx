@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Badge } from "@/components/ui/badge";
 import { useAccountState } from "@/contexts/account-context";
-import { countDaysBetween, type IsoDate } from "@/domain/dates";
+import { countDaysBetween, type IsoDate } from "@/domain/time/dates";
 
 const MAX_HIGHLIGHTED_DAYS = 7;
 

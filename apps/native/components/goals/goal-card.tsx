@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useRateFormatters } from "@/components/task-history/use-rate-text";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { joinDetails } from "@/components/ui/join-details";
@@ -12,9 +11,10 @@ import { ProgressBar } from "@/components/ui/progress";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useFormatters } from "@/contexts/services-context";
-import { calculateCompletionRate } from "@/domain/completion-rate";
-import type { RoutineDay } from "@/domain/routine-days";
+import type { RoutineDay } from "@/domain/habits/routine-days";
+import { calculateCompletionRate } from "@/domain/progress/completion-rate";
 import type { Goal, Task } from "@/domain/rows";
+import { useRateFormatters } from "@/hooks/use-rate-formatters";
 
 import { CountdownBadge } from "./countdown-badge";
 

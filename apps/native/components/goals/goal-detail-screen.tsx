@@ -2,9 +2,9 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { UnknownRouteScreen } from "@/components/shell/fallback-screens";
 import { FirstSyncGate } from "@/components/sync/first-sync-gate";
 import { Button } from "@/components/ui/button";
+import { UnknownRouteScreen } from "@/components/ui/fallback-screens";
 import { IconButton } from "@/components/ui/icon-button";
 import { navigateBack } from "@/components/ui/navigate-back";
 import { Screen } from "@/components/ui/screen";

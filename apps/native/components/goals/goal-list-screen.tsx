@@ -4,17 +4,17 @@ import { useTranslation } from "react-i18next";
 
 import { FirstSyncGate } from "@/components/sync/first-sync-gate";
 import { SyncBanner } from "@/components/sync/sync-banner";
-import { RecentRateHero } from "@/components/task-history/recent-rate-hero";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListCard } from "@/components/ui/list";
+import { RecentRateHero } from "@/components/ui/recent-rate-hero";
 import { Screen } from "@/components/ui/screen";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { TitledSection } from "@/components/ui/section";
 import { EmptyView } from "@/components/ui/state-views";
 import { useAccount, useAccountState } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
-import { calculateCompletionRate, listRecentRoutineDays } from "@/domain/completion-rate";
-import { listGoals, listGoalTasks } from "@/domain/goals";
+import { calculateCompletionRate, listRecentRoutineDays } from "@/domain/progress/completion-rate";
+import { listGoals, listGoalTasks } from "@/domain/progress/goals";
 import type { Goal } from "@/domain/rows";
 import { useHabitHistory } from "@/hooks/use-habit-history";
 

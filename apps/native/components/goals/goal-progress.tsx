@@ -3,30 +3,30 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { getRoutineIcon } from "@/components/routines/routine-icon";
-import { RateChart } from "@/components/task-history/rate-chart";
-import { RecentRateHero } from "@/components/task-history/recent-rate-hero";
-import { useRateFormatters } from "@/components/task-history/use-rate-text";
 import { TaskEditor } from "@/components/tasks/task-editor";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon";
 import { ListCard, ListRow } from "@/components/ui/list";
+import { RateChart } from "@/components/ui/rate-chart";
+import { RecentRateHero } from "@/components/ui/recent-rate-hero";
+import { getRoutineIcon } from "@/components/ui/routine-icon";
 import { TitledSection } from "@/components/ui/section";
 import { EmptyView } from "@/components/ui/state-views";
 import { Text } from "@/components/ui/text";
 import { useAccountState } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
 import { useFormatters } from "@/contexts/services-context";
+import { listActiveTasks } from "@/domain/habits/habits";
 import {
   calculateCompletionRate,
   listRecentRoutineDays,
   type CompletionRate,
-} from "@/domain/completion-rate";
-import { listGoalTasks, listWeeklyRates } from "@/domain/goals";
-import { listActiveTasks } from "@/domain/habits";
+} from "@/domain/progress/completion-rate";
+import { listGoalTasks, listWeeklyRates } from "@/domain/progress/goals";
 import { requireRow, type Goal, type Routine, type Task } from "@/domain/rows";
 import { useHabitHistory } from "@/hooks/use-habit-history";
+import { useRateFormatters } from "@/hooks/use-rate-formatters";
 
 import { CountdownBadge } from "./countdown-badge";
 import { TaskLinkSheet } from "./task-link-sheet";

@@ -5,7 +5,7 @@ import { DateTimeRow } from "@/components/ui/date-time-row";
 import { ListCard } from "@/components/ui/list";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { useAccountState } from "@/contexts/account-context";
-import { addDays, getEarlierDate, type IsoDate } from "@/domain/dates";
+import { addDays, getEarlierDate, type IsoDate } from "@/domain/time/dates";
 
 const DEFAULT_TARGET_DAYS = 90;
 

@@ -6,7 +6,7 @@ import { TitledSection } from "@/components/ui/section";
 import { Sheet } from "@/components/ui/sheet";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { useAccount, useAccountState } from "@/contexts/account-context";
-import { listActiveRoutines, listRoutineTasks } from "@/domain/habits";
+import { listActiveRoutines, listRoutineTasks } from "@/domain/habits/habits";
 import type { Goal, Task } from "@/domain/rows";
 import { setTaskGoal } from "@/stores/goal-writes";
 

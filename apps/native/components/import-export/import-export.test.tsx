@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { createHabitBullFile, createPickedFile, createZipFile } from "@/dev/import-export-tools";
-import { listDates } from "@/domain/dates";
+import { listDates } from "@/domain/time/dates";
 import type { PickedFile } from "@/services/files";
 import { createSession } from "@/sync/session";
 import { pressButton, pressControl } from "@/tests/interactions";
@@ -10,7 +10,7 @@ import { createDevice, createSignedInDevice } from "@/tests/test-device";
 
 const PATH = "/settings/data";
 // Each yield between batches takes one millisecond of fake time.
-const SETTLE_MS = 300;
+const BATCH_DURATION_MS = 300;
 const RUN_FILE = createHabitBullFile([
   "Run,Outdoors,,2027-01-20,1,",
   "Run,Outdoors,,2027-01-21,1,",
@@ -19,7 +19,7 @@ const RUN_FILE = createHabitBullFile([
 /** JSZip advances on timers, which are fake here. */
 async function createZipFileWithTimers(textByPath: Record<string, string>) {
   const file = createZipFile(textByPath);
-  await advanceTimers(SETTLE_MS);
+  await advanceTimers(BATCH_DURATION_MS);
   return file;
 }
 
@@ -27,14 +27,14 @@ async function renderScreen() {
   return renderApp(await createSignedInDevice(), { path: PATH });
 }
 
-async function pressAndSettle(name: string | RegExp) {
+async function pressAndWait(name: string | RegExp) {
   await pressButton(name);
-  await advanceTimers(SETTLE_MS);
+  await advanceTimers(BATCH_DURATION_MS);
 }
 
 async function chooseFile(app: Awaited<ReturnType<typeof renderApp>>, file: PickedFile | null) {
   jest.mocked(app.services.files.pickFile).mockResolvedValue(file);
-  await pressAndSettle("Choose a file to import");
+  await pressAndWait("Choose a file to import");
 }
 
 test("is unavailable until the first sync is complete", async () => {
@@ -53,7 +53,7 @@ describe("Export", () => {
   test("hands a dated zip to the share sheet", async () => {
     const app = await renderScreen();
 
-    await pressAndSettle("Export my data");
+    await pressAndWait("Export my data");
 
     expect(app.services.sharing.shareFile).toHaveBeenCalledWith(
       expect.objectContaining({ name: "emberday-2027-01-22.zip", mimeType: "application/zip" }),
@@ -64,7 +64,7 @@ describe("Export", () => {
     const app = await renderScreen();
     jest.mocked(app.services.files.renderPdf).mockReturnValue(new Promise(() => {}));
 
-    await pressAndSettle("Export my data");
+    await pressAndWait("Export my data");
 
     expect(screen.getByRole("progressbar", { name: "Packing your data" })).toHaveAccessibilityValue(
       { now: 5 },
@@ -73,7 +73,7 @@ describe("Export", () => {
 
   test("shares the finished zip again", async () => {
     const app = await renderScreen();
-    await pressAndSettle("Export my data");
+    await pressAndWait("Export my data");
 
     await pressButton("Share");
 
@@ -84,7 +84,7 @@ describe("Export", () => {
     const app = await renderScreen();
     await app.setOnline(false);
 
-    await pressAndSettle("Export my data");
+    await pressAndWait("Export my data");
 
     expect(screen.getByText(/Friends and challenges are left out/)).toBeOnTheScreen();
   });
@@ -93,7 +93,7 @@ describe("Export", () => {
     const app = await renderScreen();
     jest.mocked(app.services.sharing.shareFile).mockRejectedValue(new Error("ENOSPC"));
 
-    await pressAndSettle("Export my data");
+    await pressAndWait("Export my data");
 
     expect(screen.getByText(/The export didn’t finish/)).toBeOnTheScreen();
   });
@@ -119,7 +119,7 @@ describe("Import preview", () => {
     const app = await renderScreen();
     await chooseFile(app, RUN_FILE);
 
-    await pressAndSettle("Close");
+    await pressAndWait("Close");
 
     expect(app.getState().routines).toEqual({});
   });
@@ -137,8 +137,8 @@ describe("Import preview", () => {
     await pressButton(/Run/);
     await pressControl("radio", "Weekly");
     await pressControl("tab", "Times a week");
-    await pressAndSettle("Done");
-    await pressAndSettle("Import");
+    await pressAndWait("Done");
+    await pressAndWait("Import");
 
     expect(Object.values(app.getState().routines)).toMatchObject([
       { kind: "weekly", restDaysPerWeek: 4 },
@@ -157,7 +157,7 @@ describe("Import preview", () => {
   test("asks for the order of ambiguous dates", async () => {
     await chooseFile(await renderScreen(), createHabitBullFile(["Run,,,3/4/2024,1,"]));
 
-    await pressAndSettle(/3 April 2024/);
+    await pressAndWait(/3 April 2024/);
 
     expect(screen.getByText("April 2024")).toBeOnTheScreen();
   });
@@ -165,7 +165,7 @@ describe("Import preview", () => {
   test("says that a file which was imported holds nothing new", async () => {
     const app = await renderScreen();
     await chooseFile(app, RUN_FILE);
-    await pressAndSettle("Import");
+    await pressAndWait("Import");
     await pressButton("Import another file");
 
     await chooseFile(app, RUN_FILE);
@@ -182,17 +182,17 @@ describe("Import", () => {
     await pressButton("Import");
 
     expect(screen.getByRole("progressbar", { name: "Bringing your history in" })).toBeOnTheScreen();
-    await advanceTimers(SETTLE_MS);
+    await advanceTimers(BATCH_DURATION_MS);
     expect(screen.getByText("Added 1 task and 1,096 completions.")).toBeOnTheScreen();
   });
 
   test("leads from Settings to Today, which has the new task", async () => {
     const app = await renderApp(await createSignedInDevice(), { path: "/settings" });
-    await pressAndSettle(/Export and import/);
+    await pressAndWait(/Export and import/);
     await chooseFile(app, RUN_FILE);
-    await pressAndSettle("Import");
+    await pressAndWait("Import");
 
-    await pressAndSettle("Go to Today");
+    await pressAndWait("Go to Today");
 
     expect(screen.getByRole("checkbox", { name: "Run" })).toBeOnTheScreen();
   });
@@ -203,9 +203,9 @@ describe("Import", () => {
     jest.spyOn(app.getAccount().store, "writeRows").mockImplementationOnce(() => {
       throw new Error("ENOSPC");
     });
-    await pressAndSettle("Import");
+    await pressAndWait("Import");
 
-    await pressAndSettle("Try again");
+    await pressAndWait("Try again");
 
     expect(screen.getByText("Added 1 task and 2 completions.")).toBeOnTheScreen();
   });
@@ -234,7 +234,7 @@ describe("A rejected file", () => {
     await chooseFile(app, createPickedFile("empty.csv", ""));
     jest.mocked(app.services.files.pickFile).mockResolvedValue(RUN_FILE);
 
-    await pressAndSettle("Choose another file");
+    await pressAndWait("Choose another file");
 
     expect(screen.getByText("Ready to import")).toBeOnTheScreen();
   });

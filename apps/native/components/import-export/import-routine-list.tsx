@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { getRoutineIcon } from "@/components/routines/routine-icon";
 import { Button } from "@/components/ui/button";
 import { joinDetails } from "@/components/ui/join-details";
 import { ListCard, ListRow } from "@/components/ui/list";
+import { getRoutineIcon } from "@/components/ui/routine-icon";
 import { TitledSection } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useOpenOverlay } from "@/contexts/overlay-context";

@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useState } from "react";
 
-import { MINUTE_MS } from "@/domain/dates";
+import { MINUTE_MS } from "@/domain/time/dates";
 import type { ProgressListener } from "@/import-export/batches";
 
 /** These mutations hold megabytes, which the default would keep until sign-out. */

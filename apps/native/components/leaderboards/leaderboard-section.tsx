@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Podium, PODIUM_SIZE } from "@/components/social/podium";
 import { QueryView } from "@/components/social/query-views";
 import { RankedUserFrame } from "@/components/social/ranked-user";
 import { useRankedUsers } from "@/components/social/use-ranked-users";
@@ -12,12 +13,11 @@ import { EmptyView } from "@/components/ui/state-views";
 import { Text } from "@/components/ui/text";
 import { useAccountState } from "@/contexts/account-context";
 import { useFormatters } from "@/contexts/services-context";
-import { getLocalDate, getLocalTime } from "@/domain/dates";
-import type { Leaderboard, LeaderboardScope } from "@/domain/leaderboard";
+import type { Leaderboard, LeaderboardScope } from "@/domain/social/leaderboard";
+import { getLocalDate, getLocalTime } from "@/domain/time/dates";
 import { useLeaderboard } from "@/hooks/use-social-data";
 
 import { OwnRankCard } from "./own-rank-card";
-import { Podium, PODIUM_SIZE } from "./podium";
 import { RankRow } from "./rank-row";
 
 export function LeaderboardSection(): ReactNode {

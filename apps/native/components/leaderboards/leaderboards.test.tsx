@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildFriend, buildLeaderboard } from "@/dev/backend/social-samples";
 import type { Profile } from "@/domain/rows";
 import { pressButton, pressControl } from "@/tests/interactions";
 import { renderApp } from "@/tests/render-app";
+import { buildFriend, buildLeaderboard } from "@/tests/social-fixtures";
 import { createSignedInDevice } from "@/tests/test-device";
 
 const PATH = "/social?section=leaderboards";

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Card } from "@/components/ui/card";
-import { getOwnStanding, type Leaderboard } from "@/domain/leaderboard";
+import { getOwnStanding, type Leaderboard } from "@/domain/social/leaderboard";
 
 import { RankRow } from "./rank-row";
 

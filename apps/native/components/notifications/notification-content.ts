@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 
-import type { PlannedNotification } from "@/domain/notification-plan";
-import type { LocalNotification } from "@/domain/notifications";
+import type { PlannedNotification } from "@/domain/notifications/notification-plan";
+import type { LocalNotification } from "@/domain/notifications/notifications";
 import type { Formatters } from "@/locales/formatters";
 
 export type NotificationContent = Omit<LocalNotification, "timestamp">;

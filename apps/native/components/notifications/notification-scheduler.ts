@@ -2,8 +2,11 @@ import {
   planNotifications,
   type PlannedNotification,
   type Snooze,
-} from "@/domain/notification-plan";
-import { FOCUS_NOTIFICATION_ID_PREFIX, type LocalNotification } from "@/domain/notifications";
+} from "@/domain/notifications/notification-plan";
+import {
+  FOCUS_NOTIFICATION_ID_PREFIX,
+  type LocalNotification,
+} from "@/domain/notifications/notifications";
 import { combineSubscriptions } from "@/services/emitter";
 import type { NotificationPermission } from "@/services/push";
 import type { Services } from "@/services/services";

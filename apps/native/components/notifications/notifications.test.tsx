@@ -3,9 +3,9 @@ import { router } from "expo-router";
 
 import { createFakePush, type FakePush } from "@/dev/fakes/fake-push";
 import { seedRoutine } from "@/dev/seed-habits";
-import { getTaskState } from "@/domain/completions";
-import { formatTimestamp } from "@/domain/dates";
+import { getTaskState } from "@/domain/habits/completions";
 import type { Task } from "@/domain/rows";
+import { formatTimestamp } from "@/domain/time/dates";
 import type { AccountStore } from "@/stores/account-store";
 import { completeTask, reopenTasks } from "@/stores/completion-writes";
 import { REMINDERS_ENABLED } from "@/stores/device-settings";

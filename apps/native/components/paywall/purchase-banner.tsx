@@ -6,7 +6,7 @@ import { ErrorBanner } from "@/components/ui/error-banner";
 
 import type { Purchase } from "./use-purchase";
 
-/** Says how the last purchase or restore ended. */
+/** Shows the outcome of the last purchase or restore. */
 export function PurchaseBanner({ purchase }: { purchase: Purchase }): ReactNode {
   const { t } = useTranslation("paywall");
   const { runningType, outcome, pendingReceipt } = purchase;

@@ -8,8 +8,8 @@ import { TextField } from "@/components/ui/text-field";
 import { Touchable } from "@/components/ui/touchable";
 import { useAccountState } from "@/contexts/account-context";
 import { useFormatters } from "@/contexts/services-context";
-import { getLocalTime } from "@/domain/dates";
-import { describeTimezone, isTimezoneSupported, searchTimezones } from "@/domain/timezones";
+import { getLocalTime } from "@/domain/time/dates";
+import { describeTimezone, isTimezoneSupported, searchTimezones } from "@/domain/time/timezones";
 import { useDeviceTimezone } from "@/hooks/use-device-timezone";
 
 const MAX_RESULT_COUNT = 20;

@@ -4,14 +4,14 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
+import { getMedalDesign, Medal } from "@/components/ui/medal";
 import { ProgressBar } from "@/components/ui/progress";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useOpenOverlay } from "@/contexts/overlay-context";
-import { getAchievementFraction, type Achievement } from "@/domain/achievements";
+import { getAchievementFraction, type Achievement } from "@/domain/progress/achievements";
 
 import { AchievementSheet } from "./achievement-sheet";
-import { getMedalDesign, Medal } from "./medal";
 
 const GRID_CLASS_NAME = "flex-row flex-wrap gap-y-4 px-2";
 const CELL_CLASS_NAME = "w-[33.3%] items-center gap-1.5 px-0.5";

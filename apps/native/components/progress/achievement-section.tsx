@@ -5,15 +5,15 @@ import { useTranslation } from "react-i18next";
 import { isConnectionError } from "@/api/errors";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { Medal } from "@/components/ui/medal";
 import { TitledSection } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useAccountState } from "@/contexts/account-context";
-import { mergeAchievements } from "@/domain/achievements";
+import { mergeAchievements } from "@/domain/progress/achievements";
+import { useAchievementCatalogue } from "@/hooks/use-achievement-catalogue";
 import { useSyncStatus } from "@/hooks/use-sync-status";
 
 import { AchievementGrid, AchievementGridSkeleton } from "./achievement-grid";
-import { Medal } from "./medal";
-import { useAchievementCatalogue } from "./use-achievement-catalogue";
 
 export function AchievementSection(): ReactNode {
   const { t } = useTranslation(["progress", "common"]);

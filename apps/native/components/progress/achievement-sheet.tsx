@@ -4,15 +4,14 @@ import { View } from "react-native";
 
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
+import { getMedalDesign, Medal } from "@/components/ui/medal";
 import { ProgressBar } from "@/components/ui/progress";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useAccountState } from "@/contexts/account-context";
 import { useFormatters } from "@/contexts/services-context";
-import { getAchievementFraction, type Achievement } from "@/domain/achievements";
-import { getLocalDate } from "@/domain/dates";
-
-import { getMedalDesign, Medal } from "./medal";
+import { getAchievementFraction, type Achievement } from "@/domain/progress/achievements";
+import { getLocalDate } from "@/domain/time/dates";
 
 export function AchievementSheet({ achievement }: { achievement: Achievement }): ReactNode {
   const isLocked = achievement.unlockedAt === null;

@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { OUTCOME_STYLES } from "@/components/calendar/outcome-styles";
 import { Legend, LegendItem } from "@/components/ui/legend";
+import { OUTCOME_STYLES } from "@/components/ui/outcome-styles";
 import { usePalette } from "@/contexts/palette-context";
-import type { DayOutcome, RoutineDay } from "@/domain/routine-days";
+import type { DayOutcome, RoutineDay } from "@/domain/habits/routine-days";
 import type { ColorName } from "@/theme/palette";
 
 /** Each outcome has a shape of its own, so that colour is not the only difference. */
@@ -31,7 +31,7 @@ export function DayBars({ days, color }: { days: RoutineDay[]; color: ColorName 
   );
 }
 
-/** Returns the outcomes among `days` whose bars need explaining. */
+/** Returns the outcomes among `days` that need a legend entry. */
 export function listLegendOutcomes(days: RoutineDay[]): DayOutcome[] {
   return LEGEND_OUTCOMES.filter((outcome) => days.some((day) => day.outcome === outcome));
 }

@@ -3,11 +3,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { HeroCard } from "@/components/ui/hero-card";
+import { Medal } from "@/components/ui/medal";
 import { ProgressBar } from "@/components/ui/progress";
 import { Text } from "@/components/ui/text";
-import { calculateLevelProgress } from "@/domain/xp";
-
-import { Medal } from "./medal";
+import { calculateLevelProgress } from "@/domain/progress/xp";
 
 export function LevelHero({ totalXp }: { totalXp: number }): ReactNode {
   const { t } = useTranslation(["progress", "common"]);

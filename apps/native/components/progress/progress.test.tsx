@@ -1,8 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { stubAchievements, unlockAchievement } from "@/dev/backend/achievement-stubs";
 import { seedRoutine } from "@/dev/seed-habits";
 import { pauseRoutines } from "@/stores/routine-writes";
+import { stubAchievements, unlockAchievement } from "@/tests/achievement-fixtures";
 import { pressButton } from "@/tests/interactions";
 import { advanceTimers, renderApp } from "@/tests/render-app";
 import { createSignedInDevice } from "@/tests/test-device";

@@ -3,18 +3,18 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { RoutineEditor } from "@/components/routines/routine-editor";
-import { getRoutineIcon } from "@/components/routines/routine-icon";
 import { StreakBadge } from "@/components/ui/badge";
 import { IconTile } from "@/components/ui/icon";
 import { joinDetails } from "@/components/ui/join-details";
 import { ListCard, ListRow } from "@/components/ui/list";
+import { getRoutineIcon } from "@/components/ui/routine-icon";
 import { TitledSection } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useAccountState } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
-import { listActiveRoutines } from "@/domain/habits";
-import { listLastSevenDays } from "@/domain/milestones";
+import { listActiveRoutines } from "@/domain/habits/habits";
+import { listLastSevenDays } from "@/domain/progress/milestones";
 import { useHabitHistory } from "@/hooks/use-habit-history";
 
 import { DayBarLegend, DayBars, listLegendOutcomes } from "./day-bars";

@@ -3,15 +3,14 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
+import { DayTiles } from "@/components/ui/day-tiles";
 import { FigureCard } from "@/components/ui/figures";
 import { ProgressBar } from "@/components/ui/progress";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
-import { getNextStreakMilestone } from "@/domain/milestones";
-import type { RoutineDay } from "@/domain/routine-days";
+import type { RoutineDay } from "@/domain/habits/routine-days";
+import { getNextStreakMilestone } from "@/domain/progress/milestones";
 import type { Routine } from "@/domain/rows";
-
-import { DayTiles } from "./day-tiles";
 
 export type RoutineStreak = { routine: Routine; current: number; best: number; days: RoutineDay[] };
 

@@ -5,17 +5,17 @@ import { View } from "react-native";
 import { PagerButtons } from "@/components/ui/pager-buttons";
 import { Text } from "@/components/ui/text";
 import { useAccountState } from "@/contexts/account-context";
-import type { IsoDate } from "@/domain/dates";
 import { getPeriodStart, getPreviousPeriodStart, type ReviewKey } from "@/domain/reviews";
+import type { IsoDate } from "@/domain/time/dates";
 
-import { useFormatPeriod } from "./use-format-period";
+import { usePeriodFormatter } from "./use-period-formatter";
 
 /** `startDates` is in descending order. */
 type Props = ReviewKey & { startDates: readonly IsoDate[]; onChange: (startDate: IsoDate) => void };
 
 export function PeriodPager({ period, startDate, startDates, onChange }: Props): ReactNode {
   const { t } = useTranslation("reviews");
-  const formatPeriod = useFormatPeriod();
+  const formatPeriod = usePeriodFormatter();
   const today = useAccountState((state) => state.today);
   const index = startDates.indexOf(startDate);
   const earlierDate = startDates[index + 1];

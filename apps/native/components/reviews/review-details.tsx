@@ -2,6 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { CoachReportCard } from "@/components/coach/coach-report-card";
+import type { CoachReportRequest } from "@/components/coach/use-coach-report-request";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { FigureCard } from "@/components/ui/figures";
@@ -12,13 +14,11 @@ import { Text } from "@/components/ui/text";
 import type { Review } from "@/domain/reviews";
 import { useNumberFormatters } from "@/hooks/use-number-formatters";
 
-import { ReportCard } from "./report-card";
 import { ReviewHero } from "./review-hero";
-import type { ReportRequest } from "./use-report-request";
 import { useReviewText, type RateRow } from "./use-review-text";
 import { useUpdatedText } from "./use-updated-text";
 
-type Props = { review: Review; request: ReportRequest };
+type Props = { review: Review; request: CoachReportRequest };
 
 export function ReviewDetails({ review, request }: Props): ReactNode {
   const { t } = useTranslation("reviews");
@@ -35,7 +35,7 @@ export function ReviewDetails({ review, request }: Props): ReactNode {
           <FigureCard key={label} value={value} label={label} className="min-w-[30%] grow" />
         ))}
       </View>
-      <ReportCard title={t("summary")} markdown={review.aiSummary} request={request} />
+      <CoachReportCard title={t("summary")} markdown={review.aiSummary} request={request} />
       {text.sections.map(({ title, rows, hasBars }) => (
         <TitledSection key={title} title={title}>
           <ListCard>

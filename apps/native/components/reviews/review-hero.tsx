@@ -7,8 +7,8 @@ import { ColumnChart, type ChartColumn } from "@/components/ui/column-chart";
 import { HeroCard } from "@/components/ui/hero-card";
 import { Text } from "@/components/ui/text";
 import { useFormatters } from "@/contexts/services-context";
-import type { IsoDate } from "@/domain/dates";
 import type { Review } from "@/domain/reviews";
+import type { IsoDate } from "@/domain/time/dates";
 import { useNumberFormatters } from "@/hooks/use-number-formatters";
 
 import type { ReviewText } from "./use-review-text";

@@ -3,6 +3,11 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { readResponseData } from "@/api/client";
+import {
+  useCoachReportRequest,
+  type CoachReportRequest,
+} from "@/components/coach/use-coach-report-request";
+import { ProNotice } from "@/components/paywall/pro-notice";
 import { useProGate } from "@/components/paywall/use-pro-gate";
 import { FirstSyncGate } from "@/components/sync/first-sync-gate";
 import { Screen } from "@/components/ui/screen";
@@ -10,8 +15,7 @@ import { ScrollBody } from "@/components/ui/scroll-body";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { EmptyView, ErrorView, SkeletonView } from "@/components/ui/state-views";
 import { useAccount, useAccountState } from "@/contexts/account-context";
-import type { IsoDate } from "@/domain/dates";
-import { getFirstStartDate } from "@/domain/habits";
+import { getFirstStartDate } from "@/domain/habits/habits";
 import {
   findReview,
   getPeriodStart,
@@ -22,18 +26,17 @@ import {
   type Review,
   type ReviewPeriod,
 } from "@/domain/reviews";
+import type { IsoDate } from "@/domain/time/dates";
 
 import { PeriodPager } from "./period-pager";
-import { ProNotice } from "./pro-notice";
 import { ReviewDetails } from "./review-details";
 import { ShareReviewButton } from "./share-review-button";
-import { useFormatPeriod } from "./use-format-period";
-import { useReportRequest, type ReportRequest } from "./use-report-request";
+import { usePeriodFormatter } from "./use-period-formatter";
 
 export function ReviewsScreen(): ReactNode {
   const { t } = useTranslation("reviews");
   const { api, syncEngine } = useAccount();
-  const formatPeriod = useFormatPeriod();
+  const formatPeriod = usePeriodFormatter();
   const { isPro, hasLapsed } = useProGate();
   const today = useAccountState((state) => state.today);
   const [period, setPeriod] = useState<ReviewPeriod>("week");
@@ -44,7 +47,7 @@ export function ReviewsScreen(): ReactNode {
   const startDate = startDates.find((date) => date === selectedDates[period]) ?? latestDate;
   const reviewKey = { period, startDate };
   const review = useAccountState((state) => findReview(state.reviews, reviewKey));
-  const request = useReportRequest({
+  const request = useCoachReportRequest({
     feature: "reviews",
     reportId: `${period}:${startDate}`,
     isAutomatic: !review?.aiSummary || review.stats.isRunning,
@@ -97,7 +100,7 @@ function ReviewContent({
   request,
 }: {
   review?: Review;
-  request: ReportRequest;
+  request: CoachReportRequest;
 }): ReactNode {
   const { t } = useTranslation(["reviews", "common"]);
   const isPro = useAccountState((state) => state.isPro);

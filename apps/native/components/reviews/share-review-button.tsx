@@ -7,17 +7,17 @@ import { IconButton } from "@/components/ui/icon-button";
 import { joinDetails } from "@/components/ui/join-details";
 import { useServices } from "@/contexts/services-context";
 import { useShowToast } from "@/contexts/toast-context";
-import type { Html } from "@/domain/html";
+import type { Html } from "@/domain/printing/html";
 import {
   renderFigures,
   renderPrintablePage,
   renderRateBar,
   renderSection,
   renderTable,
-} from "@/domain/printable-page";
+} from "@/domain/printing/printable-page";
 import type { Review } from "@/domain/reviews";
 
-import { useFormatPeriod } from "./use-format-period";
+import { usePeriodFormatter } from "./use-period-formatter";
 import { useReviewText, type RateRow } from "./use-review-text";
 import { useUpdatedText } from "./use-updated-text";
 
@@ -31,7 +31,7 @@ export function ShareReviewButton({ review }: { review: Review }): ReactNode {
   const { t } = useTranslation(["reviews", "common"]);
   const { files, sharing } = useServices();
   const showToast = useShowToast();
-  const formatPeriod = useFormatPeriod();
+  const formatPeriod = usePeriodFormatter();
   const { rate, taskCount, change, figures, sections } = useReviewText(review.stats);
   const updatedText = useUpdatedText(review.stats.generatedAt);
 

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import { getRoutineIcon } from "@/components/routines/routine-icon";
 import type { IconName } from "@/components/ui/icon";
 import { joinDetails } from "@/components/ui/join-details";
+import { getRoutineIcon } from "@/components/ui/routine-icon";
 import { useFormatters } from "@/contexts/services-context";
 import { getVisiblePointChange, type ReviewStats } from "@/domain/reviews";
 import { useDurationFormatters } from "@/hooks/use-duration-formatters";

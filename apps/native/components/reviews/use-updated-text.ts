@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { useAccountState } from "@/contexts/account-context";
 import { useFormatters } from "@/contexts/services-context";
-import { getLocalDate, getLocalTime } from "@/domain/dates";
+import { getLocalDate, getLocalTime } from "@/domain/time/dates";
 
 export function useUpdatedText(generatedAt: string): string {
   const { t } = useTranslation("reviews");

@@ -5,18 +5,17 @@ import { Button } from "@/components/ui/button";
 import { ChipGroup } from "@/components/ui/chip-group";
 import { DateTimeRow } from "@/components/ui/date-time-row";
 import { ListCard } from "@/components/ui/list";
+import { getRoutineIcon } from "@/components/ui/routine-icon";
 import { Sheet } from "@/components/ui/sheet";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { useAccount, useAccountState } from "@/contexts/account-context";
 import { useCurrentOverlay } from "@/contexts/overlay-context";
 import { useShowToast } from "@/contexts/toast-context";
-import { addDays } from "@/domain/dates";
-import { listActiveRoutines } from "@/domain/habits";
-import { MAX_PAUSE_BACKDATE_DAYS, type PauseRange } from "@/domain/pauses";
+import { listActiveRoutines } from "@/domain/habits/habits";
+import { MAX_PAUSE_BACKDATE_DAYS, type PauseRange } from "@/domain/habits/pauses";
 import type { Routine } from "@/domain/rows";
+import { addDays } from "@/domain/time/dates";
 import { pauseRoutines } from "@/stores/routine-writes";
-
-import { getRoutineIcon } from "./routine-icon";
 
 const DEFAULT_PAUSE_DAYS = 7;
 

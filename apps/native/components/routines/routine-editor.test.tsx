@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { seedRoutine } from "@/dev/seed-habits";
-import { listActiveRoutines, listActiveTasks } from "@/domain/habits";
+import { listActiveRoutines, listActiveTasks } from "@/domain/habits/habits";
 import { enterText, pressButton, pressControl } from "@/tests/interactions";
 import { advanceTimers, renderApp } from "@/tests/render-app";
 import { createSignedInDevice } from "@/tests/test-device";

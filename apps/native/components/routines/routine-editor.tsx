@@ -7,12 +7,13 @@ import { FormSheet } from "@/components/ui/form-sheet";
 import { FormTextField } from "@/components/ui/form-text-field";
 import { ListCard, ListRow } from "@/components/ui/list";
 import { TitledSection } from "@/components/ui/section";
+import { TitleListField } from "@/components/ui/title-list-field";
 import { useAccount } from "@/contexts/account-context";
 import { useCurrentOverlay, useOpenOverlay } from "@/contexts/overlay-context";
 import { useShowToast } from "@/contexts/toast-context";
-import { listRoutineTasks } from "@/domain/habits";
+import { listRoutineTasks } from "@/domain/habits/habits";
+import { DAILY_SCHEDULE } from "@/domain/habits/schedule";
 import type { Routine } from "@/domain/rows";
-import { DAILY_SCHEDULE } from "@/domain/schedule";
 import { TEXT_LIMITS } from "@/domain/text-limits";
 import {
   buildRoutineCreation,
@@ -31,7 +32,6 @@ import {
 import { RoutineKindField } from "./routine-kind-field";
 import { RoutineOrderSheet } from "./routine-order-sheet";
 import { TemplateList } from "./template-list";
-import { TitleListField } from "./title-list-field";
 import { WeeklyScheduleField } from "./weekly-schedule-field";
 
 const BLANK_ROUTINE = { ...DAILY_SCHEDULE, name: "", kind: "morning" } as const;

@@ -1,9 +1,9 @@
 import { z } from "zod";
 
-import { ALL_WEEKDAYS } from "@/domain/dates";
-import { ROUTINE_KINDS } from "@/domain/habits";
-import { DAILY_SCHEDULE } from "@/domain/schedule";
+import { ROUTINE_KINDS } from "@/domain/habits/habits";
+import { DAILY_SCHEDULE } from "@/domain/habits/schedule";
 import { createRequiredTextSchema, TEXT_LIMITS } from "@/domain/text-limits";
+import { ALL_WEEKDAYS } from "@/domain/time/dates";
 import type { RoutineValues } from "@/stores/routine-writes";
 import { titledItemSchema, type TitledItem } from "@/stores/title-list-writes";
 

@@ -4,13 +4,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
+import { getRoutineIcon } from "@/components/ui/routine-icon";
 import { TitledSection } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { ROUTINE_KINDS } from "@/domain/habits";
+import { ROUTINE_KINDS } from "@/domain/habits/habits";
 import type { RoutineKind } from "@/domain/rows";
-
-import { getRoutineIcon } from "./routine-icon";
 
 type Props = { title: string; value: RoutineKind; onChange: (kind: RoutineKind) => void };
 

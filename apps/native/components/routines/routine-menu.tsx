@@ -5,16 +5,16 @@ import { TaskEditor } from "@/components/tasks/task-editor";
 import { MenuItem, MenuSheet } from "@/components/ui/menu-sheet";
 import { useAccount, useAccountState } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
-import type { IsoDate } from "@/domain/dates";
-import { listSkippableTasks } from "@/domain/day-plan";
-import { listActiveRoutines } from "@/domain/habits";
+import { listSkippableTasks } from "@/domain/habits/day-plan";
+import { listActiveRoutines } from "@/domain/habits/habits";
+import { findPauseOn } from "@/domain/habits/schedule";
 import type { Routine } from "@/domain/rows";
-import { findPauseOn } from "@/domain/schedule";
+import type { IsoDate } from "@/domain/time/dates";
+import { useSkipDay } from "@/hooks/use-skip-day";
 import { resumeRoutines } from "@/stores/routine-writes";
 
 import { PauseSheet } from "./pause-sheet";
 import { RoutineEditor } from "./routine-editor";
-import { useSkipDay } from "./use-skip-day";
 
 export function RoutineMenu({ routine, date }: { routine: Routine; date: IsoDate }): ReactNode {
   const { t } = useTranslation("today");

@@ -6,14 +6,13 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { FormSheet } from "@/components/ui/form-sheet";
 import { ListRow } from "@/components/ui/list";
+import { getRoutineIcon } from "@/components/ui/routine-icon";
 import { TitledSection } from "@/components/ui/section";
 import { SortableList } from "@/components/ui/sortable-list";
 import { useAccount, useAccountState } from "@/contexts/account-context";
 import { useCurrentOverlay } from "@/contexts/overlay-context";
-import { groupRoutines, listActiveRoutines } from "@/domain/habits";
+import { groupRoutines, listActiveRoutines } from "@/domain/habits/habits";
 import { reorderRoutines } from "@/stores/routine-writes";
-
-import { getRoutineIcon } from "./routine-icon";
 
 export function RoutineOrderSheet(): ReactNode {
   const { t } = useTranslation(["editors", "common"]);

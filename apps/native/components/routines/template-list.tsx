@@ -2,15 +2,15 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ListCard, ListRow } from "@/components/ui/list";
+import { getRoutineIcon } from "@/components/ui/routine-icon";
 import { TitledSection } from "@/components/ui/section";
 import { useServices } from "@/contexts/services-context";
-import { ALL_WEEKDAYS } from "@/domain/dates";
-import { ROUTINE_KINDS } from "@/domain/habits";
+import { ROUTINE_KINDS } from "@/domain/habits/habits";
+import { DAILY_SCHEDULE } from "@/domain/habits/schedule";
 import type { RoutineKind } from "@/domain/rows";
-import { DAILY_SCHEDULE } from "@/domain/schedule";
+import { ALL_WEEKDAYS } from "@/domain/time/dates";
 
 import { createRoutineForm, type RoutineForm } from "./routine-form";
-import { getRoutineIcon } from "./routine-icon";
 
 const SUNDAY = 7;
 

@@ -11,7 +11,7 @@ import { Stepper } from "@/components/ui/stepper";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useFormatters } from "@/contexts/services-context";
-import { ALL_WEEKDAYS } from "@/domain/dates";
+import { ALL_WEEKDAYS } from "@/domain/time/dates";
 
 import { lacksWeekday, type WeeklySchedule } from "./routine-form";
 import { RoutineKindField } from "./routine-kind-field";

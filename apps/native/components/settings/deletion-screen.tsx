@@ -12,7 +12,7 @@ import { ScrollBody } from "@/components/ui/scroll-body";
 import { TitledSection } from "@/components/ui/section";
 import { useAccount } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
-import { useErrorMessage } from "@/hooks/use-error-message";
+import { useErrorFormatter } from "@/hooks/use-error-formatter";
 
 import { useSignOut } from "./use-sign-out";
 
@@ -67,7 +67,7 @@ function DeletionRequestButton(): ReactNode {
   const { t } = useTranslation("settings", { keyPrefix: "deletion" });
   const { api, syncEngine } = useAccount();
   const openOverlay = useOpenOverlay();
-  const getErrorMessage = useErrorMessage();
+  const formatError = useErrorFormatter();
   const signOut = useSignOut();
 
   const { mutate, isPending, error } = useMutation({
@@ -90,7 +90,7 @@ function DeletionRequestButton(): ReactNode {
   );
   return (
     <>
-      {error && <ErrorBanner text={getErrorMessage(error)} />}
+      {error && <ErrorBanner text={formatError(error)} />}
       <Button
         variant="danger"
         label={t("action")}

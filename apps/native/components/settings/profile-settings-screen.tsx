@@ -14,7 +14,7 @@ import { TitledSection } from "@/components/ui/section";
 import { useAccount, useAccountState } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
 import { useFormatters } from "@/contexts/services-context";
-import { describeTimezone } from "@/domain/timezones";
+import { describeTimezone } from "@/domain/time/timezones";
 import { updateProfile } from "@/stores/profile-writes";
 
 import { NameEditor, TimezoneEditor } from "./profile-editors";

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useAccountState } from "@/contexts/account-context";
-import { MINUTE_MS } from "@/domain/dates";
+import { MINUTE_MS } from "@/domain/time/dates";
 import { useDurationFormatters } from "@/hooks/use-duration-formatters";
 import { useSyncStatus } from "@/hooks/use-sync-status";
 

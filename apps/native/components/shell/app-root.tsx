@@ -70,8 +70,8 @@ function ServiceProviders({
   const [i18n] = useState(createI18n);
 
   useEffect(() => {
-    void session.revokeRetiredTokens();
-    return services.device.subscribeToNetworkChange(session.revokeRetiredTokens);
+    void session.revokeQueuedTokens();
+    return services.device.subscribeToNetworkChange(session.revokeQueuedTokens);
   }, [services, session]);
 
   return (

@@ -16,7 +16,7 @@ import { GUTTER } from "@/components/ui/scroll-body";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useAccountState } from "@/contexts/account-context";
-import { calculateLevelProgress } from "@/domain/xp";
+import { calculateLevelProgress } from "@/domain/progress/xp";
 
 const DESTINATIONS = [
   { route: "(tabs)", name: "today", icon: "sunny", color: "accent", needsPro: false },

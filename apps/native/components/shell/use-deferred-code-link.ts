@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useEffect, useEffectEvent, useRef } from "react";
 
 import { useServices } from "@/contexts/services-context";
-import { parseCodeLink, type CodeLink } from "@/domain/codes";
+import { parseCodeLink, type CodeLink } from "@/domain/social/codes";
 
 /** The router drops a link to a guarded route, so this opens it once `isOnboarded` is true. */
 export function useDeferredCodeLink(isOnboarded: boolean): void {

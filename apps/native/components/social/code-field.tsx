@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { getErrorCode } from "@/api/errors";
 import { Button } from "@/components/ui/button";
 import { TextField } from "@/components/ui/text-field";
-import { parseCode } from "@/domain/codes";
+import { parseCode } from "@/domain/social/codes";
 
 import { useSocialErrorMessage } from "./use-social-error-message";
 

@@ -1,9 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import { buildChallenge } from "@/dev/backend/social-samples";
 import { pressButton, pressControl } from "@/tests/interactions";
 import { renderApp } from "@/tests/render-app";
+import { buildChallenge } from "@/tests/social-fixtures";
 import { createDevice, createSignedInDevice } from "@/tests/test-device";
 
 // Jest has no app manifest, from which expo-linking reads the scheme.

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useServices } from "@/contexts/services-context";
 import { useShowToast } from "@/contexts/toast-context";
-import type { CodeLink } from "@/domain/codes";
+import type { CodeLink } from "@/domain/social/codes";
 
 /** Returns a link that opens `section` of the Social tab with `code` filled in. */
 export function createCodeLink(section: CodeLink["section"], code: string): string {

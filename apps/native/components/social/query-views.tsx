@@ -7,7 +7,7 @@ import { Screen } from "@/components/ui/screen";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { EmptyView, ErrorView, SkeletonView } from "@/components/ui/state-views";
 import { useAccountState } from "@/contexts/account-context";
-import { MINUTE_MS } from "@/domain/dates";
+import { MINUTE_MS } from "@/domain/time/dates";
 import { useDurationFormatters } from "@/hooks/use-duration-formatters";
 import type { SocialQuery } from "@/hooks/use-social-data";
 

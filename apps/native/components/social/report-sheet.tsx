@@ -16,7 +16,7 @@ import { useCurrentOverlay } from "@/contexts/overlay-context";
 import { useShowToast } from "@/contexts/toast-context";
 import type { Schemas } from "@/domain/rows";
 import { createOptionalTextSchema, TEXT_LIMITS } from "@/domain/text-limits";
-import { useErrorMessage } from "@/hooks/use-error-message";
+import { useErrorFormatter } from "@/hooks/use-error-formatter";
 
 type ReportValues = { reason: Schemas["ReportRequest"]["reason"]; details: string };
 
@@ -33,7 +33,7 @@ export function ReportSheet({ target }: Props): ReactNode {
   const { api } = useAccount();
   const { closeOverlay } = useCurrentOverlay();
   const showToast = useShowToast();
-  const getErrorMessage = useErrorMessage();
+  const formatError = useErrorFormatter();
   const isUser = "userId" in target;
   const reasons = isUser ? USER_REASONS : MESSAGE_REASONS;
 
@@ -56,7 +56,7 @@ export function ReportSheet({ target }: Props): ReactNode {
       isEdited={isEdited}
       footer={
         <>
-          {error && <FieldError message={isRateLimited ? t("tooMany") : getErrorMessage(error)} />}
+          {error && <FieldError message={isRateLimited ? t("tooMany") : formatError(error)} />}
           <Button label={t("send")} isLoading={isPending} onPress={form.handleSubmit} />
         </>
       }

@@ -9,8 +9,8 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useOpenOverlay } from "@/contexts/overlay-context";
 import { useFormatters } from "@/contexts/services-context";
+import type { TaskDay } from "@/domain/progress/task-history";
 import type { Task } from "@/domain/rows";
-import type { TaskDay } from "@/domain/task-history";
 import { usePagedItems } from "@/hooks/use-paged-items";
 
 const PAGE_SIZE = 10;

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { FigureCard } from "@/components/ui/figures";
-import type { TaskRun } from "@/domain/task-runs";
+import type { TaskRun } from "@/domain/progress/task-runs";
 import { useNumberFormatters } from "@/hooks/use-number-formatters";
 
 export function RunFigures({ run }: { run: TaskRun }): ReactNode {

@@ -2,21 +2,21 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { UnknownRouteScreen } from "@/components/shell/fallback-screens";
 import { FirstSyncGate } from "@/components/sync/first-sync-gate";
 import { TaskEditor } from "@/components/tasks/task-editor";
 import { Banner } from "@/components/ui/banner";
+import { UnknownRouteScreen } from "@/components/ui/fallback-screens";
 import { IconButton } from "@/components/ui/icon-button";
+import { RecentRateHero } from "@/components/ui/recent-rate-hero";
 import { Screen } from "@/components/ui/screen";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { useAccount, useAccountState } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
-import { calculateCompletionRate, listRecentRoutineDays } from "@/domain/completion-rate";
+import { calculateCompletionRate, listRecentRoutineDays } from "@/domain/progress/completion-rate";
+import { calculateTaskRun } from "@/domain/progress/task-runs";
 import type { Task } from "@/domain/rows";
-import { calculateTaskRun } from "@/domain/task-runs";
 import { useHabitHistory } from "@/hooks/use-habit-history";
 
-import { RecentRateHero } from "./recent-rate-hero";
 import { RunFigures } from "./run-figures";
 import { TaskYearSection } from "./task-year-section";
 

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { seedRoutine } from "@/dev/seed-habits";
-import { addDays, listDates } from "@/domain/dates";
+import { addDays, listDates } from "@/domain/time/dates";
 import { reopenTasks, saveCompletionNote, skipTasks } from "@/stores/completion-writes";
 import { pauseRoutines } from "@/stores/routine-writes";
 import { deleteTask } from "@/stores/task-writes";

@@ -4,18 +4,18 @@ import { View } from "react-native";
 
 import { joinDetails } from "@/components/ui/join-details";
 import { PagerButtons } from "@/components/ui/pager-buttons";
+import { RateChart } from "@/components/ui/rate-chart";
 import { TitledSection } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useFormatters } from "@/contexts/services-context";
-import { addMonths, getMonth, MONTHS_PER_YEAR } from "@/domain/months";
+import { getTaskYear } from "@/domain/progress/task-history";
 import type { Task } from "@/domain/rows";
-import { getTaskYear } from "@/domain/task-history";
+import { addMonths, getMonth, MONTHS_PER_YEAR } from "@/domain/time/months";
 import { useDayFormatters } from "@/hooks/use-day-formatters";
 import { useHabitHistory } from "@/hooks/use-habit-history";
+import { useRateFormatters } from "@/hooks/use-rate-formatters";
 
 import { NoteList } from "./note-list";
-import { RateChart } from "./rate-chart";
-import { useRateFormatters } from "./use-rate-text";
 import { YearGrid } from "./year-grid";
 
 /** Shows twelve months at a time, so that earlier months stay unread until the user pages back. */

@@ -3,14 +3,14 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
-import { MARKED_OUTCOMES, OUTCOME_STYLES } from "@/components/calendar/outcome-styles";
 import { Card } from "@/components/ui/card";
 import { ChartLabel } from "@/components/ui/chart-label";
 import { Legend, LegendItem } from "@/components/ui/legend";
+import { MARKED_OUTCOMES, OUTCOME_STYLES } from "@/components/ui/outcome-styles";
 import { usePalette } from "@/contexts/palette-context";
 import { useFormatters } from "@/contexts/services-context";
-import { getDayOfMonth, getMonth, getMonthStart } from "@/domain/months";
-import type { TaskOutcome, TaskYear } from "@/domain/task-history";
+import type { TaskOutcome, TaskYear } from "@/domain/progress/task-history";
+import { getDayOfMonth, getMonth, getMonthStart } from "@/domain/time/months";
 
 const COLUMN_COUNT = 31;
 const COLUMN_WIDTH = 9;

@@ -8,10 +8,10 @@ import { FormSheet } from "@/components/ui/form-sheet";
 import { FormTextField } from "@/components/ui/form-text-field";
 import { useAccount, useAccountState } from "@/contexts/account-context";
 import { useCurrentOverlay } from "@/contexts/overlay-context";
-import { findCompletion } from "@/domain/completions";
-import type { IsoDate } from "@/domain/dates";
+import { findCompletion } from "@/domain/habits/completions";
 import type { Task } from "@/domain/rows";
 import { createOptionalTextSchema, TEXT_LIMITS } from "@/domain/text-limits";
+import type { IsoDate } from "@/domain/time/dates";
 import { saveCompletionNote } from "@/stores/completion-writes";
 
 const noteSchema = createOptionalTextSchema(TEXT_LIMITS.note);

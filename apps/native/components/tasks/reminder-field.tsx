@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { DateTimeRow } from "@/components/ui/date-time-row";
 import { SwitchRow } from "@/components/ui/switch-row";
-import type { IsoTime } from "@/domain/dates";
+import type { IsoTime } from "@/domain/time/dates";
 import { useDeviceValue } from "@/hooks/use-device-value";
 import { useNotificationPermission } from "@/hooks/use-notification-permission";
 import { REMINDERS_ENABLED } from "@/stores/device-settings";

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 
 import { Checkbox } from "@/components/ui/checkbox";
 import { useAccount, useAccountState } from "@/contexts/account-context";
-import { getTaskState } from "@/domain/completions";
-import type { IsoDate } from "@/domain/dates";
+import { getTaskState } from "@/domain/habits/completions";
 import type { Task } from "@/domain/rows";
+import type { IsoDate } from "@/domain/time/dates";
 import { toggleTask } from "@/stores/completion-writes";
 
 type Props = {

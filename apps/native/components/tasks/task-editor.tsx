@@ -3,23 +3,23 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { getRoutineIcon } from "@/components/routines/routine-icon";
-import { TitleListField } from "@/components/routines/title-list-field";
 import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { ScrollingChipGroup } from "@/components/ui/chip-group";
 import { FormSheet } from "@/components/ui/form-sheet";
 import { FormTextField } from "@/components/ui/form-text-field";
 import { ListCard } from "@/components/ui/list";
+import { getRoutineIcon } from "@/components/ui/routine-icon";
 import { TitledSection } from "@/components/ui/section";
+import { TitleListField } from "@/components/ui/title-list-field";
 import { useAccount } from "@/contexts/account-context";
 import { useCurrentOverlay } from "@/contexts/overlay-context";
 import { useShowToast } from "@/contexts/toast-context";
-import { listSubtasks } from "@/domain/habits";
+import { listSubtasks } from "@/domain/habits/habits";
+import { DAILY_SCHEDULE } from "@/domain/habits/schedule";
+import { calculateTaskXp, XP_PER_SUBTASK } from "@/domain/progress/xp";
 import type { Task } from "@/domain/rows";
-import { DAILY_SCHEDULE } from "@/domain/schedule";
 import { createRequiredTextSchema, TEXT_LIMITS } from "@/domain/text-limits";
-import { calculateTaskXp, XP_PER_SUBTASK } from "@/domain/xp";
 import { buildRoutineCreation } from "@/stores/routine-writes";
 import {
   buildSubtaskWrites,

@@ -6,9 +6,9 @@ import { MenuItem, MenuSheet } from "@/components/ui/menu-sheet";
 import { useAccount, useAccountState } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
 import { useFormatters } from "@/contexts/services-context";
-import { findCompletion, getCompletionState } from "@/domain/completions";
-import type { IsoDate } from "@/domain/dates";
+import { findCompletion, getCompletionState } from "@/domain/habits/completions";
 import type { Task } from "@/domain/rows";
+import type { IsoDate } from "@/domain/time/dates";
 import { reopenTasks, skipTasks } from "@/stores/completion-writes";
 
 import { NoteSheet } from "./note-sheet";

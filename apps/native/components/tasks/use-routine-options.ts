@@ -2,11 +2,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAccount } from "@/contexts/account-context";
-import { getCurrentGroup } from "@/domain/day-plan";
-import { listActiveRoutines } from "@/domain/habits";
+import { getCurrentGroup } from "@/domain/habits/day-plan";
+import { listActiveRoutines } from "@/domain/habits/habits";
 import type { Routine } from "@/domain/rows";
 
-const STARTER_KINDS = ["morning", "daily", "night"] as const;
+const DEFAULT_KINDS = ["morning", "daily", "night"] as const;
 
 type RoutineOption = Pick<Routine, "id" | "name" | "kind">;
 
@@ -26,7 +26,7 @@ export function useRoutineOptions(preferredId: string | undefined): RoutineOptio
     const existing = listActiveRoutines(state.routines);
     const areNew = existing.length === 0;
     const routines = areNew
-      ? STARTER_KINDS.map((kind) => ({
+      ? DEFAULT_KINDS.map((kind) => ({
           id: store.generateId(),
           name: t(`task.defaultRoutines.${kind}`),
           kind,

@@ -2,17 +2,17 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { getRoutineIcon } from "@/components/routines/routine-icon";
 import { RoutineMenu } from "@/components/routines/routine-menu";
 import { Icon } from "@/components/ui/icon";
 import { ListCard, ListRow } from "@/components/ui/list";
+import { getRoutineIcon } from "@/components/ui/routine-icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useOpenOverlay } from "@/contexts/overlay-context";
 import { useFormatters } from "@/contexts/services-context";
-import type { IsoDate } from "@/domain/dates";
+import { findPauseOn } from "@/domain/habits/schedule";
 import type { Routine } from "@/domain/rows";
-import { findPauseOn } from "@/domain/schedule";
+import type { IsoDate } from "@/domain/time/dates";
 
 type Props = { routines: Routine[]; today: IsoDate; isInitiallyExpanded: boolean };
 

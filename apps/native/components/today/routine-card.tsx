@@ -2,7 +2,6 @@ import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { getRoutineIcon } from "@/components/routines/routine-icon";
 import { RoutineMenu } from "@/components/routines/routine-menu";
 import { TaskEditor } from "@/components/tasks/task-editor";
 import { StreakBadge } from "@/components/ui/badge";
@@ -12,14 +11,15 @@ import { IconButton } from "@/components/ui/icon-button";
 import { joinDetails } from "@/components/ui/join-details";
 import { ListRow } from "@/components/ui/list";
 import { MenuItem } from "@/components/ui/menu-sheet";
+import { getRoutineIcon } from "@/components/ui/routine-icon";
 import { Touchable } from "@/components/ui/touchable";
 import { useAccountState } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
-import type { IsoDate } from "@/domain/dates";
-import { getWeekProgress, listVisibleTasks } from "@/domain/day-plan";
-import { countTasks, getRoutineDay } from "@/domain/routine-days";
+import { getWeekProgress, listVisibleTasks } from "@/domain/habits/day-plan";
+import { countTasks, getRoutineDay } from "@/domain/habits/routine-days";
+import { isTaskInRoutineOn } from "@/domain/habits/schedule";
 import type { Routine } from "@/domain/rows";
-import { isTaskInRoutineOn } from "@/domain/schedule";
+import type { IsoDate } from "@/domain/time/dates";
 
 import { TaskRow } from "./task-row";
 

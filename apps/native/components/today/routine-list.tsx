@@ -10,10 +10,10 @@ import { ScrollBody } from "@/components/ui/scroll-body";
 import { SectionTitle, TitledSection } from "@/components/ui/section";
 import { useAccount, useAccountState } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
-import { addDays, type IsoDate } from "@/domain/dates";
-import { findCurrentRoutine, isPlannedOn, listLastNightRoutines } from "@/domain/day-plan";
-import { groupRoutines, listActiveRoutines } from "@/domain/habits";
+import { findCurrentRoutine, isPlannedOn, listLastNightRoutines } from "@/domain/habits/day-plan";
+import { groupRoutines, listActiveRoutines } from "@/domain/habits/habits";
 import type { Routine } from "@/domain/rows";
+import { addDays, type IsoDate } from "@/domain/time/dates";
 
 import { NotTodaySection } from "./not-today-section";
 import { RoutineCard } from "./routine-card";

@@ -5,8 +5,8 @@ import { View } from "react-native";
 import { Checkbox } from "@/components/ui/checkbox";
 import { Text } from "@/components/ui/text";
 import { useAccount } from "@/contexts/account-context";
-import type { IsoDate } from "@/domain/dates";
 import type { Subtask } from "@/domain/rows";
+import type { IsoDate } from "@/domain/time/dates";
 import { toggleSubtask } from "@/stores/completion-writes";
 
 export function SubtaskList({

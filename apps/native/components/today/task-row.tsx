@@ -13,12 +13,12 @@ import { Touchable } from "@/components/ui/touchable";
 import { useAccountState } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
 import { useFormatters } from "@/contexts/services-context";
-import { findCompletion, getCompletionState } from "@/domain/completions";
-import type { IsoDate } from "@/domain/dates";
-import { listSubtasks } from "@/domain/habits";
+import { findCompletion, getCompletionState } from "@/domain/habits/completions";
+import { listSubtasks } from "@/domain/habits/habits";
+import { isTaskInRoutineOn } from "@/domain/habits/schedule";
+import { calculateTaskXp } from "@/domain/progress/xp";
 import type { Task } from "@/domain/rows";
-import { isTaskInRoutineOn } from "@/domain/schedule";
-import { calculateTaskXp } from "@/domain/xp";
+import type { IsoDate } from "@/domain/time/dates";
 
 import { RisingXp } from "./rising-xp";
 import { SubtaskList } from "./subtask-list";

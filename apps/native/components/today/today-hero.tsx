@@ -7,9 +7,9 @@ import { Icon } from "@/components/ui/icon";
 import { ProgressBar, ProgressRing } from "@/components/ui/progress";
 import { Text } from "@/components/ui/text";
 import { useAccountState } from "@/contexts/account-context";
-import { getCurrentGroup, isStillLastNight, listActiveRoutineDays } from "@/domain/day-plan";
-import { countTasks } from "@/domain/routine-days";
-import { calculateLevelProgress } from "@/domain/xp";
+import { getCurrentGroup, isStillLastNight, listActiveRoutineDays } from "@/domain/habits/day-plan";
+import { countTasks } from "@/domain/habits/routine-days";
+import { calculateLevelProgress } from "@/domain/progress/xp";
 
 export function TodayHero(): ReactNode {
   const { t } = useTranslation(["today", "common"]);

@@ -7,7 +7,7 @@ import { useAbsenceNotice } from "./use-absence-notice";
 import { useTimezoneNotice } from "./use-timezone-notice";
 import { useYesterdayNotice } from "./use-yesterday-notice";
 
-/** Shows the most urgent notice. Each hook returns null when it has nothing to say. */
+/** Shows the most urgent notice. Each hook returns null when its condition does not hold. */
 export function TodayNotice(): ReactNode {
   const notices = [
     useTimezoneNotice(),

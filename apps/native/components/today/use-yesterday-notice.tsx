@@ -7,8 +7,8 @@ import { Button } from "@/components/ui/button";
 import { NoticeCard } from "@/components/ui/notice-card";
 import { Text } from "@/components/ui/text";
 import { useAccountState } from "@/contexts/account-context";
-import { addDays, type IsoDate } from "@/domain/dates";
-import { listMissedTasksOfYesterday } from "@/domain/day-plan";
+import { listMissedTasksOfYesterday } from "@/domain/habits/day-plan";
+import { addDays, type IsoDate } from "@/domain/time/dates";
 import { useDeviceValue } from "@/hooks/use-device-value";
 import type { DeviceValue } from "@/stores/device-values";
 

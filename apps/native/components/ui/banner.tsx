@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 
-/** One quiet line about the state of a screen, such as being offline. */
+/** A status line for a screen, such as being offline. */
 export function Banner({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
     <View

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { usePalette } from "@/contexts/palette-context";
 import { useFormatters, useServices } from "@/contexts/services-context";
-import { MAX_DATE, MIN_DATE } from "@/domain/dates";
+import { MAX_DATE, MIN_DATE } from "@/domain/time/dates";
 import type { DateTimeInputProps } from "@/services/date-time-input";
 
 import { Button } from "./button";

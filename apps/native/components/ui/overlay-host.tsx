@@ -52,7 +52,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
           <CurrentOverlayContext value={{ isClosing, closeOverlay: () => closeOverlay(id) }}>
             {element}
           </CurrentOverlayContext>
-          {/* Takes a second tap during the exit, which would repeat the action. */}
+          {/* Intercepts a second tap during the exit, which would repeat the action. */}
           {isClosing && <View collapsable={false} className="absolute inset-0" />}
         </View>
       ))}

@@ -3,8 +3,8 @@ import { v5 as createNameBasedUuid } from "uuid";
 import type { ApiTransport } from "@/api/client";
 import type { ErrorCode } from "@/api/errors";
 import type { paths } from "@/api/schema";
-import { formatTimestamp } from "@/domain/dates";
 import type { Profile, Schemas } from "@/domain/rows";
+import { formatTimestamp } from "@/domain/time/dates";
 import type { Clock } from "@/services/device";
 
 import { createRowDatabase, type RowDatabase } from "./row-database";
@@ -16,7 +16,7 @@ type RouteHandler = (request: { url: URL; body: unknown; database: RowDatabase }
 export type MemoryBackend = {
   transport: ApiTransport;
   getDatabase: (accountName: string) => RowDatabase;
-  /** Gives `route` a canned answer. Without one, a route beyond sign-in and sync answers 503. */
+  /** Stubs the response of `route`. Without one, a route beyond sign-in and sync answers 503. */
   stubRoute: (route: Route, handler: RouteHandler) => void;
   restoreRoute: (route: Route) => void;
   countSessions: () => number;

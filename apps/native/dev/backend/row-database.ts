@@ -1,6 +1,6 @@
-import { deriveDatedRowId } from "@/domain/completions";
-import { formatTimestamp } from "@/domain/dates";
+import { deriveDatedRowId } from "@/domain/habits/completions";
 import type { Operation, Row, Schemas, TableName } from "@/domain/rows";
+import { formatTimestamp } from "@/domain/time/dates";
 
 type StoredRow = {
   table: TableName;

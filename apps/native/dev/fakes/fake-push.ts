@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { LocalNotification } from "@/domain/notifications";
+import type { LocalNotification } from "@/domain/notifications/notifications";
 import type { NotificationPermission, NotificationResponse, Push } from "@/services/push";
 
 type FakePushState = {

@@ -4,7 +4,7 @@ import { ListCard, ListRow } from "@/components/ui/list";
 import { TitledSection } from "@/components/ui/section";
 import { useServices } from "@/contexts/services-context";
 import { useOptionalAccount } from "@/contexts/session-context";
-import { MINUTE_MS } from "@/domain/dates";
+import { MINUTE_MS } from "@/domain/time/dates";
 
 import type { DevControls } from "../dev-services";
 import { useDevRequest } from "./use-dev-request";

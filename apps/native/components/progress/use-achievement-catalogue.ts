@@ -1,8 +1,0 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-
-import type { Schemas } from "@/domain/rows";
-import { useApiQueries } from "@/hooks/use-api-queries";
-
-export function useAchievementCatalogue(): UseQueryResult<Schemas["AchievementList"], unknown> {
-  return useQuery(useApiQueries().queryOptions("get", "/achievements"));
-}
