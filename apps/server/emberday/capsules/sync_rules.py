@@ -9,12 +9,23 @@ from emberday.sync.user_rows import UserRows
 
 
 def merge_time_capsule(rows: UserRows, operation: TimeCapsuleOperation) -> TimeCapsuleRow | None:
-    """Seal a new capsule. An existing one can only be deleted or restored."""
-    payload = operation.payload
-    if rows.get(TIME_CAPSULES, operation.row_id):
-        update = {"payload": RowPayload(updated_at=payload.updated_at)}
-        return merge_operation(rows, TIME_CAPSULES, operation.model_copy(update=update))
+    """Seal a new capsule. An existing one can only be deleted, which erases its body."""
+    stored = rows.get(TIME_CAPSULES, operation.row_id)
+    if stored and stored.deleted_at:
+        return None
+    capsule = _merge_deleted_at(rows, operation) if stored else _seal_capsule(rows, operation)
+    if capsule and capsule.deleted_at:
+        return capsule.model_copy(update={"body": None, "sealed_body": None})
+    return capsule
 
+
+def _merge_deleted_at(rows: UserRows, operation: TimeCapsuleOperation) -> TimeCapsuleRow | None:
+    payload = RowPayload(updated_at=operation.payload.updated_at)
+    return merge_operation(rows, TIME_CAPSULES, operation.model_copy(update={"payload": payload}))
+
+
+def _seal_capsule(rows: UserRows, operation: TimeCapsuleOperation) -> TimeCapsuleRow | None:
+    payload = operation.payload
     if not isinstance(payload, TimeCapsulePayload):
         raise InvalidInputError(
             ErrorCode.INVALID_OPERATION,

@@ -33,7 +33,7 @@
 <p>If you allow them, coach notifications pass through Expo’s push service and Apple or Google, and can name a routine. Reminders, timer alerts and time capsule alerts are scheduled on your device.</p>
 
 <h2>How long data is kept</h2>
-<p>A device’s session is removed when you sign out, or 90 days after its last use. The record of a sent notification is removed after 3 days. Your other data is kept as long as your account. A routine, task, letter or other item that you delete stays on the server, marked as deleted, so that your history and other devices stay correct.</p>
+<p>A device’s session is removed when you sign out, or 90 days after its last use. The record of a sent notification is removed after 3 days. Your other data is kept as long as your account. A routine, task or other item that you delete stays on the server, marked as deleted, so that your history and other devices stay correct. When you delete a time capsule, its letter is erased from the server as soon as your device syncs, and only its dates remain.</p>
 
 <h2>Export and deletion</h2>
 <p>You can export your data in Settings. The text of a sealed letter is left out until you open it.</p>

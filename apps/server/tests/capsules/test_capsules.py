@@ -1,10 +1,12 @@
 from datetime import UTC, datetime, timedelta
 
 import pytest
+from sqlalchemy import select
 
 from dev.operations import build_deletion, build_edit
 from dev.tool_operations import build_time_capsule
 from emberday.capsules.schemas import MAX_BODY_LENGTH
+from emberday.models.tools import TimeCapsule
 from tests.support.account import NOW
 from tests.support.responses import get_error
 
@@ -14,6 +16,11 @@ TOMORROW = NOW + timedelta(days=1)
 
 async def open_capsule(account, capsule):
     return await account.post(f"/time-capsules/{capsule['rowId']}/open")
+
+
+async def fetch_stored_bodies(session_factory):
+    async with session_factory() as session:
+        return (await session.execute(select(TimeCapsule.body, TimeCapsule.sealed_body))).one()
 
 
 @pytest.fixture
@@ -108,12 +115,31 @@ async def test_deleted_capsule_is_not_found(account, capsule, clock):
     assert (await open_capsule(account, capsule)).status_code == 404
 
 
-async def test_restored_capsule_keeps_its_body(account, capsule, clock):
-    deletion = build_deletion(capsule, NOW, body=None)
-    await account.push(deletion, deletion | {"op": "upsert"})
-    clock.set_now(TOMORROW)
+async def test_deletion_erases_a_sealed_body(account, capsule, session_factory):
+    await account.push(build_deletion(capsule, NOW))
 
-    assert (await open_capsule(account, capsule)).json()["body"] == BODY
+    assert await fetch_stored_bodies(session_factory) == (None, None)
+
+
+async def test_deletion_erases_an_opened_body(account, capsule, clock, session_factory):
+    clock.set_now(TOMORROW)
+    (await open_capsule(account, capsule)).raise_for_status()
+
+    await account.push(build_deletion(capsule, TOMORROW))
+
+    assert await fetch_stored_bodies(session_factory) == (None, None)
+
+
+async def test_capsule_deleted_before_its_first_sync_stores_no_body(account, session_factory):
+    await account.push(build_deletion(build_time_capsule(NOW), NOW))
+
+    assert await fetch_stored_bodies(session_factory) == (None, None)
+
+
+async def test_deleted_capsule_cannot_be_restored(account, capsule):
+    _, result = await account.push(build_deletion(capsule, NOW), capsule)
+
+    assert (result["status"], result["row"]["deletedAt"]) == ("stale", "2027-01-22T12:00:00Z")
 
 
 async def test_edit_cannot_advance_the_open_date(account, capsule):
