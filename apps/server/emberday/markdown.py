@@ -5,6 +5,7 @@ import re
 # Inline syntax anywhere, and the markers that open a list or underline a heading at the start.
 _SYNTAX_PATTERN = re.compile(r"[\\`*_\[\]<>~|&#]|^[-+=]")
 _LIST_NUMBER_PATTERN = re.compile(r"^(\d+)([.)])")
+_REDUNDANT_FULL_STOP_PATTERN = re.compile(r"(?<=[.!?…]\*\*)\.")
 
 
 def escape_markdown(text: str) -> str:
@@ -15,3 +16,8 @@ def escape_markdown(text: str) -> str:
 
 def format_bold(text: str) -> str:
     return f"**{escape_markdown(text)}**"
+
+
+def remove_redundant_full_stops(markdown: str) -> str:
+    """Remove the full stop after bold text whose own punctuation ends the sentence."""
+    return _REDUNDANT_FULL_STOP_PATTERN.sub("", markdown)

@@ -1,6 +1,6 @@
 import pytest
 
-from emberday.markdown import escape_markdown, format_bold
+from emberday.markdown import escape_markdown, format_bold, remove_redundant_full_stops
 
 
 @pytest.mark.parametrize(
@@ -19,3 +19,16 @@ def test_markdown_syntax_is_escaped(text, expected):
 
 def test_bold_text_stays_literal():
     assert format_bold("<b>*Run*") == r"**\<b\>\*Run\***"
+
+
+@pytest.mark.parametrize(
+    ("markdown", "expected"),
+    [
+        ("Do **Run.**. Now.", "Do **Run.** Now."),
+        ("Do **Run!**.", "Do **Run!**"),
+        ("Do **Run…**.", "Do **Run…**"),
+        ("Do **Run... far**.", "Do **Run... far**."),
+    ],
+)
+def test_full_stop_is_removed_only_after_closing_punctuation(markdown, expected):
+    assert remove_redundant_full_stops(markdown) == expected

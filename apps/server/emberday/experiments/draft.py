@@ -5,7 +5,7 @@ from math import ceil
 from emberday.accounts.schemas import CoachPersonality
 from emberday.coach.drafts import Draft
 from emberday.experiments.schemas import ExperimentResult, VariantResult, VerdictReason
-from emberday.markdown import format_bold
+from emberday.markdown import format_bold, remove_redundant_full_stops
 from emberday.wording import format_count
 
 MAX_QUOTED_VARIANT_LENGTH = 80
@@ -44,7 +44,11 @@ _ADVICE: dict[VerdictReason, dict[CoachPersonality, str]] = {
 def compose_insight_draft(result: ExperimentResult, personality: CoachPersonality) -> Draft:
     findings = [_describe_verdict(result), _describe_means(result), _describe_reason(result)]
     markdown = f"{' '.join(filter(None, findings))}\n\n{_ADVICE[result.reason][personality]}"
-    return Draft(markdown, personality, required_phrase=_VERDICT_PHRASES[result.verdict])
+    return Draft(
+        remove_redundant_full_stops(markdown),
+        personality,
+        required_phrase=_VERDICT_PHRASES[result.verdict],
+    )
 
 
 def _rank_variants(result: ExperimentResult) -> tuple[VariantResult, VariantResult]:

@@ -1,6 +1,7 @@
 """Completion rates. The app implements the same rules."""
 
 from collections.abc import Iterable
+from math import floor
 from typing import NamedTuple
 from uuid import UUID
 
@@ -17,7 +18,8 @@ class CompletionRate(NamedTuple):
 
     @property
     def percent(self) -> int | None:
-        return round(100 * self.done_count / self.due_count) if self.due_count else None
+        """Rounded half up as in the app, whereas `round` would round half to even."""
+        return floor(100 * self.done_count / self.due_count + 0.5) if self.due_count else None
 
 
 def calculate_rate(days: Iterable[RoutineDay], task_ids: set[UUID] | None = None) -> CompletionRate:

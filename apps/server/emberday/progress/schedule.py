@@ -21,10 +21,8 @@ class RoutineDay(NamedTuple):
 
     @property
     def counted_tasks(self) -> list[TaskRow]:
-        """The denominator of a completion rate, which omits what a pause or a rest day excuses."""
-        if self.outcome in ("paused", "rest"):
-            return self.done_tasks
-        return self.done_tasks + self.undone_tasks
+        """The denominator of a completion rate. An undone task counts only once it is missed."""
+        return self.done_tasks + self.undone_tasks if self.outcome == "missed" else self.done_tasks
 
 
 def get_schedule_on(routine: RoutineRow, date: dt.date) -> RoutineRow | ScheduleHistoryEntry:

@@ -4,7 +4,7 @@ from typing import Literal
 
 from emberday.accounts.schemas import CoachPersonality
 from emberday.coach.drafts import Draft
-from emberday.markdown import format_bold
+from emberday.markdown import format_bold, remove_redundant_full_stops
 from emberday.reviews.schemas import ReviewPeriod, ReviewRate, ReviewStats
 from emberday.wording import WEEKDAY_NAMES, format_count, join_items
 
@@ -72,8 +72,9 @@ def compose_review_draft(
     opening = _OPENINGS[_assess_period(stats)][personality].format(period=period)
     paragraphs: list[list[str | None]] = [
         [
-            opening if stats.due_count else None,
+            opening if stats.due_count or stats.open_count else None,
             _describe_rate(period, stats),
+            _describe_open_tasks(stats),
             _describe_totals(stats),
         ],
         [_describe_tasks(stats), _describe_weekdays(stats), _describe_goal(stats)],
@@ -83,37 +84,39 @@ def compose_review_draft(
         " ".join(filter(None, sentences)) for sentences in paragraphs if any(sentences)
     )
     required_phrase = None if stats.percent is None else f"{stats.percent}%"
-    return Draft(markdown, personality, required_phrase)
+    return Draft(remove_redundant_full_stops(markdown), personality, required_phrase)
 
 
 def _assess_period(stats: ReviewStats) -> Assessment:
-    """Judge the period without today's open tasks, which are not missed yet."""
-    closed_count = stats.due_count - stats.open_count
-    if closed_count == 0:
+    if stats.due_count == 0:
         return "unstarted"
-    ratio = stats.done_count / closed_count
+    ratio = stats.done_count / stats.due_count
     if ratio >= MIN_STRONG_RATIO:
         return "strong"
     return "mixed" if ratio >= MIN_MIXED_RATIO else "weak"
 
 
-def _describe_rate(period: ReviewPeriod, stats: ReviewStats) -> str:
-    if stats.percent is None:
-        return f"No tasks were due in this {period}, so there’s no completion rate."
-    subject = "So far you’ve finished" if stats.is_running else "You finished"
-    description = (
-        f"{subject} **{stats.percent}%** of your tasks ({_format_fraction(stats)})"
-        f"{_describe_change(period, stats)}."
-    )
+def _describe_rate(period: ReviewPeriod, stats: ReviewStats) -> str | None:
+    if stats.due_count:
+        subject = "So far you’ve finished" if stats.is_running else "You finished"
+        return (
+            f"{subject} **{stats.percent}%** of your tasks ({_format_fraction(stats)})"
+            f"{_describe_change(period, stats)}."
+        )
     if stats.open_count:
-        description += f" Today still has {format_count(stats.open_count, 'task')} open."
-    return description
+        return None
+    return f"No tasks were due in this {period}, so there’s no completion rate."
+
+
+def _describe_open_tasks(stats: ReviewStats) -> str | None:
+    if stats.open_count == 0:
+        return None
+    return f"Today still has {format_count(stats.open_count, 'task')} open."
 
 
 def _describe_change(period: ReviewPeriod, stats: ReviewStats) -> str:
     point_change = stats.percent_point_change
-    # Open tasks lower the rate until today ends, so a decrease is not reported while any remain.
-    if point_change is None or (point_change < 0 and stats.open_count):
+    if point_change is None:
         return ""
     if point_change == 0:
         return f", level with the {period} before"
@@ -163,11 +166,11 @@ def _compose_advice(stats: ReviewStats, personality: CoachPersonality) -> str:
     task = stats.weakest_task
     if task and not task.is_deleted:
         return _ADVICE["weakest_task"][personality].format(task=format_bold(task.title))
-    if stats.due_count == 0:
-        return _ADVICE["nothing_due"][personality]
-    if stats.done_count + stats.open_count < stats.due_count:
+    if stats.done_count < stats.due_count:
         return _ADVICE["missed_tasks"][personality]
-    return _ADVICE["open_tasks" if stats.open_count else "nothing_missed"][personality]
+    if stats.open_count:
+        return _ADVICE["open_tasks"][personality]
+    return _ADVICE["nothing_missed" if stats.due_count else "nothing_due"][personality]
 
 
 def _format_fraction(rate: ReviewRate) -> str:

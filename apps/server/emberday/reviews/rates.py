@@ -9,6 +9,7 @@ from emberday.habits.active import (
     sort_routines,
 )
 from emberday.habits.schemas import ALL_WEEKDAYS, GoalRow, RoutineRow, TaskRow
+from emberday.progress.history import HabitHistory
 from emberday.progress.rates import calculate_rate
 from emberday.progress.schedule import RoutineDay
 from emberday.progress.schemas import StreakValue
@@ -46,7 +47,8 @@ def list_routine_rates(
     return [rate for rate in rates if rate.due_count]
 
 
-def list_task_rates(days: Sequence[RoutineDay], tasks: Sequence[TaskRow]) -> list[TaskRate]:
+def list_task_rates(days: Sequence[RoutineDay], history: HabitHistory) -> list[TaskRate]:
+    active_tasks = history.index_active_tasks()
     days_by_task_id = defaultdict(list)
     for day in days:
         for task in day.counted_tasks:
@@ -55,10 +57,10 @@ def list_task_rates(days: Sequence[RoutineDay], tasks: Sequence[TaskRow]) -> lis
         TaskRate(
             task_id=task.id,
             title=task.title,
-            is_deleted=task.deleted_at is not None,
+            is_deleted=task.id not in active_tasks,
             **_calculate_fields(days_by_task_id[task.id], {task.id}),
         )
-        for task in sorted(tasks, key=lambda task: (task.title, task.id))
+        for task in sorted(history.tasks, key=lambda task: (task.title, task.id))
         if task.id in days_by_task_id
     ]
 

@@ -63,7 +63,7 @@ class ReviewStats(ReviewRate):
     end_date: date = Field(description="The last date of the period.")
     covered_end_date: date = Field(description="The last date counted: `endDate`, or today.")
     is_running: bool = Field(description="Whether the period had not ended at `generatedAt`.")
-    open_count: int = Field(description="The tasks in `dueCount` that could still be done today.")
+    open_count: int = Field(description="The tasks still to do today, which `dueCount` omits.")
     previous_period: DateRangeRate
     percent_point_change: int | None = Field(description="Null when either period has no rate.")
     chart: list[DateRangeRate] = Field(

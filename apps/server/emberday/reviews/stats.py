@@ -46,7 +46,7 @@ def calculate_stats(
     previous_rate = _calculate_previous_rate(history, period, start_date)
 
     past_days = [day for day in days if day.date < history.today]
-    best_task, weakest_task = _find_extremes(list_task_rates(past_days, history.tasks))
+    best_task, weakest_task = _find_extremes(list_task_rates(past_days, history))
     best_weekday, weakest_weekday = _find_extremes(list_weekday_rates(past_days))
 
     return ReviewStats(
@@ -57,7 +57,7 @@ def calculate_stats(
         done_count=rate.done_count,
         due_count=rate.due_count,
         percent=rate.percent,
-        open_count=sum(len(day.undone_tasks) for day in days if day.outcome == "open"),
+        open_count=_count_open_tasks(days, history),
         previous_period=previous_rate,
         percent_point_change=_subtract_percents(rate.percent, previous_rate.percent),
         chart=[
@@ -87,10 +87,16 @@ def _subtract_percents(percent: int | None, previous_percent: int | None) -> int
     return None if percent is None or previous_percent is None else percent - previous_percent
 
 
+def _count_open_tasks(days: Sequence[RoutineDay], history: HabitHistory) -> int:
+    """A deleted task or routine can be due up to today, but can no longer be done."""
+    open_ids = {task.id for day in days if day.outcome == "open" for task in day.undone_tasks}
+    return len(open_ids & history.index_active_tasks().keys())
+
+
 def _count_perfect_days(days: Sequence[RoutineDay]) -> int:
-    """Count the dates whose completion rate over all routines is exactly 100%."""
+    """Count the dates with a done task, and none missed or open in any routine."""
     active_dates = {day.date for day in days if day.done_tasks}
-    incomplete_dates = {day.date for day in days if len(day.done_tasks) < len(day.counted_tasks)}
+    incomplete_dates = {day.date for day in days if day.outcome in ("missed", "open")}
     return len(active_dates - incomplete_dates)
 
 

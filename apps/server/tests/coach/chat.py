@@ -1,9 +1,12 @@
 """Sends coach messages, over HTTP or straight to an engine."""
 
 import json
+from dataclasses import replace
 from typing import NamedTuple
 from uuid import uuid4
 
+from emberday.coach.builtin.engine import BuiltInEngine
+from emberday.coach.context import ChatTurn
 from emberday.coach.engine import DEADLINE_SECONDS
 from emberday.coach.reply import stream_checked_reply
 
@@ -41,3 +44,12 @@ async def collect_reply(engine, context, text, deadline_seconds=DEADLINE_SECONDS
         "".join(part for part in parts if isinstance(part, str)),
         [part for part in parts if not isinstance(part, str)],
     )
+
+
+async def send_turns(context, *texts):
+    """Send `texts` to the built-in engine as one conversation, and return the last reply."""
+    for text in texts:
+        reply = await collect_reply(BuiltInEngine(), context, text)
+        turns = [*context.recent_turns, ChatTurn("user", text), ChatTurn("coach", reply.text)]
+        context = replace(context, recent_turns=turns)
+    return reply

@@ -76,3 +76,10 @@ def create_sample_context(extra_titles=(), last_done_date=YESTERDAY, **fields):
     return create_context(
         routines, tasks, statuses, goals=[GOAL], usual_times=usual_times, **fields
     )
+
+
+def create_context_with_moved_task():
+    """Return a context whose only task leaves its previous routine tomorrow."""
+    previous_routine = create_routine_row(id=get_named_id("previous"), name="Wind down")
+    task = create_task_row(routineHistory=[{"routineId": previous_routine.id, "endDate": TODAY}])
+    return create_context([previous_routine, create_routine_row()], [task])

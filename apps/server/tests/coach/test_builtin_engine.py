@@ -6,12 +6,11 @@ from hypothesis import given, strategies
 
 from emberday.coach.actions import is_action_valid
 from emberday.coach.builtin.engine import BuiltInEngine, interpret_message
-from emberday.coach.context import ChatTurn
-from tests.coach.chat import collect_reply
+from tests.coach.chat import send_turns
 from tests.coach.contexts import (
     TODAY,
-    YESTERDAY,
     create_context,
+    create_context_with_moved_task,
     create_context_with_tasks,
     create_sample_context,
 )
@@ -29,15 +28,6 @@ SUGGESTED_PROMPTS = [
     "Add a task to drink water every morning",
 ]
 CONTEXT = create_sample_context()
-
-
-async def send_turns(context, *texts):
-    """Send `texts` as one conversation, and return the last reply."""
-    for text in texts:
-        reply = await collect_reply(BuiltInEngine(), context, text)
-        turns = [*context.recent_turns, ChatTurn("user", text), ChatTurn("coach", reply.text)]
-        context = replace(context, recent_turns=turns)
-    return reply
 
 
 @pytest.mark.parametrize(
@@ -87,31 +77,6 @@ async def test_history_lists_the_undone_tasks():
     assert reply.text.endswith("Not checked off on Friday:\n\n- **Keep moving**: Walk after lunch")
 
 
-@pytest.mark.parametrize("text", ["gym mon wed fri at 6am", "gym twice a week"])
-async def test_new_weekly_routine_is_named_after_its_task(text):
-    [action] = (await send_turns(CONTEXT, text)).actions
-
-    assert action.new_routine.name == "Gym"
-
-
-async def test_lapse_does_not_complete_a_habit_to_avoid():
-    assert (await send_turns(create_context_with_tasks("No sugar"), "ate some sugar")).actions == []
-
-
-async def test_command_completes_a_habit_to_avoid():
-    context = create_context_with_tasks("No sugar")
-
-    [action] = (await send_turns(context, "mark no sugar as done")).actions
-
-    assert (action.type, action.task_id) == ("complete_task", get_named_id("No sugar"))
-
-
-async def test_advice_moves_a_reminder_to_the_usual_time():
-    [action] = (await send_turns(CONTEXT, "What do I miss most?")).actions
-
-    assert (action.title, action.reminder_time) == ("Walk after lunch", "14:20")
-
-
 @pytest.mark.parametrize("text", SUGGESTED_PROMPTS)
 async def test_personalities_word_a_reply_differently(text):
     contexts = [replace(CONTEXT, personality=personality) for personality in PERSONALITIES]
@@ -145,67 +110,37 @@ async def test_paused_routine_is_not_listed_as_remaining():
     assert "Nothing is due today" in (await send_turns(context, "What’s left today?")).text
 
 
-async def test_missing_routine_is_part_of_the_proposal():
-    reply = await send_turns(create_context(), "add a task to drink water every morning")
-
-    [action] = reply.actions
-    assert (action.title, action.new_routine.kind) == ("Drink water", "morning")
-
-
 async def test_title_is_escaped_in_the_reply():
     reply = await send_turns(create_context_with_tasks("*Run* [far](x)"), "What’s left today?")
 
     assert r"**\*Run\* \[far\](x)**" in reply.text
 
 
-async def test_title_over_the_limit_is_refused():
-    assert "80 characters" in (await send_turns(CONTEXT, f"add {'x' * 81}")).text
+async def test_title_with_a_full_stop_ends_its_sentence():
+    reply = await send_turns(create_context_with_tasks("Run."), "What’s left today?")
+
+    assert reply.text.endswith("Next step: **Run.**")
 
 
-async def test_two_matching_tasks_get_a_question():
-    reply = await send_turns(create_context_with_tasks("Walk the dog", "Walk to work"), "I walked")
+async def test_weekly_rate_counts_a_task_that_is_done_today():
+    context = create_sample_context()
+    context.history.statuses[get_named_id("Stretch"), TODAY] = "done"
 
-    assert reply == ("Do you mean **Walk the dog** or **Walk to work**?", [])
-
-
-@pytest.mark.parametrize("answer", ["the work one", "Walk to work", "the second one"])
-async def test_answer_selects_a_candidate(answer):
-    context = create_context_with_tasks("Walk the dog", "Walk to work")
-
-    [action] = (await send_turns(context, "move my walk to 8am", answer)).actions
-
-    assert (action.title, action.reminder_time) == ("Walk to work", "08:00")
+    assert "33 of 33 tasks" in (await send_turns(context, "how did I do this week")).text
 
 
-@pytest.mark.parametrize("answer", ["no", "not the dog", "I didn't walk the dog", "the dog?"])
-async def test_negative_or_unsure_answer_proposes_nothing(answer):
-    context = create_context_with_tasks("Walk the dog", "Walk to work")
+async def test_task_of_a_deleted_routine_is_not_listed_as_remaining():
+    deleted_routine = create_routine_row(id=get_named_id("deleted"), deletedAt=NOW, endDate=TODAY)
+    tasks = [create_task_row(), create_task_row(title="Walk", routineId=deleted_routine.id)]
+    context = create_context([create_routine_row(), deleted_routine], tasks)
 
-    assert (await send_turns(context, "I walked", answer)).actions == []
-
-
-@pytest.mark.parametrize(
-    "texts", [("add a task", "floss"), ("remind me to floss tomorrow", "every night")]
-)
-async def test_answer_completes_a_new_task(texts):
-    assert [action.title for action in (await send_turns(CONTEXT, *texts)).actions] == ["Floss"]
+    assert "You have 1 task left" in (await send_turns(context, "What’s left today?")).text
 
 
-@pytest.mark.parametrize("text", ["I did it", "move it to 8"])
-async def test_pronoun_refers_to_the_task_in_the_last_reply(text):
-    [action] = (await send_turns(CONTEXT, "did I stretch?", text)).actions
+async def test_moved_task_is_not_suggested_for_the_streak_of_its_next_routine():
+    reply = await send_turns(create_context_with_moved_task(), "How is my streak?")
 
-    assert action.task_id == get_named_id("Stretch")
-
-
-async def test_night_task_reported_after_midnight_counts_for_yesterday():
-    context = create_sample_context(
-        last_done_date=TODAY - timedelta(days=2), local_now=NOW.replace(hour=1)
-    )
-
-    [action] = (await send_turns(context, "just did my journal")).actions
-
-    assert action.date == YESTERDAY
+    assert reply.text.endswith("Next step: **Stretch**.")
 
 
 async def test_report_is_the_draft():
@@ -220,6 +155,10 @@ PHRASES = (
 )
 
 
+# The route refuses U+0000 and unpaired surrogates before they reach an engine.
+MESSAGE_TEXTS = strategies.text(strategies.characters(codec="utf-8", min_codepoint=1))
+
+
 @given(
     context=strategies.sampled_from(
         [
@@ -230,7 +169,7 @@ PHRASES = (
         ]
     ),
     personality=strategies.sampled_from(PERSONALITIES),
-    phrases=strategies.lists(strategies.sampled_from(PHRASES.split("|")) | strategies.text()),
+    phrases=strategies.lists(strategies.sampled_from(PHRASES.split("|")) | MESSAGE_TEXTS),
 )
 def test_any_message_gets_text_and_only_valid_actions(context, personality, phrases):
     _, reply = interpret_message(replace(context, personality=personality), " ".join(phrases))

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from dev.operations import build_deletion
+from dev.operations import build_deletion, build_edit
 from dev.tool_operations import build_daily_logs, build_experiment
 from tests.support.account import NOW
 
@@ -62,3 +62,11 @@ async def test_deleted_experiment_is_not_found(account, experiment):
     await account.push(build_deletion(experiment, NOW))
 
     assert (await request_insight(account, experiment)).status_code == 404
+
+
+async def test_variant_with_a_full_stop_ends_its_sentence(account, experiment):
+    await account.push(build_edit(experiment, NOW, variantA="At 7 a.m.", days=20))
+
+    response = await request_insight(account, experiment)
+
+    assert response.json()["insight"].startswith("It’s leaning towards **At 7 a.m.** It averaged")

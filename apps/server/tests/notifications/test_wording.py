@@ -24,3 +24,11 @@ def test_achievement_that_repeats_the_streak_or_level_is_omitted():
         "Your streak on Wind down reached 7 days. You’re now level 5."
         " Well done. Steady work is paying off."
     )
+
+
+@pytest.mark.parametrize("personality", PERSONALITIES)
+def test_full_stop_of_a_routine_name_is_not_doubled(personality):
+    streak = NamedStreak("Wind down.", 7)
+    events = [StreakRisk(streak), StreakReset(streak), Milestone(streak, None, [])]
+
+    assert ".." not in " ".join(format_body(event, personality) for event in events)

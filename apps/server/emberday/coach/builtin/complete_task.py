@@ -154,9 +154,10 @@ def _describe_streak_gain(context: CoachContext, actions: list[CompleteTaskActio
     if any(action.date != context.today for action in actions):
         return None
     task_ids = {action.task_id for action in actions}
-    for routine in context.routines.values():
+    for routine_id, streak in context.streaks.items():
+        routine = context.routines[routine_id]
         undone_tasks = context.get_routine_day(routine, context.today).undone_tasks
         if undone_tasks and all(task.id in task_ids for task in undone_tasks):
-            days = format_count(context.streaks[routine.id].current + 1, "day")
+            days = format_count(streak.current + 1, "day")
             return render_reply(context, "complete.streak_gain", routine=routine, days=days)
     return None

@@ -11,7 +11,7 @@ from emberday.coach.builtin.words import Words
 from emberday.coach.context import CoachContext
 from emberday.coach.schemas import CoachAction, NewRoutine
 from emberday.habits.schemas import GoalRow, RoutineRow, TaskRow
-from emberday.markdown import escape_markdown, format_bold
+from emberday.markdown import escape_markdown, format_bold, remove_redundant_full_stops
 from emberday.progress.rates import CompletionRate
 from emberday.wording import WEEKDAY_NAMES, format_count, join_items
 
@@ -42,7 +42,7 @@ def render_reply(context: CoachContext, key: str, **values: object) -> Reply:
     entry = _TEMPLATES[section][name]
     template: str = entry if isinstance(entry, str) else entry[context.personality]
     fields = {field: _format_value(context, value) for field, value in values.items()}
-    return Reply(template.format(**fields))
+    return Reply(remove_redundant_full_stops(template.format(**fields)))
 
 
 def render_task_list(context: CoachContext, tasks: list[TaskRow]) -> Reply:

@@ -43,7 +43,8 @@ def suggest_streak_step(context: CoachContext) -> Reply:
     """Suggest finishing the unfinished routine that has the longest streak."""
     undone_tasks = context.list_undone_tasks(context.today)
     for routine in list_routines_by_streak(context):
-        if tasks := [task for task in undone_tasks if task.routine_id == routine.id]:
+        routine_day = context.get_routine_day(routine, context.today)
+        if tasks := [task for task in undone_tasks if task in routine_day.undone_tasks]:
             days = format_count(context.streaks[routine.id].current + 1, "day")
             return render_reply(context, "streak.step", routine=routine, tasks=tasks, days=days)
-    return render_reply(context, "step.rest")
+    return suggest_next_task(context)

@@ -3,6 +3,7 @@
 from datetime import timedelta
 from typing import NamedTuple
 
+from emberday.clock import get_week_start
 from emberday.coach.builtin import statistics, topics
 from emberday.coach.builtin.replies import Reply, join_paragraphs, join_sentences, render_reply
 from emberday.coach.builtin.reports import report_progress
@@ -33,8 +34,8 @@ def answer_progress_question(context: CoachContext, words: Words) -> Reply | Non
 
 
 def _list_week_days(context: CoachContext, weeks_ago: int) -> list[RoutineDay]:
-    monday = context.today - timedelta(days=context.today.weekday(), weeks=weeks_ago)
-    return [day for day in context.past_days if monday <= day.date < monday + timedelta(weeks=1)]
+    monday = get_week_start(context.today - timedelta(weeks=weeks_ago))
+    return context.history.list_all_days(monday, min(monday + timedelta(days=6), context.today))
 
 
 def _report_week(context: CoachContext, week: Week, other_week: Week) -> Reply:
