@@ -26,6 +26,9 @@ from emberday.reviews.router import router as reviews_router
 from emberday.services import Services
 from emberday.sync.router import router as sync_router
 
+# One push can allocate several times Python's default threshold, and frees it all on return.
+GC_ALLOCATION_THRESHOLD = 50_000
+
 _ROUTERS = [
     sync_router,
     accounts_router,
@@ -59,7 +62,7 @@ def define_api() -> FastAPI:
         version="1.0.0",
         docs_url=None,
         redoc_url=None,
-        lifespan=_freeze_startup_objects,
+        lifespan=_configure_garbage_collector,
         generate_unique_id_function=lambda route: to_camel(route.name),
         responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
     )
@@ -71,7 +74,8 @@ def define_api() -> FastAPI:
 
 
 @asynccontextmanager
-async def _freeze_startup_objects(_: FastAPI) -> AsyncIterator[None]:
-    """Exclude modules and schemas from garbage collection, which stalls requests to scan them."""
+async def _configure_garbage_collector(_: FastAPI) -> AsyncIterator[None]:
+    """Keep collections from scanning modules, schemas and the rows of requests in progress."""
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     yield
