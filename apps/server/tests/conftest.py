@@ -38,14 +38,31 @@ async def session_factory(engine):
     return create_session_factory(engine)
 
 
-@pytest.fixture
-def clock():
+@pytest.fixture(scope="session")
+def shared_clock():
     return SteppingClock(NOW)
 
 
 @pytest.fixture
-def app(session_factory, clock):
-    return create_dev_app(session_factory, clock)
+def clock(shared_clock):
+    shared_clock.set_now(NOW)
+    return shared_clock
+
+
+@pytest.fixture(scope="session")
+def shared_app(engine, shared_clock):
+    """Built once, because building the routes takes longer than most tests."""
+    return create_dev_app(create_session_factory(engine), shared_clock)
+
+
+@pytest.fixture
+def app(shared_app, session_factory, clock):
+    """The dev app on an empty database. Its services and coach mode are restored afterwards."""
+    services = shared_app.state.services
+    yield shared_app
+    shared_app.state.services = services
+    services.coach_engine.mode = "default"
+    shared_app.dependency_overrides.clear()
 
 
 @pytest.fixture
