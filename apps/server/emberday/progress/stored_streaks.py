@@ -5,11 +5,11 @@ from datetime import date
 from typing import NamedTuple
 from uuid import UUID
 
-from emberday.progress.history import HabitHistory, load_statuses
+from emberday.progress.history import HabitHistory, fetch_habit_histories, load_statuses
 from emberday.progress.schedule import get_routine_id_on
 from emberday.progress.schemas import StreakRow
 from emberday.sync.tables import COMPLETIONS, ROUTINES, STREAKS, TASKS
-from emberday.sync.user_rows import UserRows
+from emberday.sync.user_rows import RowChange, UserRows
 
 
 class RecentStatuses(NamedTuple):
@@ -42,6 +42,28 @@ async def update_streaks(rows: UserRows, recent: RecentStatuses) -> None:
         )
         if row != stored:
             rows.put(STREAKS, row)
+
+    if any(_has_new_checkpoint_date(change) for change in rows.list_changes(STREAKS)):
+        await _advance_idle_checkpoints(rows)
+
+
+def _has_new_checkpoint_date(change: RowChange[StreakRow]) -> bool:
+    previous, current = (row.checkpoint.date if row and row.checkpoint else None for row in change)
+    return current != previous
+
+
+async def _advance_idle_checkpoints(rows: UserRows) -> None:
+    """Advance unused and deleted routines too, because readers load back to the oldest checkpoint.
+
+    The checkpoint date moves once a week, so other pushes do not pay for these statements.
+    """
+    await rows.flush()
+    history = (await fetch_habit_histories(rows.session, {rows.user_id: rows.today}))[rows.user_id]
+    routines = {routine.id: routine for routine in history.routines}
+    for stored in await rows.load(STREAKS, routines):
+        _, checkpoint = history.walk_streak(routines[stored.id])
+        if checkpoint != stored.checkpoint:
+            rows.put(STREAKS, stored.model_copy(update={"checkpoint": checkpoint}))
 
 
 def _create_history(rows: UserRows, changed_dates: Mapping[UUID, date]) -> HabitHistory:
