@@ -8,6 +8,7 @@ from pydantic.alias_generators import to_camel
 from emberday.accounts.router import router as accounts_router
 from emberday.billing.router import router as billing_router
 from emberday.body_limit import BodyLimitMiddleware
+from emberday.cache_control import NoStoreMiddleware
 from emberday.capsules.router import router as capsules_router
 from emberday.challenges.router import router as challenges_router
 from emberday.coach.router import router as coach_router
@@ -67,6 +68,7 @@ def define_api() -> FastAPI:
         responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     register_error_handlers(app)
     for router in _ROUTERS:
         app.include_router(router)

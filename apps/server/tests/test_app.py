@@ -33,3 +33,7 @@ async def test_oversized_chunked_body_is_refused(account):
     response = await account.request("POST", "/sync/push", content=generate_chunks())
 
     assert response.status_code == 413
+
+
+async def test_response_forbids_caching(account):
+    assert (await account.get("/sync/pull")).headers["Cache-Control"] == "no-store"
