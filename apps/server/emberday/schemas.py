@@ -4,8 +4,17 @@ from datetime import UTC, date, datetime
 from typing import Annotated
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    StringConstraints,
+)
 from pydantic.alias_generators import to_camel
+from pydantic_core import PydanticUseDefault
 
 MAX_TITLE_LENGTH = 80
 
@@ -42,6 +51,14 @@ def _convert_to_utc(timestamp: datetime) -> datetime:
     """PostgreSQL parses offsets only up to 15:59, and RFC 3339 allows 23:59."""
     return timestamp.astimezone(UTC)
 
+
+def _replace_null_with_default(value: object) -> object:
+    if value is None:
+        raise PydanticUseDefault
+    return value
+
+
+NULL_AS_DEFAULT = BeforeValidator(_replace_null_with_default)
 
 Title = Annotated[str, limit_text(1, MAX_TITLE_LENGTH)]
 Note = Annotated[str, limit_text(0, 500)]

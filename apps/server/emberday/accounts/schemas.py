@@ -3,7 +3,7 @@ from typing import Annotated, Literal
 
 from pydantic import Field
 
-from emberday.schemas import ApiModel, Timestamp, Timezone, limit_text
+from emberday.schemas import NULL_AS_DEFAULT, ApiModel, Timestamp, Timezone, limit_text
 from emberday.sync.base import RowPayload, SyncedRow
 
 MAX_DISPLAY_NAME_LENGTH = 40
@@ -19,9 +19,9 @@ class ProfilePayload(RowPayload):
     show_on_global_leaderboard: bool
     # Free text, so that a newer app can add a theme without a server release.
     theme: Annotated[str, limit_text(1, 40)]
-    color_scheme: Literal["system", "light", "dark"] = "system"
-    notify_streak_risk: bool = True
-    notify_progress: bool = True
+    color_scheme: Annotated[Literal["system", "light", "dark"], NULL_AS_DEFAULT] = "system"
+    notify_streak_risk: Annotated[bool, NULL_AS_DEFAULT] = True
+    notify_progress: Annotated[bool, NULL_AS_DEFAULT] = True
     onboarded_at: Timestamp | None = None
 
 

@@ -7,15 +7,14 @@ push does.
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, exists, func, or_, select
+from sqlalchemy import delete, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from emberday.accounts.codes import CodeNotFoundError, resolve_code
 from emberday.challenges.progress import recalculate_progress
 from emberday.challenges.rules import MAX_MEMBER_COUNT, check_not_ended
 from emberday.errors import ConflictError, ErrorCode, InvalidInputError, NotFoundError
-from emberday.friends.queries import is_profile_visible
-from emberday.models.accounts import Profile
+from emberday.friends.queries import is_unblocked
 from emberday.models.social import Challenge, Membership
 from emberday.progress.achievements import record_achievement_progress
 from emberday.sync.tables import TASKS
@@ -96,11 +95,9 @@ async def lock_joined_challenge(
 async def _resolve_invite_code(
     session: AsyncSession, user_id: UUID, invite_code: str, now: datetime
 ) -> UUID:
-    is_owner_visible = exists().where(
-        Profile.user_id == Challenge.owner_id, is_profile_visible(user_id)
-    )
+    is_owner_unblocked = is_unblocked(user_id, Challenge.owner_id)
     select_challenge_id = select(Challenge.id).where(
-        Challenge.invite_code == invite_code, or_(Challenge.owner_id.is_(None), is_owner_visible)
+        Challenge.invite_code == invite_code, or_(Challenge.owner_id.is_(None), is_owner_unblocked)
     )
     return await resolve_code(session, user_id, select_challenge_id, now)
 

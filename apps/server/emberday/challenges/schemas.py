@@ -6,7 +6,7 @@ from pydantic import Field
 
 from emberday.accounts.codes import EnteredCode
 from emberday.friends.schemas import NamedUser
-from emberday.schemas import ApiModel, CalendarDate, Note, Title
+from emberday.schemas import NULL_AS_DEFAULT, ApiModel, CalendarDate, Note, Title
 
 ChallengeMetric = Literal["completions", "xp"]
 ChallengeScope = Literal["all", "selected"]
@@ -25,7 +25,7 @@ class CreateChallengeRequest(ApiModel):
     target: ChallengeTarget
     start_date: CalendarDate
     end_date: CalendarDate
-    scope: ChallengeScope = "all"
+    scope: Annotated[ChallengeScope, NULL_AS_DEFAULT] = "all"
     task_ids: TaskIds | None = None
 
 

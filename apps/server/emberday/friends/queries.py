@@ -3,7 +3,16 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Subquery, and_, case, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    Subquery,
+    and_,
+    case,
+    select,
+    union_all,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from emberday.clock import get_week_start
@@ -12,13 +21,17 @@ from emberday.models.accounts import IS_ACTIVE_PROFILE, Profile
 from emberday.models.social import Block, Friendship
 
 
-def is_profile_visible(viewer_id: UUID) -> ColumnElement[bool]:
-    """Exclude a profile with a pending deletion, or a block in either direction."""
-    hidden_user_ids = union_all(
+def is_unblocked(viewer_id: UUID, user_id: SQLColumnExpression[UUID | None]) -> ColumnElement[bool]:
+    """Exclude a user with a block in either direction."""
+    blocked_user_ids = union_all(
         select(Block.blocked_user_id).filter_by(user_id=viewer_id),
         select(Block.user_id).filter_by(blocked_user_id=viewer_id),
     )
-    return and_(IS_ACTIVE_PROFILE, Profile.user_id.not_in(hidden_user_ids))
+    return user_id.not_in(blocked_user_ids)
+
+
+def is_profile_visible(viewer_id: UUID) -> ColumnElement[bool]:
+    return and_(IS_ACTIVE_PROFILE, is_unblocked(viewer_id, Profile.user_id))
 
 
 def select_public_profiles(now: datetime) -> Select[UUID, str, int, int]:

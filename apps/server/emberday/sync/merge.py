@@ -32,6 +32,9 @@ def merge_operation(
 
     # An unset field gets no timestamp, so another device's earlier write to it still applies.
     set_fields = changed_fields | {name for name, value in values.items() if value is not None}
+    if operation.changed_fields == []:
+        # Another device may have created the same row earlier, and its edits must apply too.
+        set_fields = set()
     return table.row_type.model_validate(
         {
             "id": operation.row_id,

@@ -3,11 +3,15 @@
 from emberday.capsules.sync_rules import merge_time_capsule
 from emberday.errors import ErrorCode, ForbiddenError, InvalidInputError
 from emberday.experiments.sync_rules import merge_experiment_log
-from emberday.habits.sync_rules import merge_completion, merge_routine, merge_scheduled_row
+from emberday.habits.sync_rules import (
+    merge_completion,
+    merge_routine,
+    merge_task,
+)
 from emberday.sync.base import SyncedRow, TableName
 from emberday.sync.merge import merge_operation
 from emberday.sync.operations import Operation
-from emberday.sync.tables import TABLE_BY_NAME, TASKS
+from emberday.sync.tables import TABLE_BY_NAME
 from emberday.sync.user_rows import UserRows
 
 _SERVER_CREATED_TABLES: set[TableName] = {"profiles", "chatMessages"}
@@ -21,7 +25,7 @@ def resolve_operation(rows: UserRows, operation: Operation) -> SyncedRow | None:
         case "routines":
             return merge_routine(rows, operation)
         case "tasks":
-            return merge_scheduled_row(rows, TASKS, operation)
+            return merge_task(rows, operation)
         case "completions":
             return merge_completion(rows, operation)
         case "experimentLogs":

@@ -161,3 +161,11 @@ async def test_challenge_is_deleted_when_the_last_member_leaves(owner, challenge
     await leave_challenge(owner, challenge)
 
     assert get_error(await request_join(owner, challenge)) == (404, "code_not_found")
+
+
+async def test_invite_code_works_while_the_owner_has_a_pending_deletion(
+    account, owner, challenge, session_factory
+):
+    await mark_for_deletion(session_factory, owner)
+
+    assert (await join_challenge(account, challenge))["id"] == challenge["id"]

@@ -149,3 +149,7 @@ async def test_challenge_continues_after_the_owner_is_erased(
 
     assert (detail["status"], detail["endDate"], detail["owner"]) == ("active", "2027-01-31", None)
     assert [row["displayName"] for row in detail["members"]] == ["Alice"]
+
+
+async def test_null_scope_takes_its_default(owner):
+    assert (await create_challenge(owner, scope=None))["scope"] == "all"

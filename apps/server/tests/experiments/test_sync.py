@@ -43,3 +43,13 @@ async def test_later_of_two_logs_for_one_date_wins(account, experiment):
     await account.push(build_experiment_log(experiment, NOW - timedelta(hours=1), "A", 2))
 
     assert [log["score"] for log in await account.pull_rows("experimentLogs")] == [5]
+
+
+@pytest.mark.parametrize(("day_offset", "expected"), [(1, "applied"), (2, "rejected")])
+async def test_log_may_be_one_day_ahead(account, experiment, day_offset, expected):
+    await account.purchase_pro()
+    log = build_experiment_log(experiment, NOW + timedelta(days=day_offset), "A", 4)
+
+    _, result = await account.push(experiment, log)
+
+    assert result["status"] == expected

@@ -1,18 +1,8 @@
 from datetime import datetime, timedelta
 
-import pytest
-
-from dev.operations import build_completion, build_deletion, build_edit, build_routine, build_task
+from dev.operations import build_completion, build_edit, build_routine
 from tests.support.account import NOW
-
-CREATED_AT = NOW - timedelta(hours=3)
-EARLIER = NOW - timedelta(hours=2)
-LATER = NOW - timedelta(hours=1)
-
-
-@pytest.fixture
-async def task(account):
-    return await account.create_task(CREATED_AT)
+from tests.sync.support import CREATED_AT, EARLIER, LATER
 
 
 async def test_earlier_write_to_a_field_is_stale(account, task):
@@ -35,22 +25,6 @@ async def test_earlier_write_to_another_field_applies(account, task):
     [result] = await account.push(build_edit(task, EARLIER, sortOrder=4))
 
     assert (result["row"]["title"], result["row"]["sortOrder"]) == ("Later", 4)
-
-
-async def test_edit_from_a_stale_device_keeps_a_deletion(account, task):
-    await account.push(build_deletion(task, EARLIER))
-
-    [result] = await account.push(build_edit(task, LATER, sortOrder=4))
-
-    assert result["row"]["deletedAt"] == "2027-01-22T10:00:00Z"
-
-
-async def test_upsert_without_changed_fields_restores_a_deleted_row(account, task):
-    await account.push(build_deletion(task, EARLIER))
-
-    [result] = await account.push(build_edit(task, LATER) | {"changedFields": None})
-
-    assert result["row"]["deletedAt"] is None
 
 
 async def test_create_only_operation_leaves_an_existing_row(account, task):
@@ -96,22 +70,10 @@ async def test_computed_fields_leave_the_profile_updated_at(account, task):
     assert (await account.pull_profile())["updatedAt"] == expected
 
 
-@pytest.mark.parametrize("table", ["routines", "tasks"])
-async def test_second_delete_keeps_the_end_date(account, table):
-    routine = build_routine(CREATED_AT)
-    operations = {"routines": routine, "tasks": build_task(routine, CREATED_AT)}
-    await account.push(*operations.values())
-    await account.push(build_deletion(operations[table], EARLIER, endDate="2027-01-21"))
+async def test_earlier_edit_applies_to_a_row_from_a_create_only_operation(account):
+    routine = build_routine(LATER)
+    await account.push(routine | {"changedFields": []})
 
-    [result] = await account.push(build_deletion(operations[table], LATER, endDate="2027-01-22"))
+    [result] = await account.push(build_edit(routine, EARLIER, name="Renamed"))
 
-    assert result["row"]["endDate"] == "2027-01-21"
-
-
-async def test_delete_after_an_undo_sets_a_new_end_date(account, task):
-    await account.push(build_deletion(task, EARLIER, endDate="2027-01-21"))
-    await account.push(build_edit(task, LATER, endDate=None, deletedAt=None))
-
-    [result] = await account.push(build_deletion(task, NOW, endDate="2027-01-22"))
-
-    assert result["row"]["endDate"] == "2027-01-22"
+    assert result["row"]["name"] == "Renamed"

@@ -150,3 +150,32 @@ async def test_timestamp_with_any_offset_is_stored_in_utc(account):
     [result] = await account.push(goal)
 
     assert result["row"]["updatedAt"] == "2027-01-22T00:00:00Z"
+
+
+@pytest.mark.parametrize(
+    ("field", "expected"),
+    [("colorScheme", "system"), ("notifyStreakRisk", True), ("notifyProgress", True)],
+)
+async def test_null_profile_field_takes_its_default(account, field, expected):
+    await account.update_profile(colorScheme="dark", notifyStreakRisk=False, notifyProgress=False)
+
+    assert (await account.update_profile(**{field: None}))["row"][field] == expected
+
+
+async def test_null_rest_day_count_takes_its_default(account):
+    routine = build_routine(NOW, kind="weekly", weekdays=[1], restDaysPerWeek=None)
+
+    [result] = await account.push(routine)
+
+    assert result["row"]["restDaysPerWeek"] == 0
+
+
+@pytest.mark.parametrize(
+    ("end_date", "expected"), [("2027-01-20", "applied"), ("2027-01-19", "rejected")]
+)
+async def test_pause_must_not_end_before_it_starts(account, end_date, expected):
+    pause = {"startDate": "2027-01-20", "endDate": end_date}
+
+    [result] = await account.push(build_routine(NOW, pauseRanges=[pause]))
+
+    assert result["status"] == expected
