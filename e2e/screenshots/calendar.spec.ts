@@ -6,7 +6,15 @@ import { saveCompletionNote, skipTasks } from "@/stores/completion-writes";
 import { pauseRoutines } from "@/stores/routine-writes";
 
 import type { TestAccount } from "../support/accounts";
-import { getButton, getCheckbox, getHeading, openTab, signIn } from "../support/actions";
+import {
+  getButton,
+  getCheckbox,
+  getHeading,
+  getRadio,
+  openTab,
+  signIn,
+  suspendPulls,
+} from "../support/actions";
 import { captureScreen, LONGEST_TITLE, SMALL_VIEWPORT } from "../support/capture";
 import { test } from "../support/fixtures";
 
@@ -25,7 +33,7 @@ function isDoneOn(date: string, missInterval: number) {
   return countDaysBetween(date, TODAY) % missInterval !== 3;
 }
 
-async function seedHistory({ store, sync }: TestAccount) {
+async function seedHistory({ store, syncRows }: TestAccount) {
   const { tasks } = seedRoutine(store, {
     tasks: ["Stretch", "Drink a glass of water", "Make the bed"],
     historyDayCount: 420,
@@ -43,11 +51,11 @@ async function seedHistory({ store, sync }: TestAccount) {
   skipTasks(store, Object.keys(allTasks), SKIPPED_DATE);
   saveCompletionNote(store, tasks[0].id, SKIPPED_DATE, "In bed with a cold.");
   saveCompletionNote(store, tasks[0].id, "2027-01-21", "Touched my toes at last!");
-  await sync();
+  await syncRows();
 }
 
 async function selectDate(page: Page, date: string) {
-  await page.getByRole("radio", { name: ` ${date},` }).click();
+  await getRadio(page, ` ${date},`).click();
 }
 
 async function openTaskPage(page: Page, title: string) {
@@ -108,7 +116,7 @@ test("a new account", async ({ page, createAccount }) => {
 });
 
 test("Calendar during the first sync", async ({ page }) => {
-  await page.route("**/sync/pull*", () => {});
+  await suspendPulls(page);
   await signIn(page, "maya");
   await openTab(page, "Calendar");
   await captureScreen(page, "calendar/loading");
@@ -125,7 +133,7 @@ test("rest days and the longest titles on a small phone", async ({ page, createA
     historyDayCount: 200,
     isDone: (date) => getWeekday(date) % 2 === 1 && date !== MISSED_DATE,
   });
-  await account.sync();
+  await account.syncRows();
   await signIn(page, account.name);
   await openTab(page, "Calendar");
   await selectDate(page, "21 January");

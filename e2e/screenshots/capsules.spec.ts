@@ -3,7 +3,7 @@ import { addDays } from "@/domain/time/dates";
 import { buildInsert } from "@/stores/row-writes";
 
 import type { TestAccount } from "../support/accounts";
-import { getButton, openDrawerItem, signIn } from "../support/actions";
+import { getButton, getTextbox, openDrawerItem, signIn, suspendPulls } from "../support/actions";
 import { captureScreen, LONGEST_TITLE, SMALL_VIEWPORT } from "../support/capture";
 import { test } from "../support/fixtures";
 
@@ -16,7 +16,7 @@ async function seedCapsule(account: TestAccount, writtenOn: string, openOn: stri
   const id = account.store.generateId();
   const fields = { id, body, openOn, createdAt: `${writtenOn}T09:00:00Z`, opened: false };
   account.store.writeRows([buildInsert("timeCapsules", fields)]);
-  await account.sync();
+  await account.syncRows();
   return id;
 }
 
@@ -28,7 +28,7 @@ test("writing a letter", async ({ page, createAccount }) => {
   await captureScreen(page, "capsules/empty");
   await getButton(page, "Write a letter").click();
   await captureScreen(page, "capsules/editor-empty");
-  await page.getByRole("textbox", { name: "Your letter" }).fill(LETTER);
+  await getTextbox(page, "Your letter").fill(LETTER);
   await captureScreen(page, "capsules/editor");
   await getButton(page, "Close").click();
   await captureScreen(page, "capsules/draft");
@@ -93,7 +93,7 @@ test("many capsules on a small phone", async ({ page, createAccount }) => {
 });
 
 test("capsules before the first sync", async ({ page, createAccount }) => {
-  await page.route("**/sync/pull*", () => {});
+  await suspendPulls(page);
   await signIn(page, (await createAccount()).name);
   await openDrawerItem(page, "Time capsules");
   await captureScreen(page, "capsules/loading");

@@ -6,12 +6,20 @@ import { completeTask } from "@/stores/completion-writes";
 import { deleteTask } from "@/stores/task-writes";
 
 import type { TestAccount } from "../support/accounts";
-import { getButton, getHeading, openTab, resumeApp, signIn } from "../support/actions";
+import {
+  getButton,
+  getHeading,
+  getRadio,
+  openTab,
+  resumeApp,
+  signIn,
+  suspendPulls,
+} from "../support/actions";
 import { captureScreen, LONGEST_TITLE, SMALL_VIEWPORT } from "../support/capture";
 import { getComposer, openCoach, postMessages, sendMessage } from "../support/coach";
 import { expect, test } from "../support/fixtures";
 
-async function seedHistory({ store, sync }: TestAccount) {
+async function seedHistory({ store, syncRows }: TestAccount) {
   const { tasks } = seedRoutine(store, {
     tasks: [{ title: "Stretch", reminderTime: "07:30" }, "Make the bed"],
     historyDayCount: 13,
@@ -24,7 +32,7 @@ async function seedHistory({ store, sync }: TestAccount) {
     isDone: (date) => ![1, 5].includes(getWeekday(date)),
   });
   seedRoutine(store, { name: "Wind down", kind: "night", tasks: ["Journal"], historyDayCount: 11 });
-  await sync();
+  await syncRows();
   return tasks;
 }
 
@@ -51,7 +59,7 @@ test("a free account's conversation", async ({ page, server, createAccount }) =>
   await requestProposal(page, "Move stretching to my night routine at 9pm");
   await captureScreen(page, "coach/proposal-update");
   deleteTask(account.store, stretch.id);
-  await account.sync();
+  await account.syncRows();
   await resumeApp(page);
   await captureScreen(page, "coach/proposal-task-deleted");
   await requestProposal(page, "Just did my walk and the journal");
@@ -63,14 +71,14 @@ test("a free account's conversation", async ({ page, server, createAccount }) =>
   await getButton(page, "Close").click();
   await getButton(page, /^Coach personality/).click();
   await captureScreen(page, "coach/personality");
-  await page.getByRole("radio", { name: "Tough love" }).click();
+  await getRadio(page, "Tough love").click();
 
-  await server.sendRequest("PUT", "/dev/coach", { mode: "hang" });
+  await server.setCoachMode("hang");
   await sendMessage(page, "What’s left today?");
   await captureScreen(page, "coach/typing");
   await getButton(page, "Retry").waitFor();
   await captureScreen(page, "coach/unavailable");
-  await server.sendRequest("PUT", "/dev/coach", { mode: "default" });
+  await server.setCoachMode("default");
   await getButton(page, "Retry").click();
 
   await sendMessage(page, "Help me with Fridays");
@@ -105,7 +113,7 @@ test("several months of messages", async ({ page, server, createAccount }) => {
 });
 
 test("the first sync", async ({ page }) => {
-  await page.route("**/sync/pull*", () => {});
+  await suspendPulls(page);
   await signIn(page, "maya");
   await openTab(page, "Coach");
   await captureScreen(page, "coach/loading");
@@ -114,7 +122,7 @@ test("the first sync", async ({ page }) => {
 test("a milestone on Today", async ({ page, server, createAccount }) => {
   const account = await createAccount({ displayName: "Maya" });
   for (const { id } of await seedHistory(account)) completeTask(account.store, id, "2027-01-22");
-  await account.sync();
+  await account.syncRows();
   await server.sendRequest("POST", "/dev/jobs/run");
   await signIn(page, account.name);
   await getHeading(page, "Coach").scrollIntoViewIfNeeded();
@@ -125,7 +133,7 @@ test("the longest titles on a small phone", async ({ page, createAccount }) => {
   await page.setViewportSize(SMALL_VIEWPORT);
   const account = await createAccount();
   seedRoutine(account.store, { name: LONGEST_TITLE });
-  await account.sync();
+  await account.syncRows();
   await openCoach(page, account);
   await captureScreen(page, "coach/small-empty");
   await requestProposal(page, `Rename stretch to "${LONGEST_TITLE}"`);

@@ -1,6 +1,13 @@
 import { seedRoutine } from "@/dev/seed-habits";
 
-import { getButton, openDrawerItem, resumeApp, signIn } from "../support/actions";
+import {
+  getButton,
+  getRadio,
+  getTextbox,
+  openDrawerItem,
+  resumeApp,
+  signIn,
+} from "../support/actions";
 import { captureScreen, LONGEST_TITLE, SMALL_VIEWPORT } from "../support/capture";
 import { seedExperiment } from "../support/experiments";
 import { test } from "../support/fixtures";
@@ -9,18 +16,18 @@ test("a first experiment", async ({ page, server, createAccount }) => {
   await server.setClock("2027-01-22T08:00:00Z");
   const account = await createAccount();
   seedRoutine(account.store, { tasks: ["Stretch", "Make the bed"], historyDayCount: 3 });
-  await account.sync();
+  await account.syncRows();
   await signIn(page, account.name);
   await page.goto("/experiments");
   await getButton(page, "Unlock with Pro").waitFor();
   await captureScreen(page, "experiments/locked");
-  await account.api.POST("/billing/purchases", { body: { receipt: "dev:yearly" } });
+  await account.redeemReceipt("dev:yearly");
   await resumeApp(page);
   await captureScreen(page, "experiments/empty");
 
   await getButton(page, "New experiment").click();
-  await page.getByRole("textbox", { name: "Variant A" }).fill("Before coffee");
-  await page.getByRole("textbox", { name: "Variant B" }).fill("After coffee");
+  await getTextbox(page, "Variant A").fill("Before coffee");
+  await getTextbox(page, "Variant B").fill("After coffee");
   await captureScreen(page, "experiments/editor");
   await getButton(page, "Start experiment").click();
   await captureScreen(page, "experiments/first-day");
@@ -33,7 +40,7 @@ test("a first experiment", async ({ page, server, createAccount }) => {
 
 test("running and finished experiments", async ({ page, server, createAccount }) => {
   await server.setClock("2026-12-20T08:00:00Z");
-  const { store, sync, api, name } = await createAccount({ isPro: true });
+  const { store, syncRows, redeemReceipt, name } = await createAccount({ isPro: true });
   const { tasks } = seedRoutine(store, { tasks: [LONGEST_TITLE, "Stretch", "Read 10 pages"] });
   seedExperiment(store, tasks[0]!.id, "A4 B3 B4 A3 A5 B4 ".repeat(5).trim(), {
     variantA: LONGEST_TITLE,
@@ -45,16 +52,16 @@ test("running and finished experiments", async ({ page, server, createAccount })
     variantB: "In the armchair",
     days: 14,
   });
-  await sync();
+  await syncRows();
   await server.setClock("2027-01-22T08:00:00Z");
-  await server.sendRequest("PUT", "/dev/coach", { mode: "fail" });
+  await server.setCoachMode("fail");
   await signIn(page, name);
   await openDrawerItem(page, "Experiments");
 
   await getButton(page, /^Stretch 10 days/).click();
   await getButton(page, "Try again").waitFor();
   await captureScreen(page, "experiments/insight-failed");
-  await server.sendRequest("PUT", "/dev/coach", { mode: "default" });
+  await server.setCoachMode("default");
   await getButton(page, "Try again").click();
   await page.getByText("is the winner").waitFor();
   await captureScreen(page, "experiments/result");
@@ -62,17 +69,17 @@ test("running and finished experiments", async ({ page, server, createAccount })
   await captureScreen(page, "experiments/list");
   await getButton(page, /^Read 10 pages 5 of/).click();
   await captureScreen(page, "experiments/running");
-  await api.POST("/billing/purchases", { body: { receipt: "dev:lapsed" } });
+  await redeemReceipt("dev:lapsed");
   await resumeApp(page);
   await captureScreen(page, "experiments/paused");
   await getButton(page, "Back").click();
   await captureScreen(page, "experiments/lapsed");
 
-  await api.POST("/billing/purchases", { body: { receipt: "dev:monthly" } });
+  await redeemReceipt("dev:monthly");
   await resumeApp(page);
   await page.setViewportSize(SMALL_VIEWPORT);
   await getButton(page, /^Read 10 pages 5 of/).click();
-  await page.getByRole("radio", { name: "4 out of 5" }).click();
+  await getRadio(page, "4 out of 5").click();
   await captureScreen(page, "experiments/small-logged");
   await getButton(page, "Back").click();
   await getButton(page, /30 days/).click();

@@ -3,11 +3,11 @@ import { addDays } from "@/domain/time/dates";
 import { buildInsert } from "@/stores/row-writes";
 
 import type { TestAccount } from "../support/accounts";
-import { getButton, resumeApp, signIn } from "../support/actions";
+import { getButton, getRadio, resumeApp, signIn } from "../support/actions";
 import { captureScreen, SMALL_VIEWPORT } from "../support/capture";
 import { test } from "../support/fixtures";
 
-async function seedSessions({ store, sync }: TestAccount) {
+async function seedSessions({ store, syncRows }: TestAccount) {
   const ages = [0, 1, 1, 2, 3, 4, 4, 6, 7, 8, 9, 14, 30, 45];
   store.writeRows(
     ages.map((age, index) =>
@@ -22,19 +22,15 @@ async function seedSessions({ store, sync }: TestAccount) {
       }),
     ),
   );
-  await sync();
+  await syncRows();
 }
 
 test("Focus", async ({ page, server, createAccount }) => {
   await server.setClock("2027-01-22T14:00:00Z");
   const account = await createAccount();
   async function advanceMinutes(minuteCount: number) {
-    await account.sync();
+    await account.syncRows();
     await server.setClock(new Date(account.store.clock.getNow() + minuteCount * 60_000));
-    await resumeApp(page);
-  }
-  async function submitReceipt(receipt: string) {
-    await account.api.POST("/billing/purchases", { body: { receipt } });
     await resumeApp(page);
   }
 
@@ -42,7 +38,8 @@ test("Focus", async ({ page, server, createAccount }) => {
   await page.goto("/focus");
   await getButton(page, "Unlock with Pro").waitFor();
   await captureScreen(page, "focus/locked");
-  await submitReceipt("dev:yearly");
+  await account.redeemReceipt("dev:yearly");
+  await resumeApp(page);
   await getButton(page, "Session history").click();
   await captureScreen(page, "focus/history-empty");
   await seedSessions(account);
@@ -62,7 +59,7 @@ test("Focus", async ({ page, server, createAccount }) => {
   await captureScreen(page, "focus/volume");
   await getButton(page, "Close").click();
   await getButton(page, "Pause").click();
-  await page.getByRole("radio", { name: "Silence" }).click();
+  await getRadio(page, "Silence").click();
   await captureScreen(page, "focus/paused");
   await getButton(page, "Resume").click();
   await advanceMinutes(20);
@@ -70,15 +67,17 @@ test("Focus", async ({ page, server, createAccount }) => {
   await advanceMinutes(3);
   await captureScreen(page, "focus/cycle-done");
   await getButton(page, "Stop").click();
-  await submitReceipt("dev:lapsed");
+  await account.redeemReceipt("dev:lapsed");
+  await resumeApp(page);
   await captureScreen(page, "focus/lapsed");
 
-  await submitReceipt("dev:monthly");
+  await account.redeemReceipt("dev:monthly");
+  await resumeApp(page);
   await getButton(page, /^Work length/).click();
-  await page.getByRole("radio", { name: "90 min" }).click();
+  await getRadio(page, "90 min").click();
   await getButton(page, "Increase Minutes").click({ clickCount: 10, delay: 50 });
   await getButton(page, "Done").click();
-  await page.getByRole("radio", { name: "Fireplace" }).click();
+  await getRadio(page, "Fireplace").click();
   await page.setViewportSize(SMALL_VIEWPORT);
   await captureScreen(page, "focus/small");
   await getButton(page, "Session history").click();

@@ -3,11 +3,11 @@ import { getDayOfMonth } from "@/domain/time/months";
 import { createGoal, setGoalArchived } from "@/stores/goal-writes";
 
 import type { TestAccount } from "../support/accounts";
-import { getButton, openDrawerItem, signIn } from "../support/actions";
+import { getButton, getTextbox, openDrawerItem, signIn, suspendPulls } from "../support/actions";
 import { captureScreen, LONGEST_TITLE, SMALL_VIEWPORT } from "../support/capture";
 import { test } from "../support/fixtures";
 
-async function seedGoals({ store, sync }: TestAccount) {
+async function seedGoals({ store, syncRows }: TestAccount) {
   const runId = createGoal(store, { title: "Run a 10K", targetDate: "2027-04-18" });
   const readId = createGoal(store, { title: "Finish Middlemarch", targetDate: "2027-01-28" });
   createGoal(store, { title: "Sleep better", targetDate: null });
@@ -34,7 +34,7 @@ async function seedGoals({ store, sync }: TestAccount) {
       { title: "Journal", goalId: archivedId },
     ],
   });
-  await sync();
+  await syncRows();
 }
 
 test.beforeEach(({ server }) => server.setClock("2027-01-22T13:00:00Z"));
@@ -73,13 +73,13 @@ test("the first goal", async ({ page, createAccount }) => {
 
   // Offline, the server cannot unlock an achievement whose celebration would cover the page.
   await page.context().setOffline(true);
-  await page.getByRole("textbox", { name: "Goal title" }).fill("Run a 10K");
+  await getTextbox(page, "Goal title").fill("Run a 10K");
   await getButton(page, "Save").click();
   await captureScreen(page, "goals/page-without-tasks");
 });
 
 test("Goals during the first sync", async ({ page }) => {
-  await page.route("**/sync/pull*", () => {});
+  await suspendPulls(page);
   await signIn(page, "maya");
   await openDrawerItem(page, "Goals");
   await captureScreen(page, "goals/loading");
@@ -87,10 +87,10 @@ test("Goals during the first sync", async ({ page }) => {
 
 test("the longest goal title on a small phone", async ({ page, createAccount }) => {
   await page.setViewportSize(SMALL_VIEWPORT);
-  const { name, store, sync } = await createAccount();
+  const { name, store, syncRows } = await createAccount();
   const goalId = createGoal(store, { title: LONGEST_TITLE, targetDate: "2030-09-28" });
   seedRoutine(store, { tasks: [{ title: LONGEST_TITLE, goalId }], historyDayCount: 45 });
-  await sync();
+  await syncRows();
   await signIn(page, name);
   await openDrawerItem(page, "Goals");
   await captureScreen(page, "goals/small");

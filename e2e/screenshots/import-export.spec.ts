@@ -13,11 +13,14 @@ import { listDates } from "@/domain/time/dates";
 
 import type { TestAccount } from "../support/accounts";
 import { getButton, getHeading, signIn } from "../support/actions";
-import { captureScreen, LONGEST_TITLE, SMALL_VIEWPORT } from "../support/capture";
+import {
+  captureScreen,
+  LONGEST_TITLE,
+  PRINTED_PAGE_VIEWPORT,
+  SMALL_VIEWPORT,
+} from "../support/capture";
 import { expect, test } from "../support/fixtures";
 import { chooseImportFile } from "../support/import-files";
-
-const PRINTED_PAGE_VIEWPORT = { width: 816, height: 1056 };
 
 function createLoopFile() {
   const listCheckmarks = (startDate: string, value: string) =>

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { getButton, openDrawerItem, signIn } from "../support/actions";
+import { getButton, getRadio, openDrawerItem, signIn } from "../support/actions";
 import { captureScreen, SMALL_VIEWPORT } from "../support/capture";
 import { pressDevControl } from "../support/dev-panel";
 import { test } from "../support/fixtures";
@@ -21,7 +21,7 @@ test("the Paywall", async ({ page }) => {
   await captureScreen(page, "paywall/loading");
   await pressDevControl(page, "Is cancelled");
   await captureScreen(page, "paywall/plans");
-  await page.getByRole("radio", { name: /^Monthly/ }).click();
+  await getRadio(page, /^Monthly/).click();
   await getButton(page, "Continue").click();
   await captureScreen(page, "paywall/cancelled");
   await getButton(page, "Restore").click();

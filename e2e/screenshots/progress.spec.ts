@@ -8,10 +8,11 @@ import type { TestAccount } from "../support/accounts";
 import { getButton, getCheckbox, openTab, resumeApp, signIn } from "../support/actions";
 import { captureScreen, LONGEST_TITLE, SMALL_VIEWPORT } from "../support/capture";
 import { test } from "../support/fixtures";
+import { createFriendship } from "../support/social";
 
 const CONFETTI_MS = 2_000;
 
-async function seedStreaks({ store, sync }: TestAccount) {
+async function seedStreaks({ store, syncRows }: TestAccount) {
   seedRoutine(store, { tasks: ["Water", "Make the bed", "Stretch", "Plan"], historyDayCount: 23 });
   seedRoutine(store, {
     name: "Keep moving",
@@ -36,7 +37,7 @@ async function seedStreaks({ store, sync }: TestAccount) {
     historyDayCount: 18,
     isDone: (date) => [1, 3, 6].includes(getWeekday(date)),
   });
-  await sync();
+  await syncRows();
 }
 
 async function captureOverlay(page: Page, buttonName: RegExp, name: string) {
@@ -80,7 +81,7 @@ test("Progress and its sheets", async ({ page, createAccount }) => {
   await captureScreen(page, "progress/achievements");
 
   seedRoutine(account.store, { name: LONGEST_TITLE, historyDayCount: 2 });
-  await account.sync();
+  await account.syncRows();
   await resumeApp(page);
   await page.context().setOffline(true);
   await page.getByRole("status").scrollIntoViewIfNeeded();
@@ -100,7 +101,7 @@ test("Celebrations", async ({ page, createAccount }) => {
     tasks: ["Water", "Stretch", "Plan", "Journal"],
     historyDayCount: 4,
   });
-  await account.sync();
+  await account.syncRows();
   await signIn(page, account.name, { keepsCelebrations: true });
 
   await getCheckbox(page, "Walk").click();
@@ -108,8 +109,7 @@ test("Celebrations", async ({ page, createAccount }) => {
   await getCheckbox(page, "Water").click();
   await captureCelebration(page, "level");
 
-  const { friendCode } = account.store.getState().profile;
-  await friend.api.POST("/friends", { body: { friendCode } });
+  await createFriendship(friend, account);
   await resumeApp(page);
   await captureCelebration(page, "achievement");
 

@@ -2,18 +2,20 @@ import { readFile } from "node:fs/promises";
 
 import { seedRoutine } from "@/dev/seed-habits";
 import { getWeekday } from "@/domain/time/dates";
-import { buildInsert } from "@/stores/row-writes";
+import { createGoal } from "@/stores/goal-writes";
 
 import type { TestAccount } from "../support/accounts";
 import { getButton, openTab, resumeApp, signIn } from "../support/actions";
-import { captureScreen, LONGEST_TITLE, SMALL_VIEWPORT } from "../support/capture";
+import {
+  captureScreen,
+  LONGEST_TITLE,
+  PRINTED_PAGE_VIEWPORT,
+  SMALL_VIEWPORT,
+} from "../support/capture";
 import { test } from "../support/fixtures";
 
-async function seedHistory({ store, sync }: TestAccount) {
-  const goalId = store.generateId();
-  store.writeRows([
-    buildInsert("goals", { id: goalId, title: LONGEST_TITLE, targetDate: null, archived: false }),
-  ]);
+async function seedHistory({ store, syncRows }: TestAccount) {
+  const goalId = createGoal(store, { title: LONGEST_TITLE, targetDate: null });
   seedRoutine(store, { tasks: ["Stretch", "Make the bed"], historyDayCount: 200 });
   seedRoutine(store, {
     name: "Keep moving",
@@ -29,16 +31,13 @@ async function seedHistory({ store, sync }: TestAccount) {
     historyDayCount: 200,
     isDone: (date) => date > "2027-01-10" || Number(date.slice(-1)) % 3 > 0,
   });
-  await sync();
+  await syncRows();
 }
 
 test("Reviews", async ({ page, server, createAccount }) => {
   await server.setClock("2027-01-22T08:00:00Z");
   const account = await createAccount();
-  async function submitReceipt(receipt: string) {
-    await account.api.POST("/billing/purchases", { body: { receipt } });
-    await resumeApp(page);
-  }
+
   async function captureReview(name: string) {
     await getButton(page, "Refresh review").and(page.locator(":enabled")).waitFor();
     await captureScreen(page, `reviews/${name}`);
@@ -48,7 +47,8 @@ test("Reviews", async ({ page, server, createAccount }) => {
   await page.goto("/reviews");
   await getButton(page, "Unlock with Pro").waitFor();
   await captureScreen(page, "reviews/locked");
-  await submitReceipt("dev:yearly");
+  await account.redeemReceipt("dev:yearly");
+  await resumeApp(page);
   await getButton(page, "Go to Today").waitFor();
   await captureScreen(page, "reviews/empty");
 
@@ -66,7 +66,7 @@ test("Reviews", async ({ page, server, createAccount }) => {
   await openTab(page, "Year");
   await getButton(page, "Earlier year").click();
   await captureReview("year");
-  await server.sendRequest("PUT", "/dev/coach", { mode: "fail" });
+  await server.setCoachMode("fail");
   await openTab(page, "Month");
   await captureReview("month-summary-failed");
 
@@ -78,17 +78,19 @@ test("Reviews", async ({ page, server, createAccount }) => {
   await captureScreen(page, "reviews/offline");
   await page.context().setOffline(false);
   await openTab(page, "Week");
-  await submitReceipt("dev:lapsed");
+  await account.redeemReceipt("dev:lapsed");
+  await resumeApp(page);
   await captureReview("lapsed");
 
-  await submitReceipt("dev:monthly");
+  await account.redeemReceipt("dev:monthly");
+  await resumeApp(page);
   await page.setViewportSize(SMALL_VIEWPORT);
   await captureReview("small");
   await getButton(page, "Refresh review").scrollIntoViewIfNeeded();
   await captureReview("small-breakdown");
 
   const pdfPage = await page.context().newPage();
-  await pdfPage.setViewportSize({ width: 816, height: 1056 });
+  await pdfPage.setViewportSize(PRINTED_PAGE_VIEWPORT);
   await pdfPage.setContent(pdfMarkup);
   await pdfPage.addStyleTag({ content: "body { padding: 36pt }" });
   await captureScreen(pdfPage, "reviews/pdf");

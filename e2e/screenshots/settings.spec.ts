@@ -1,6 +1,13 @@
 import { seedRoutine } from "@/dev/seed-habits";
 
-import { getButton, getHeading, openDrawerItem, openTab, signIn } from "../support/actions";
+import {
+  getButton,
+  getHeading,
+  getRadio,
+  openDrawerItem,
+  openTab,
+  signIn,
+} from "../support/actions";
 import { chooseBackgroundPhoto } from "../support/background-photo";
 import { captureScreen, LONGEST_NAME, SMALL_VIEWPORT } from "../support/capture";
 import { pressDevControl } from "../support/dev-panel";
@@ -33,8 +40,8 @@ test("signing out and deletion", async ({ page, createAccount }) => {
   await openDrawerItem(page, "Settings");
   await captureScreen(page, "settings/pro");
   await page.context().setOffline(true);
-  await page.getByRole("radio", { name: "Sky" }).click();
-  await page.getByRole("radio", { name: "Violet" }).click();
+  await getRadio(page, "Sky").click();
+  await getRadio(page, "Violet").click();
   await page.mouse.wheel(0, 1_000);
   await captureScreen(page, "settings/offline");
   await getButton(page, "Sign out").click();
@@ -53,7 +60,7 @@ test.describe("with a routine", () => {
   test.beforeEach(async ({ page, createAccount }) => {
     const account = await createAccount({ displayName: "Maya" });
     seedRoutine(account.store, { tasks: ["Make the bed", "Stretch"], historyDayCount: 12 });
-    await account.sync();
+    await account.syncRows();
     await signIn(page, account.name);
   });
 

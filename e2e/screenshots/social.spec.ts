@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { seedRoutine } from "@/dev/seed-habits";
 
-import { getButton, getCheckbox, openTab, signIn } from "../support/actions";
+import { getButton, getCheckbox, getRadio, getTextbox, openTab, signIn } from "../support/actions";
 import { captureScreen, LONGEST_NAME, LONGEST_TITLE, SMALL_VIEWPORT } from "../support/capture";
 import { test } from "../support/fixtures";
 import {
@@ -25,7 +25,7 @@ async function captureLoadedScreen(page: Page, name: string) {
 }
 
 async function submitInviteCode(page: Page, code: string) {
-  await page.getByRole("textbox", { name: "Join with an invite code" }).fill(code);
+  await getTextbox(page, "Join with an invite code").fill(code);
   await getButton(page, "Find").click();
   await getButton(page, "Join challenge").waitFor();
 }
@@ -36,7 +36,7 @@ test("a free account", async ({ page }) => {
   await captureLoadedScreen(page, "friends");
   await capturePushedScreen(page, /^Tomás/, "friend-locked");
   await openTab(page, "Leaderboards");
-  await page.getByRole("radio", { name: "Friends" }).click();
+  await getRadio(page, "Friends").click();
   await captureLoadedScreen(page, "leaderboard");
   await openTab(page, "Challenges");
   await captureLoadedScreen(page, "challenges");
@@ -47,7 +47,7 @@ test("a free account", async ({ page }) => {
 
   await page.context().setOffline(true);
   await openTab(page, "Leaderboards");
-  await page.getByRole("radio", { name: "Friends" }).click();
+  await getRadio(page, "Friends").click();
   await captureLoadedScreen(page, "offline");
 });
 
@@ -67,8 +67,8 @@ test("a Pro account", async ({ page }) => {
   await openTab(page, "Challenges");
   await getButton(page, "Create challenge").click();
   await captureLoadedScreen(page, "challenge-editor");
-  await page.getByRole("textbox", { name: "Tasks per person" }).fill("0");
-  await page.getByRole("textbox", { name: "Starts" }).fill("2099-01-01");
+  await getTextbox(page, "Tasks per person").fill("0");
+  await getTextbox(page, "Starts").fill("2099-01-01");
   await getButton(page, "Create challenge").click();
   await captureLoadedScreen(page, "challenge-editor-errors");
   await getButton(page, "Close").click();
@@ -86,7 +86,7 @@ test("a new account", async ({ page, server, createAccount }) => {
   const pickedTasksChallenge = await createChallenge(owner, { scope: "selected" });
   const account = await createAccount();
   seedRoutine(account.store, { name: "Keep moving", tasks: ["Gym", "Drink water"] });
-  await account.sync();
+  await account.syncRows();
   await signIn(page, account.name, { keepsCelebrations: true });
   await openTab(page, "Social");
   await submitFriendCode(page, getFriendCode(account));
@@ -94,7 +94,7 @@ test("a new account", async ({ page, server, createAccount }) => {
   await page.route(`${server.url}/leaderboards/global`, () => {});
   await openTab(page, "Leaderboards");
   await captureScreen(page, "social/loading");
-  await page.getByRole("radio", { name: "Friends" }).click();
+  await getRadio(page, "Friends").click();
   await captureLoadedScreen(page, "leaderboard-empty");
   await openTab(page, "Challenges");
   await captureLoadedScreen(page, "challenges-empty");
@@ -131,7 +131,7 @@ test("the longest text and many rows on a small phone", async ({ page, server, c
     shareSchedule: true,
   });
   seedRoutine(friend.store, { name: LONGEST_TITLE, tasks: [LONGEST_TITLE], historyDayCount: 3 });
-  await friend.sync();
+  await friend.syncRows();
   await createFriendship(account, friend);
   const { inviteCode } = await createChallenge(friend, {
     title: LONGEST_TITLE,
@@ -164,7 +164,7 @@ test("the longest text and many rows on a small phone", async ({ page, server, c
   await captureLoadedScreen(page, "small-challenges");
   await capturePushedScreen(page, /^Walk the long way/, "small-challenge");
   await getButton(page, "Create challenge").click();
-  await page.getByRole("radio", { name: "Picked tasks" }).hover();
+  await getRadio(page, "Picked tasks").hover();
   await captureLoadedScreen(page, "small-challenge-editor");
   await getButton(page, "Close").click();
   await openTab(page, "Friends");

@@ -2,11 +2,11 @@ import { seedRoutine } from "@/dev/seed-habits";
 import { ROUTINE_KINDS } from "@/domain/habits/habits";
 
 import type { TestAccount } from "../support/accounts";
-import { getButton, getCheckbox, resumeApp, signIn } from "../support/actions";
+import { getButton, getCheckbox, resumeApp, signIn, suspendPulls } from "../support/actions";
 import { captureScreen, LONGEST_NAME, LONGEST_TITLE, SMALL_VIEWPORT } from "../support/capture";
 import { test } from "../support/fixtures";
 
-async function seedDay({ store, sync }: TestAccount) {
+async function seedDay({ store, syncRows }: TestAccount) {
   const stretch = {
     title: "Stretch",
     reminderTime: "07:30",
@@ -41,7 +41,7 @@ async function seedDay({ store, sync }: TestAccount) {
     weekdays: [7],
     tasks: ["Plan the week"],
   });
-  await sync();
+  await syncRows();
 }
 
 test.beforeEach(({ server }) => server.setClock("2027-01-22T07:40:00Z"));
@@ -102,7 +102,7 @@ test("Today's notices", async ({ page, server, createAccount }) => {
 });
 
 test("the first sync", async ({ page }) => {
-  await page.route("**/sync/pull*", () => {});
+  await suspendPulls(page);
   await signIn(page, "maya");
   await captureScreen(page, "today/loading");
   await page.route("**/sync/pull*", (route) => route.abort());
@@ -123,7 +123,7 @@ test("12 routines at 22:00", async ({ page, server, createAccount }) => {
       historyDayCount: index,
     });
   }
-  await account.sync();
+  await account.syncRows();
   await signIn(page, account.name);
   await captureScreen(page, "today/twelve-routines");
 });
@@ -137,7 +137,7 @@ test("the longest titles on a small phone", async ({ page, createAccount }) => {
     tasks: [task, "Stretch"],
     historyDayCount: 120,
   });
-  await account.sync();
+  await account.syncRows();
   await signIn(page, account.name);
   await captureScreen(page, "today/small");
   await getButton(page, `Options for ${LONGEST_TITLE}`).last().click();

@@ -11,7 +11,8 @@ import { createSession } from "@/sync/session";
 /** A device without a screen: the app's real store and sync engine, running in the test. */
 export type TestAccount = Account & {
   name: string;
-  sync: () => Promise<void>;
+  syncRows: () => Promise<void>;
+  redeemReceipt: (receipt: "dev:monthly" | "dev:yearly" | "dev:lapsed") => Promise<unknown>;
   /** Reads a table from the server, not from this device. */
   fetchRows: <Table extends TableName>(table: Table) => Promise<Changes[Table]>;
 };
@@ -31,16 +32,17 @@ async function signInHeadless(serverUrl: string, name: string): Promise<TestAcco
 
   const rejectionCodes: string[] = [];
   account.syncEngine.subscribeToRejections((codes) => rejectionCodes.push(...codes));
-  const sync = async (): Promise<void> => {
+  const syncRows = async (): Promise<void> => {
     if (!(await account.syncEngine.syncNow())) throw new Error(`Sync failed for ${name}.`);
     if (rejectionCodes.length > 0)
       throw new Error(`Writes were rejected: ${rejectionCodes.join()}.`);
   };
-  await sync();
+  await syncRows();
   return {
     ...account,
     name,
-    sync,
+    syncRows,
+    redeemReceipt: (receipt) => account.api.POST("/billing/purchases", { body: { receipt } }),
     fetchRows: async (table) =>
       (await readResponseData(account.api.GET("/sync/pull"))).changes[table],
   };
@@ -53,7 +55,7 @@ export async function createOnboardedAccount(
   const account = await signInHeadless(serverUrl, randomUUID());
   const onboardedAt = formatTimestamp(account.store.clock.getNow());
   updateProfile(account.store, { displayName: "Sam", onboardedAt, ...profile });
-  if (isPro) await account.api.POST("/billing/purchases", { body: { receipt: "dev:yearly" } });
-  await account.sync();
+  if (isPro) await account.redeemReceipt("dev:yearly");
+  await account.syncRows();
   return account;
 }

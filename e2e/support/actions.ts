@@ -12,6 +12,15 @@ export function getHeading(scope: Page | Locator, name: string | RegExp): Locato
   return scope.getByRole("heading", { name, exact: true });
 }
 
+/** Unlike the locators above, this and `getRadio` match any part of the name. */
+export function getTextbox(page: Page, name: string): Locator {
+  return page.getByRole("textbox", { name });
+}
+
+export function getRadio(page: Page, name: string | RegExp): Locator {
+  return page.getByRole("radio", { name });
+}
+
 /** Signs in through the screens. Celebrations are dismissed as they appear, unless kept. */
 export async function signIn(
   page: Page,
@@ -24,7 +33,7 @@ export async function signIn(
     });
   await page.goto("/");
   await getButton(page, "Continue with a test account").click();
-  await page.getByRole("textbox", { name: "Another account" }).fill(accountName);
+  await getTextbox(page, "Another account").fill(accountName);
   await getButton(page, "Sign in").click();
   await expect(getHeading(page, /^(Today|What should we call you\?)$/)).toBeVisible();
 }
@@ -43,4 +52,9 @@ export async function resumeApp(page: Page): Promise<void> {
   const pull = page.waitForResponse(/\/sync\/pull/);
   await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
   await pull;
+}
+
+/** Leaves every pull pending, so that screens stay in their loading state. */
+export async function suspendPulls(page: Page): Promise<void> {
+  await page.route("**/sync/pull*", () => {});
 }

@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 
 export const SMALL_VIEWPORT = { width: 320, height: 568 };
 
+export const PRINTED_PAGE_VIEWPORT = { width: 816, height: 1056 };
 export const LONGEST_NAME = "Maximiliana Wolfeschlegelstein-Hausenber";
 export const LONGEST_TITLE =
   "Walk the long way round the reservoir before breakfast, whatever the weather is.";

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { expect, type Locator, type Page } from "@playwright/test";
 
 import type { TestAccount } from "./accounts";
-import { getButton, openTab, signIn } from "./actions";
+import { getButton, getTextbox, openTab, signIn } from "./actions";
 
 export async function openCoach(page: Page, account: TestAccount): Promise<void> {
   await signIn(page, account.name);
@@ -12,7 +12,7 @@ export async function openCoach(page: Page, account: TestAccount): Promise<void>
 }
 
 export function getComposer(page: Page): Locator {
-  return page.getByRole("textbox", { name: "Message your coach" });
+  return getTextbox(page, "Message your coach");
 }
 
 export async function sendMessage(page: Page, text: string): Promise<void> {

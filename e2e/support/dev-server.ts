@@ -9,6 +9,7 @@ export type DevServer = {
   sendRequest: <Body = void>(method: string, route: string, body?: object) => Promise<Body>;
   /** Null restores real time. An open app follows at its next sync. */
   setClock: (now: Date | string | null) => Promise<void>;
+  setCoachMode: (mode: "default" | "hang" | "fail") => Promise<void>;
   stop: () => Promise<void>;
 };
 
@@ -44,6 +45,7 @@ export async function startDevServer(): Promise<DevServer> {
     url,
     sendRequest,
     setClock: (now) => sendRequest("PUT", "/dev/clock", { now }),
+    setCoachMode: (mode) => sendRequest("PUT", "/dev/coach", { mode }),
     async stop() {
       child.kill();
       await exit;

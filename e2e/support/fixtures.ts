@@ -34,7 +34,7 @@ export const test = base.extend<TestFixtures, { server: DevServer }>({
   resetServer: [
     async ({ server }, use) => {
       await server.setClock(null);
-      await server.sendRequest("PUT", "/dev/coach", { mode: "default" });
+      await server.setCoachMode("default");
       await use();
     },
     { auto: true },

@@ -5,7 +5,7 @@ import type { Schemas } from "@/domain/rows";
 import { addDays } from "@/domain/time/dates";
 
 import type { TestAccount } from "./accounts";
-import { getButton } from "./actions";
+import { getButton, getTextbox } from "./actions";
 
 export function getFriendCode(account: TestAccount): string {
   return account.store.getState().profile.friendCode;
@@ -34,6 +34,6 @@ export function createChallenge(
 }
 
 export async function submitFriendCode(page: Page, code: string): Promise<void> {
-  await page.getByRole("textbox", { name: "Add a friend by code" }).fill(code);
+  await getTextbox(page, "Add a friend by code").fill(code);
   await getButton(page, "Add").click();
 }

@@ -1,6 +1,6 @@
 import { seedRoutine } from "@/dev/seed-habits";
 
-import { getCheckbox, openTab, signIn } from "../support/actions";
+import { getCheckbox, getRadio, openTab, signIn } from "../support/actions";
 import { expect, test } from "../support/fixtures";
 
 test("completing a forgotten task in Calendar repairs the streak", async ({
@@ -14,15 +14,15 @@ test("completing a forgotten task in Calendar repairs the streak", async ({
     historyDayCount: 10,
     isDone: (date) => date !== "2027-01-19",
   });
-  await account.sync();
+  await account.syncRows();
   await signIn(page, account.name);
   await expect(page.getByLabel("2-day streak", { exact: true }).first()).toBeVisible();
 
   await openTab(page, "Calendar");
-  await page.getByRole("radio", { name: /19 January, Missed$/ }).click();
+  await getRadio(page, /19 January, Missed$/).click();
   await getCheckbox(page, "Stretch").click();
 
-  await expect(page.getByRole("radio", { name: /19 January, 1 of 1 done$/ })).toBeVisible();
+  await expect(getRadio(page, /19 January, 1 of 1 done$/)).toBeVisible();
   await openTab(page, "Today");
   await expect(page.getByLabel("10-day streak", { exact: true }).first()).toBeVisible();
   await expect.poll(() => account.fetchRows("streaks")).toMatchObject([{ current: 10 }]);

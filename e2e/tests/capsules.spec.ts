@@ -1,6 +1,13 @@
 import type { Page } from "@playwright/test";
 
-import { getButton, getHeading, openDrawerItem, resumeApp, signIn } from "../support/actions";
+import {
+  getButton,
+  getHeading,
+  getTextbox,
+  openDrawerItem,
+  resumeApp,
+  signIn,
+} from "../support/actions";
 import { expect, test } from "../support/fixtures";
 
 const BODY = "The spare key is under the blue flowerpot.";
@@ -30,7 +37,7 @@ test("acceptance 10: a capsule for tomorrow is sealed today and readable tomorro
 
   await openDrawerItem(page, "Time capsules");
   await getButton(page, "Write a letter").click();
-  await page.getByRole("textbox", { name: "Your letter" }).fill(BODY);
+  await getTextbox(page, "Your letter").fill(BODY);
   await page.getByLabel("Opens on").fill("2027-01-23");
   await getButton(page, "Seal letter").click();
   await getButton(page, "Seal it").click();
@@ -63,10 +70,10 @@ test("a draft survives closing the app", async ({ page, createAccount }) => {
   await signIn(page, (await createAccount()).name);
   await openDrawerItem(page, "Time capsules");
   await getButton(page, "Write a letter").click();
-  await page.getByRole("textbox", { name: "Your letter" }).fill(BODY);
+  await getTextbox(page, "Your letter").fill(BODY);
 
   await page.reload();
   await getButton(page, "Continue your letter").click();
 
-  await expect(page.getByRole("textbox", { name: "Your letter" })).toHaveValue(BODY);
+  await expect(getTextbox(page, "Your letter")).toHaveValue(BODY);
 });

@@ -8,8 +8,8 @@ import { expect, test } from "../support/fixtures";
 
 const ADD_TASK_MESSAGE = "add a task to drink water every morning";
 
-async function fetchRoutines({ store, sync }: TestAccount) {
-  await sync();
+async function fetchRoutines({ store, syncRows }: TestAccount) {
+  await syncRows();
   const { routines, tasks } = store.getState();
   return listActiveRoutines(routines).map(({ id, kind }) => ({
     kind,
@@ -29,7 +29,7 @@ test("acceptance 5: a confirmed proposal adds the task to the morning routine", 
 }) => {
   const account = await createAccount({ isPro: true });
   seedRoutine(account.store, { kind: "morning", tasks: ["Stretch"] });
-  await account.sync();
+  await account.syncRows();
   await openCoach(page, account);
 
   await sendMessage(page, ADD_TASK_MESSAGE);
@@ -97,13 +97,13 @@ test("acceptance 12: a timeout shows the error banner and keeps the message", as
   createAccount,
 }) => {
   await openCoach(page, await createAccount());
-  await server.sendRequest("PUT", "/dev/coach", { mode: "hang" });
+  await server.setCoachMode("hang");
 
   await sendMessage(page, ADD_TASK_MESSAGE);
   await expect(page.getByText("Coach is unavailable, try again")).toBeVisible({ timeout: 40_000 });
   await expect(page.getByText(ADD_TASK_MESSAGE, { exact: true })).toBeVisible();
 
-  await server.sendRequest("PUT", "/dev/coach", { mode: "default" });
+  await server.setCoachMode("default");
   await page.reload();
   await getButton(page, "Retry").click();
   await expect(getButton(page, "Confirm")).toBeVisible();

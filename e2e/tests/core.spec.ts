@@ -1,22 +1,30 @@
 import { seedRoutine } from "@/dev/seed-habits";
 
-import { getButton, getCheckbox, getHeading, resumeApp, signIn } from "../support/actions";
+import {
+  getButton,
+  getCheckbox,
+  getHeading,
+  getRadio,
+  getTextbox,
+  resumeApp,
+  signIn,
+} from "../support/actions";
 import { expect, test } from "../support/fixtures";
 
 test.beforeEach(({ server }) => server.setClock("2027-01-22T13:00:00Z"));
 
 test("acceptance 1: a new account's first task appears under Morning", async ({ page }) => {
   await signIn(page, crypto.randomUUID());
-  await page.getByRole("textbox", { name: "Your name" }).fill("Sam");
+  await getTextbox(page, "Your name").fill("Sam");
   for (const name of ["Continue", "Continue", "Continue", "Get started"])
     await getButton(page, name).click();
   await expect(getHeading(page, "Create your first routine")).toBeVisible();
 
   await getButton(page, "New routine").click();
-  await page.getByRole("textbox", { name: "Routine name" }).fill("Early start");
-  await page.getByRole("radio", { name: "Morning" }).click();
+  await getTextbox(page, "Routine name").fill("Early start");
+  await getRadio(page, "Morning").click();
   await getButton(page, "Add task").click();
-  await page.getByRole("textbox", { name: "Task 1" }).pressSequentially("Open the curtains");
+  await getTextbox(page, "Task 1").pressSequentially("Open the curtains");
   await getButton(page, "Save").click();
 
   await expect(
@@ -29,7 +37,7 @@ test("acceptance 2: a task with two done subtasks earns 14 XP", async ({ page, c
   seedRoutine(account.store, {
     tasks: [{ title: "Stretch", subtasks: ["Hamstrings", "Shoulders"] }],
   });
-  await account.sync();
+  await account.syncRows();
   await signIn(page, account.name);
   await getButton(page, "Subtasks of Stretch").click();
 
@@ -45,7 +53,7 @@ test("acceptance 3: completing today raises a streak of 3 to 4", async ({
 }) => {
   const account = await createAccount();
   seedRoutine(account.store, { kind: "daily", tasks: ["Walk", "Read"], historyDayCount: 3 });
-  await account.sync();
+  await account.syncRows();
   await signIn(page, account.name);
 
   await getCheckbox(page, "Walk").click();
@@ -62,7 +70,7 @@ test("acceptance 4: an offline completion reaches a second device once", async (
 }) => {
   const account = await createAccount();
   seedRoutine(account.store, { tasks: ["Stretch"] });
-  await account.sync();
+  await account.syncRows();
   const secondPage = await openDevice();
   await signIn(page, account.name);
   await signIn(secondPage, account.name);
@@ -85,7 +93,7 @@ test("a completion survives a restart while the server is unreachable", async ({
 }) => {
   const account = await createAccount();
   seedRoutine(account.store, { tasks: ["Stretch"] });
-  await account.sync();
+  await account.syncRows();
   await signIn(page, account.name);
   await getCheckbox(page, "Stretch").waitFor();
   await page.route(`${server.url}/**`, (route) => route.abort());
@@ -99,7 +107,7 @@ test("a completion survives a restart while the server is unreachable", async ({
 test("a pause carries a streak over a week away", async ({ page, server, createAccount }) => {
   const account = await createAccount();
   seedRoutine(account.store, { tasks: ["Walk", "Read"], historyDayCount: 4 });
-  await account.sync();
+  await account.syncRows();
   await signIn(page, account.name);
   await getButton(page, "Options for Slow start").click();
   await getButton(page, /^Pause/).click();

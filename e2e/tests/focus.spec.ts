@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { listUndeleted } from "@/domain/rows";
 
-import { getButton, openDrawerItem, resumeApp, signIn } from "../support/actions";
+import { getButton, getRadio, openDrawerItem, resumeApp, signIn } from "../support/actions";
 import { expect, test } from "../support/fixtures";
 
 declare global {
@@ -41,7 +41,7 @@ test("acceptance 11: a 1/1 session plays rain and logs one cycle after two minut
     await page.getByRole("radio", { name: "1 min", exact: true }).click();
     await getButton(page, "Done").click();
   }
-  await page.getByRole("radio", { name: "Rain" }).click();
+  await getRadio(page, "Rain").click();
 
   await getButton(page, "Start").click();
 
@@ -56,7 +56,7 @@ test("acceptance 11: a 1/1 session plays rain and logs one cycle after two minut
   await expect.poll(() => readPlayback(page)).toMatchObject({ isPaused: true });
   await expect
     .poll(async () => {
-      await account.sync();
+      await account.syncRows();
       return listUndeleted(account.store.getState().focusSessions.readMonth("2027-01"));
     })
     .toMatchObject([{ workMin: 1, breakMin: 1, sound: "rain", completedCycles: 1 }]);

@@ -37,7 +37,7 @@ test("an export imports into another account with its history", async ({
     historyDayCount: 5,
   });
   deleteRoutine(source.store, deletedRoutine.id);
-  await source.sync();
+  await source.syncRows();
 
   await signIn(page, source.name);
   await page.goto("/settings/data");

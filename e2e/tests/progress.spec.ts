@@ -4,6 +4,7 @@ import { seedRoutine } from "@/dev/seed-habits";
 
 import { getButton, getCheckbox, getHeading, openTab, resumeApp, signIn } from "../support/actions";
 import { expect, test } from "../support/fixtures";
+import { createFriendship } from "../support/social";
 
 function getCelebration(page: Page) {
   return page.getByRole("dialog").filter({ has: getButton(page, "Keep going") });
@@ -19,7 +20,7 @@ test("an achievement earned offline on two devices unlocks once", async ({
   const account = await createAccount();
   const friend = await createAccount();
   seedRoutine(account.store, { tasks: ["Stretch", "Read", "Walk"] });
-  await account.sync();
+  await account.syncRows();
   const devices = [
     { page, title: "Stretch" },
     { page: await openDevice(), title: "Read" },
@@ -47,8 +48,7 @@ test("an achievement earned offline on two devices unlocks once", async ({
   });
 
   await test.step("the next celebration, after a restart, does not repeat it", async () => {
-    const { friendCode } = account.store.getState().profile;
-    await friend.api.POST("/friends", { body: { friendCode } });
+    await createFriendship(friend, account);
     for (const { page } of devices) {
       await page.goto("/");
       await expect(getCelebration(page)).toContainText("First friend");
@@ -63,7 +63,7 @@ test("Done on a reminder completes its task", async ({ page, createAccount, serv
   const { tasks } = seedRoutine(account.store, {
     tasks: [{ title: "Read", reminderTime: "18:00" }],
   });
-  await account.sync();
+  await account.syncRows();
   await signIn(page, account.name);
 
   await getButton(page, "Dev panel").click();

@@ -9,10 +9,10 @@ test("a review shows its stats while the coach fails, and its summary after a re
   createAccount,
 }) => {
   await server.setClock("2027-01-22T08:00:00Z");
-  await server.sendRequest("PUT", "/dev/coach", { mode: "fail" });
+  await server.setCoachMode("fail");
   const account = await createAccount({ isPro: true });
   seedRoutine(account.store, { historyDayCount: 11 });
-  await account.sync();
+  await account.syncRows();
   await signIn(page, account.name);
 
   await openDrawerItem(page, "Reviews");
@@ -20,7 +20,7 @@ test("a review shows its stats while the coach fails, and its summary after a re
   await expect(page.getByText("4 of 5 tasks · 1 still open")).toBeVisible();
   await expect(page.getByText("Coach is unavailable, try again")).toBeVisible();
 
-  await server.sendRequest("PUT", "/dev/coach", { mode: "default" });
+  await server.setCoachMode("default");
   await getButton(page, "Try again").click();
 
   await expect(page.getByText("finished 80% of your tasks")).toBeVisible();

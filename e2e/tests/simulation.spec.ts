@@ -40,7 +40,7 @@ for (let seed = 1; seed <= SEED_COUNT; seed += 1) {
     const account = await createAccount();
     for (const tasks of [["Walk", "Read"], ["Stretch"]])
       seedRoutine(account.store, { kind: "weekly", tasks, historyDayCount: HISTORY_DAY_COUNT });
-    await account.sync();
+    await account.syncRows();
     const random = createRandom(seed);
     const log = createWriteLog();
     const devices = Array.from({ length: 3 }, () =>

@@ -3,7 +3,15 @@ import type { Page } from "@playwright/test";
 import { seedRoutine } from "@/dev/seed-habits";
 import { updateProfile } from "@/stores/profile-writes";
 
-import { getButton, getCheckbox, getHeading, openTab, signIn } from "../support/actions";
+import {
+  getButton,
+  getCheckbox,
+  getHeading,
+  getRadio,
+  getTextbox,
+  openTab,
+  signIn,
+} from "../support/actions";
 import { expect, test } from "../support/fixtures";
 import {
   createChallenge,
@@ -15,7 +23,7 @@ import {
 async function expectFriendListed(page: Page, name: string) {
   await expect(getButton(page, new RegExp(`^${name} Level`))).toBeVisible();
   await openTab(page, "Leaderboards");
-  await page.getByRole("radio", { name: "Friends" }).click();
+  await getRadio(page, "Friends").click();
   await expect(getButton(page, `Rank 1, ${name}, 0 XP`)).toBeVisible();
 }
 
@@ -71,7 +79,7 @@ test("a Pro user creates a challenge", async ({ page, createAccount }) => {
   await openTab(page, "Challenges");
 
   await getButton(page, "Create challenge").click();
-  await page.getByRole("textbox", { name: "Title" }).fill("Spring clean");
+  await getTextbox(page, "Title").fill("Spring clean");
   await getButton(page.getByRole("dialog"), "Create challenge").click();
 
   await expect(getHeading(page, "Spring clean")).toBeVisible();
@@ -83,7 +91,7 @@ test("a challenge joined by link counts only the picked task", async ({ page, cr
   const { inviteCode } = await createChallenge(owner, { scope: "selected" });
   const member = await createAccount();
   seedRoutine(member.store, { tasks: ["Gym", "Drink water", "Stretch"] });
-  await member.sync();
+  await member.syncRows();
   await signIn(page, member.name);
 
   await page.goto(`/social?section=challenges&code=${inviteCode}`);
@@ -103,7 +111,7 @@ test("a schedule disappears once its owner stops sharing it", async ({ page, cre
   const viewer = await createAccount({ isPro: true });
   const friend = await createAccount({ displayName: "Ben", shareSchedule: true });
   seedRoutine(friend.store, { tasks: ["Meditate"] });
-  await friend.sync();
+  await friend.syncRows();
   await createFriendship(viewer, friend);
   await signIn(page, viewer.name);
   await openTab(page, "Social");
@@ -112,7 +120,7 @@ test("a schedule disappears once its owner stops sharing it", async ({ page, cre
   await getButton(page, "Back").click();
 
   updateProfile(friend.store, { shareSchedule: false });
-  await friend.sync();
+  await friend.syncRows();
   await getButton(page, /^Ben/).click();
 
   await expect(page.getByText("This schedule is private")).toBeVisible();

@@ -14,7 +14,7 @@ type TaskSeed = Partial<Pick<Task, "reminderTime" | "goalId">> & {
   subtasks?: string[];
 };
 
-type RoutineSeed = Partial<RoutineValues> & {
+export type RoutineSeed = Partial<RoutineValues> & {
   tasks?: (string | TaskSeed)[];
   /** The tasks start this many days before today. */
   historyDayCount?: number;

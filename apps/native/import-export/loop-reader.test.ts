@@ -108,7 +108,7 @@ test.each([
   ["a daily minimum", "1,1,,km,AT_LEAST,2.5", ["2.5 km", "4 km"]],
   ["a daily maximum", "1,1,,km,AT_MOST,2.5", ["0 km", "1 km", "2.5 km"]],
   ["a weekly sum", "1,7,,km,AT_LEAST,20.0", ["1 km", "2.5 km", "4 km"]],
-])("amounts in thousandths are judged against %s", async (_, target, expectedNotes) => {
+])("amounts in thousandths are compared with %s", async (_, target, expectedNotes) => {
   const { completions } = await readHabit(`001,Run,NUMERICAL,,,${target},false`, [
     "UNKNOWN",
     "NO",
@@ -141,7 +141,7 @@ test.each([
   await expect(readHabit(habit)).rejects.toMatchObject({ code });
 });
 
-test("days that were not owed keep the streak", async () => {
+test("days that were not required keep the streak", async () => {
   const { store } = await createSignedInDevice({ now: "2027-01-05T09:00:00Z" });
 
   await importFile(

@@ -1,7 +1,11 @@
+import type { RoutineSeed } from "@/dev/seed-habits";
 import { getCompletionKey } from "@/domain/habits/completions";
 import type { HabitHistory } from "@/domain/habits/routine-days";
 import type { Routine, Task } from "@/domain/rows";
 import { ALL_WEEKDAYS } from "@/domain/time/dates";
+
+/** Three days before `TODAY`. */
+export const TUESDAY = "2027-01-19";
 
 type TaskFixture = Partial<Task> & { doneDates: string[]; skippedDates?: string[] };
 
@@ -41,4 +45,8 @@ export function createHistory(
     completions: { listMonths: () => [], readMonth: () => completions },
   };
   return { history, routine };
+}
+
+export function buildMissedTuesdaySeed(historyDayCount: number): RoutineSeed {
+  return { historyDayCount, isDone: (date) => date !== TUESDAY };
 }

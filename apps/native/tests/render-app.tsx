@@ -9,7 +9,7 @@ import { createEmitter } from "@/services/emitter";
 import type { Services } from "@/services/services";
 import type { Session } from "@/sync/session";
 
-import type { createDevice } from "./test-device";
+import type { TestDevice } from "./test-device";
 import { InitialPathContext } from "./test-routes";
 
 type RenderOptions = { path?: string; timezone?: string; services?: Partial<Services> };
@@ -22,10 +22,7 @@ export async function advanceTimers(milliseconds = 0) {
 }
 
 /** Starts the whole app on `device`'s storage, with a stand-in for every native service. */
-export async function renderApp(
-  device: ReturnType<typeof createDevice>,
-  options: RenderOptions = {},
-) {
+export async function renderApp(device: TestDevice, options: RenderOptions = {}) {
   const foreground = createEmitter();
   const networkChanges = createEmitter();
   const links = createEmitter<string>();

@@ -9,6 +9,7 @@ import { createSession } from "@/sync/session";
 
 /** A Friday. */
 export const TODAY = "2027-01-22";
+export const LAPSED_PROFILE = { proUntil: "2027-01-20T00:00:00Z" };
 const ACCOUNT_NAME = "Maya";
 
 /** A clock that changes only through `setNow`. */
@@ -50,6 +51,8 @@ export function createDevice({
   return { clock, backend, network, coreServices };
 }
 
+export type TestDevice = ReturnType<typeof createDevice>;
+
 /** A phone on which an onboarded account has signed in and synced. */
 export async function createSignedInDevice(
   options: DeviceOptions & { profile?: Partial<Profile>; isPro?: boolean } = {},
@@ -80,4 +83,12 @@ export async function createSignedInDevice(
     achievementCodes: [],
   });
   return { ...device, ...account, session, database };
+}
+
+/** A phone on which an onboarded account has signed in, and whose first pull never completes. */
+export async function createUnsyncedDevice() {
+  const device = createDevice(await createSignedInDevice());
+  device.backend.stubRoute("GET /sync/pull", () => new Promise(() => {}));
+  await createSession(device.coreServices).signIn(`dev:${ACCOUNT_NAME}`);
+  return device;
 }

@@ -1,17 +1,16 @@
 import { screen } from "@testing-library/react-native";
 
-import { seedRoutine } from "@/dev/seed-habits";
+import { seedRoutine, type RoutineSeed } from "@/dev/seed-habits";
 import { completeTask } from "@/stores/completion-writes";
-import { pauseRoutines, deleteRoutine } from "@/stores/routine-writes";
-import { createSession } from "@/sync/session";
+import { deleteRoutine, pauseRoutines } from "@/stores/routine-writes";
+import { buildMissedTuesdaySeed, TUESDAY } from "@/tests/habit-fixtures";
 import { pressButton, pressControl } from "@/tests/interactions";
 import { renderApp } from "@/tests/render-app";
-import { createDevice, createSignedInDevice, TODAY } from "@/tests/test-device";
+import { createSignedInDevice, createUnsyncedDevice, TODAY } from "@/tests/test-device";
 
-const TUESDAY = "2027-01-19";
-const MISSED_TUESDAY = { historyDayCount: 10, isDone: (date: string) => date !== TUESDAY };
+const MISSED_TUESDAY = buildMissedTuesdaySeed(10);
 
-async function openCalendar(seed: Parameters<typeof seedRoutine>[1]) {
+async function openCalendar(seed: RoutineSeed) {
   const device = await createSignedInDevice();
   const { routine } = seedRoutine(device.store, seed);
   const app = await renderApp(device, { path: "/calendar" });
@@ -26,8 +25,8 @@ async function selectDate(date: string) {
   await pressControl("radio", new RegExp(` ${date},`));
 }
 
-describe("The month", () => {
-  test("invites an account without routines to create one", async () => {
+describe("the month", () => {
+  test("prompts an account without routines to create one", async () => {
     await renderApp(await createSignedInDevice(), { path: "/calendar" });
 
     await pressButton("New routine");
@@ -109,7 +108,7 @@ describe("The month", () => {
   });
 });
 
-describe("The selected day", () => {
+describe("the selected day", () => {
   test("shows its completions and XP", async () => {
     await openCalendar({ tasks: ["Stretch", "Walk"], historyDayCount: 3 });
 
@@ -128,7 +127,7 @@ describe("The selected day", () => {
     expect(screen.getByText(/^0?7:00$/)).toBeOnTheScreen();
   });
 
-  test("says so when nothing was due", async () => {
+  test("shows a message when nothing was due", async () => {
     await openCalendar({ kind: "weekly", weekdays: [1] });
 
     expect(screen.getByText("No task was planned for this day.")).toBeOnTheScreen();
@@ -145,7 +144,7 @@ describe("The selected day", () => {
   });
 
   test("repairs the streak at once, even offline", async () => {
-    const app = await openCalendar({ ...MISSED_TUESDAY, historyDayCount: 6 });
+    const app = await openCalendar(buildMissedTuesdaySeed(6));
     await app.setOnline(false);
     await selectDate("19 January");
 
@@ -211,9 +210,7 @@ describe("The selected day", () => {
 });
 
 test("Calendar waits for the first sync", async () => {
-  const device = createDevice(await createSignedInDevice());
-  device.backend.stubRoute("GET /sync/pull", () => new Promise(() => {}));
-  await createSession(device.coreServices).signIn("dev:Maya");
+  const device = await createUnsyncedDevice();
 
   await renderApp(device, { path: "/calendar" });
 

@@ -20,7 +20,7 @@ async function sealLetter() {
   await pressButton("Seal it");
 }
 
-describe("Sealing", () => {
+describe("sealing", () => {
   test("stores the trimmed letter for one month by default", async () => {
     const { listServerCapsules } = await writeLetter(` ${BODY}\n`);
 
@@ -89,7 +89,7 @@ describe("Sealing", () => {
   });
 });
 
-describe("The draft", () => {
+describe("the draft", () => {
   test("survives a restart with its date", async () => {
     const { device } = await writeLetter();
     await enterText("Opens on", "2027-06-01");

@@ -45,13 +45,13 @@ async function breakSeal() {
   await advanceTimers(10);
 }
 
-test("an empty list invites the first letter", async () => {
+test("an empty list prompts for the first letter", async () => {
   await renderApp(await createSignedInDevice(), { path: "/capsules" });
 
   expect(screen.getByRole("heading", { name: "Write to future you" })).toBeOnTheScreen();
 });
 
-describe("A sealed capsule", () => {
+describe("a sealed capsule", () => {
   test.each([
     ["2027-01-23", "Opens 23 January · 1 day to go"],
     ["2028-01-01", "Opens 1 January 2028 · 344 days to go"],
@@ -63,7 +63,7 @@ describe("A sealed capsule", () => {
     expect(screen.getByRole("button", { name })).toBeOnTheScreen();
   });
 
-  test("says that it is sealed when pressed", async () => {
+  test("shows that it is sealed when pressed", async () => {
     const { openList } = await seedCapsule({ openOn: "2027-04-01" });
     await openList();
 
@@ -102,7 +102,7 @@ describe("A sealed capsule", () => {
   });
 });
 
-describe("Opening", () => {
+describe("opening", () => {
   test("shows the letter once the envelope has opened", async () => {
     const { openList } = await seedCapsule();
     await openList();
@@ -180,7 +180,7 @@ describe("Opening", () => {
   });
 });
 
-describe("An opened letter", () => {
+describe("an opened letter", () => {
   test("is reread from the list", async () => {
     const { openList } = await seedCapsule(OPENED_FIELDS);
     await openList();

@@ -38,7 +38,7 @@ async function dismissCelebration() {
   await pressButton("Keep going");
 }
 
-describe("A level", () => {
+describe("a level", () => {
   test("is celebrated when a completion reaches it", async () => {
     await renderStreak(9);
 
@@ -68,7 +68,7 @@ describe("A level", () => {
   });
 });
 
-describe("A streak", () => {
+describe("a streak", () => {
   test.each([7, 50, 200])("of %i days is celebrated", async (dayCount) => {
     await renderStreak(dayCount - 1);
 
@@ -97,7 +97,7 @@ describe("A streak", () => {
   });
 });
 
-describe("Nothing is celebrated twice", () => {
+describe("nothing is celebrated twice", () => {
   test.each([
     ["streak", 6],
     ["level", 9],
@@ -168,7 +168,7 @@ test("a celebration waits until the open editor closes", async () => {
   expect(await findCelebrationTitle()).toBe("First friend");
 });
 
-describe("An import", () => {
+describe("an import", () => {
   test("gets one celebration for achievements that arrive over several syncs", async () => {
     const { device, store, task } = await renderStreak(6, { isDone: () => false });
     async function importBatch(date: string, code: "first_task" | "tasks_50") {
@@ -192,12 +192,13 @@ describe("An import", () => {
   test("made offline is celebrated only once it has synced", async () => {
     const { device, app, store, task } = await renderStreak(6, { isDone: () => false });
     await app.setOnline(false);
-    await act(() =>
-      store.suspendStreaksDuring(async () => {
+    act(() => {
+      void store.suspendStreaksDuring(async () => {
         for (const date of listDates("2027-01-16", TODAY))
           completeTask(store, task.id, date, "import");
-      }),
-    );
+      });
+    });
+    await advanceTimers(10);
     expect(await findCelebrationTitle()).toBeNull();
 
     unlockAchievement(device.database, "streak_7");

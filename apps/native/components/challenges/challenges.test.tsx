@@ -21,7 +21,7 @@ async function renderChallenge(path: string, fields: Partial<Challenge> = {}) {
   return { ...device, ...(await renderApp(device, { path })), challenges, tasks };
 }
 
-describe("The list", () => {
+describe("the list", () => {
   test.each([
     ["Running", "9 days left · 2 members", {}],
     ["Starting soon", "Starts 25 Jan · 2 members", UPCOMING],
@@ -45,7 +45,7 @@ describe("The list", () => {
   });
 });
 
-describe("Joining", () => {
+describe("joining", () => {
   async function submitInviteCode() {
     await enterText("Join with an invite code", "r9tw2b");
     await pressButton("Find");
@@ -99,7 +99,7 @@ describe("Joining", () => {
     expect(body).toEqual({ inviteCode: "R9TW2B", taskIds: [storedTask.id] });
   });
 
-  test("says so when the challenge fills up after the preview", async () => {
+  test("shows a message when the challenge fills up after the preview", async () => {
     const { backend } = await openPreview();
     backend.stubRoute("POST /challenges/join", () => createErrorResponse(409, "challenge_full"));
 
@@ -108,7 +108,7 @@ describe("Joining", () => {
     expect(await screen.findByText("This challenge is full.")).toBeOnTheScreen();
   });
 
-  test("takes a member straight to the challenge", async () => {
+  test("opens the challenge for a member", async () => {
     const { backend, challenges } = await renderChallenge(LIST_PATH);
     backend.stubRoute("POST /challenges/preview", () => ({ ...challenges[0], isMember: true }));
 
@@ -131,7 +131,7 @@ describe("Joining", () => {
   });
 });
 
-describe("A challenge", () => {
+describe("a challenge", () => {
   test("shows every member's progress", async () => {
     await renderChallenge(DETAIL_PATH);
 
@@ -149,7 +149,7 @@ describe("A challenge", () => {
     ["You reached the target of 100 XP.", { metric: "xp", target: 100 }],
     ["You’ll have until 31 Jan to reach 200 tasks.", UPCOMING],
     ["You ended 54 tasks short of the target.", ENDED],
-  ])("says %j", async (message, fields) => {
+  ])("shows %j", async (message, fields) => {
     await renderChallenge(DETAIL_PATH, fields);
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
@@ -224,7 +224,7 @@ describe("A challenge", () => {
     expect(await screen.findByText("No challenges yet")).toBeOnTheScreen();
   });
 
-  test("says so when the user is not a member", async () => {
+  test("shows a message when the user is not a member", async () => {
     await renderChallenge("/challenges/unknown");
 
     expect(await screen.findByText("You’re not in this challenge")).toBeOnTheScreen();

@@ -193,7 +193,7 @@ describe("a failed message", () => {
     expect(screen.queryByText("Hello")).toBeNull();
   });
 
-  test("leads to Sign-in if the session has expired", async () => {
+  test("navigates to Sign-in if the session has expired", async () => {
     const coach = await renderCoach();
     await sendMessage("Hello");
     coach.device.backend.expireSessions();
@@ -243,7 +243,7 @@ describe("limits", () => {
     expect(coach.listRequests()).toEqual([firstRequest, firstRequest]);
   });
 
-  test("the Pro limit says when it resets", async () => {
+  test("the Pro limit shows its reset time", async () => {
     await renderRefusedMessage({ isPro: true });
 
     expect(screen.getByText(/It resets at midnight/)).toBeOnTheScreen();
@@ -259,7 +259,7 @@ describe("limits", () => {
 });
 
 describe("offline", () => {
-  test("the input is disabled and says why", async () => {
+  test("the input is disabled and shows the reason", async () => {
     const coach = await renderCoach();
 
     await coach.setOnline(false);

@@ -9,9 +9,7 @@ import { createExperiment, logExperimentDay } from "@/stores/experiment-writes";
 import { deleteTask } from "@/stores/task-writes";
 import { enterText, pressButton, pressControl } from "@/tests/interactions";
 import { renderApp } from "@/tests/render-app";
-import { createSignedInDevice, TODAY } from "@/tests/test-device";
-
-const LAPSED = { proUntil: "2027-01-20T00:00:00Z" };
+import { createSignedInDevice, LAPSED_PROFILE, TODAY } from "@/tests/test-device";
 
 /** An 8-day experiment from 10 January, whose logs alternate between A with 5 and B with 2. */
 async function createExperimentDevice(logCount: number, profile = {}) {
@@ -50,7 +48,7 @@ async function renderExperiment(logCount: number, profile = {}) {
   return { ...(await renderApp(device, { path: device.path })), device };
 }
 
-describe("the lab", () => {
+describe("the list", () => {
   test("offers Pro to a free account", async () => {
     await renderApp(await createSignedInDevice(), { path: "/experiments" });
 
@@ -67,11 +65,20 @@ describe("the lab", () => {
     expect(screen.getByText("Add a task first")).toBeOnTheScreen();
   });
 
-  test("restores a deleted experiment on Undo", async () => {
+  async function deleteFromDetailScreen() {
     await renderApp(await createExperimentDevice(3), { path: "/experiments" });
     await pressButton(/3 of 8 days logged/);
     await pressButton("Delete experiment");
+  }
+
+  test("omits a deleted experiment", async () => {
+    await deleteFromDetailScreen();
+
     expect(screen.getByText("Test a habit two ways")).toBeOnTheScreen();
+  });
+
+  test("restores a deleted experiment on Undo", async () => {
+    await deleteFromDetailScreen();
 
     await pressButton("Undo");
 
@@ -141,7 +148,7 @@ describe("logging", () => {
   });
 
   test("is paused by a lapse", async () => {
-    const { device } = await renderExperiment(3, LAPSED);
+    const { device } = await renderExperiment(3, LAPSED_PROFILE);
     expect(screen.getByText("Paused")).toBeOnTheScreen();
 
     await pressControl("radio", "4 out of 5");
@@ -150,7 +157,7 @@ describe("logging", () => {
   });
 
   test("resumes at the same day after a renewal", async () => {
-    const { device, resumeAt } = await renderExperiment(3, LAPSED);
+    const { device, resumeAt } = await renderExperiment(3, LAPSED_PROFILE);
     const [profile] = device.database.listRows("profiles");
 
     device.database.putRow("profiles", { ...profile, proUntil: "2027-04-01T00:00:00Z" });
@@ -162,10 +169,15 @@ describe("logging", () => {
 });
 
 describe("results", () => {
-  test("show the means and the daily scores, after a lapse too", async () => {
-    await renderExperiment(8, LAPSED);
+  test("show the means after a lapse", async () => {
+    await renderExperiment(8, LAPSED_PROFILE);
 
     expect(screen.getByText("5.0")).toBeOnTheScreen();
+  });
+
+  test("show the daily scores after a lapse", async () => {
+    await renderExperiment(8, LAPSED_PROFILE);
+
     expect(screen.getByLabelText("11 January: variant B, scored 2")).toBeOnTheScreen();
   });
 
@@ -194,7 +206,7 @@ describe("results", () => {
 });
 
 describe("Today's prompt", () => {
-  test("logs the day and leaves", async () => {
+  test("is removed by logging the day", async () => {
     const device = await createExperimentDevice(2);
     await renderApp(device);
 
@@ -223,7 +235,7 @@ describe("Today's prompt", () => {
   });
 
   test("is absent after a lapse", async () => {
-    await renderApp(await createExperimentDevice(2, LAPSED));
+    await renderApp(await createExperimentDevice(2, LAPSED_PROFILE));
 
     expect(screen.queryByText("Score it")).toBeNull();
   });

@@ -3,10 +3,9 @@ import { screen } from "@testing-library/react-native";
 import { seedRoutine } from "@/dev/seed-habits";
 import { createGoal, setGoalArchived } from "@/stores/goal-writes";
 import { deleteRoutine } from "@/stores/routine-writes";
-import { createSession } from "@/sync/session";
 import { enterText, pressButton, pressControl } from "@/tests/interactions";
 import { renderApp } from "@/tests/render-app";
-import { createDevice, createSignedInDevice } from "@/tests/test-device";
+import { createSignedInDevice, createUnsyncedDevice } from "@/tests/test-device";
 
 /** In four days, Stretch was done four times and Jog once. Read is not linked. */
 async function seedGoal(targetDate: string | null = null) {
@@ -33,7 +32,7 @@ async function openNewGoalEditor() {
   return { ...app, listStoredGoals: () => Object.values(app.getState().goals) };
 }
 
-describe("The goal list", () => {
+describe("the goal list", () => {
   test("explains goals when there are none", async () => {
     await renderApp(await createSignedInDevice(), { path: "/goals" });
 
@@ -100,7 +99,7 @@ describe("The goal list", () => {
   });
 });
 
-describe("The goal editor", () => {
+describe("the goal editor", () => {
   test("creates a goal with a target date, even offline", async () => {
     const app = await openNewGoalEditor();
     await app.setOnline(false);
@@ -113,7 +112,7 @@ describe("The goal editor", () => {
     expect(app.listStoredGoals()).toMatchObject([{ title: "Run a 10K", targetDate: "2027-06-01" }]);
   });
 
-  test("leads to the new goal's page", async () => {
+  test("navigates to the new goal's page", async () => {
     await openNewGoalEditor();
 
     await enterText("Goal title", "Run a 10K");
@@ -157,7 +156,7 @@ describe("The goal editor", () => {
   });
 });
 
-describe("A goal's page", () => {
+describe("a goal's page", () => {
   test("lists only the linked tasks, with their rates", async () => {
     const { openPage } = await seedGoal();
 
@@ -234,7 +233,7 @@ describe("A goal's page", () => {
     expect(app.getState().goals[goalId].archived).toBe(false);
   });
 
-  test("says so when no goal has the id", async () => {
+  test("shows a message when no goal has the id", async () => {
     await renderApp(await createSignedInDevice(), { path: "/goals/unknown" });
 
     expect(screen.getByText("Nothing here")).toBeOnTheScreen();
@@ -242,9 +241,7 @@ describe("A goal's page", () => {
 });
 
 test.each(["/goals", "/goals/unsynced"])("%s waits for the first sync", async (path) => {
-  const device = createDevice(await createSignedInDevice());
-  device.backend.stubRoute("GET /sync/pull", () => new Promise(() => {}));
-  await createSession(device.coreServices).signIn("dev:Maya");
+  const device = await createUnsyncedDevice();
 
   await renderApp(device, { path });
 

@@ -3,10 +3,9 @@ import { screen } from "@testing-library/react-native";
 import { createHabitBullFile, createPickedFile, createZipFile } from "@/dev/import-export-tools";
 import { listDates } from "@/domain/time/dates";
 import type { PickedFile } from "@/services/files";
-import { createSession } from "@/sync/session";
 import { pressButton, pressControl } from "@/tests/interactions";
 import { advanceTimers, renderApp } from "@/tests/render-app";
-import { createDevice, createSignedInDevice } from "@/tests/test-device";
+import { createSignedInDevice, createUnsyncedDevice } from "@/tests/test-device";
 
 const PATH = "/settings/data";
 // Each yield between batches takes one millisecond of fake time.
@@ -38,9 +37,7 @@ async function chooseFile(app: Awaited<ReturnType<typeof renderApp>>, file: Pick
 }
 
 test("is unavailable until the first sync is complete", async () => {
-  const { clock, backend } = await createSignedInDevice();
-  const device = createDevice({ clock, backend });
-  await createSession(device.coreServices).signIn("dev:Maya");
+  const device = await createUnsyncedDevice();
   device.network.isOnline = false;
 
   await renderApp(device, { path: PATH });
@@ -49,7 +46,7 @@ test("is unavailable until the first sync is complete", async () => {
   expect(screen.queryByRole("button", { name: "Export my data" })).toBeNull();
 });
 
-describe("Export", () => {
+describe("export", () => {
   test("hands a dated zip to the share sheet", async () => {
     const app = await renderScreen();
 
@@ -80,7 +77,7 @@ describe("Export", () => {
     expect(app.services.sharing.shareFile).toHaveBeenCalledTimes(2);
   });
 
-  test("says what an offline export omits", async () => {
+  test("shows what an offline export omits", async () => {
     const app = await renderScreen();
     await app.setOnline(false);
 
@@ -99,15 +96,20 @@ describe("Export", () => {
   });
 });
 
-describe("Import preview", () => {
-  test("lists each routine and what is omitted", async () => {
+describe("import preview", () => {
+  test("lists each routine", async () => {
     await chooseFile(await renderScreen(), RUN_FILE);
 
     expect(screen.getByText("Daily · 2 completions")).toBeOnTheScreen();
+  });
+
+  test("lists what is omitted", async () => {
+    await chooseFile(await renderScreen(), RUN_FILE);
+
     expect(screen.getByText("1 habit’s description is left out.")).toBeOnTheScreen();
   });
 
-  test("says that a Loop habit has no history file", async () => {
+  test("shows that a Loop habit has no history file", async () => {
     const file = await createZipFileWithTimers({ "Habits.csv": "Position,Name\n001,Run" });
 
     await chooseFile(await renderScreen(), file);
@@ -145,7 +147,7 @@ describe("Import preview", () => {
     ]);
   });
 
-  test("reveals a long list in pages", async () => {
+  test("shows a long list in pages", async () => {
     const rows = Array.from({ length: 26 }, (_, index) => `Habit ${index + 1},,,2027-01-21,1,`);
     await chooseFile(await renderScreen(), createHabitBullFile(rows));
 
@@ -162,7 +164,7 @@ describe("Import preview", () => {
     expect(screen.getByText("April 2024")).toBeOnTheScreen();
   });
 
-  test("says that a file which was imported holds nothing new", async () => {
+  test("shows that a file which was imported holds nothing new", async () => {
     const app = await renderScreen();
     await chooseFile(app, RUN_FILE);
     await pressAndWait("Import");
@@ -174,7 +176,7 @@ describe("Import preview", () => {
   });
 });
 
-describe("Import", () => {
+describe("import", () => {
   test("shows progress while it writes", async () => {
     const rows = listDates("2024-01-01", "2026-12-31").map((date) => `Run,,,${date},1,`);
     await chooseFile(await renderScreen(), createHabitBullFile(rows));
@@ -186,7 +188,7 @@ describe("Import", () => {
     expect(screen.getByText("Added 1 task and 1,096 completions.")).toBeOnTheScreen();
   });
 
-  test("leads from Settings to Today, which has the new task", async () => {
+  test("navigates from Settings to Today, which has the new task", async () => {
     const app = await renderApp(await createSignedInDevice(), { path: "/settings" });
     await pressAndWait(/Export and import/);
     await chooseFile(app, RUN_FILE);
@@ -211,7 +213,7 @@ describe("Import", () => {
   });
 });
 
-describe("A rejected file", () => {
+describe("a rejected file", () => {
   test.each([
     [/In Loop’s settings choose “Export as CSV”/, createPickedFile("loop.db", "SQLite format 3\0")],
     [/files of up to 50 MB/, { ...RUN_FILE, byteCount: 60_000_000 }],

@@ -77,10 +77,15 @@ test("states the reset in the profile's time zone", async () => {
   await renderLeaderboards({ timezone: "America/Los_Angeles" });
 
   expect(screen.getByText("Weekly XP · resets Sunday at 16:00")).toBeOnTheScreen();
+});
+
+test("counts down to the reset", async () => {
+  await renderLeaderboards({ timezone: "America/Los_Angeles" });
+
   expect(screen.getByText("Resets in 2 days")).toBeOnTheScreen();
 });
 
-test("says offline that a cached week has ended", async () => {
+test("shows offline that a cached week has ended", async () => {
   const app = await renderLeaderboards();
   await app.setOnline(false);
 

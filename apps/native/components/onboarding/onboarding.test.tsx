@@ -5,7 +5,7 @@ import { renderApp } from "@/tests/render-app";
 import { createDevice, createSignedInDevice } from "@/tests/test-device";
 
 describe("Sign-in", () => {
-  test("leads a new account to onboarding", async () => {
+  test("navigates a new account to onboarding", async () => {
     await renderApp(createDevice());
 
     await pressButton("Continue with Google");
@@ -13,7 +13,7 @@ describe("Sign-in", () => {
     expect(await screen.findByText("What should we call you?")).toBeOnTheScreen();
   });
 
-  test("says so when the server is unreachable", async () => {
+  test("shows a message when the server is unreachable", async () => {
     const app = await renderApp(createDevice());
     await app.setOnline(false);
 
@@ -50,7 +50,7 @@ describe("Sign-in", () => {
   });
 });
 
-describe("Onboarding", () => {
+describe("onboarding", () => {
   async function renderOnboarding() {
     const device = await createSignedInDevice({ profile: { onboardedAt: null } });
     await renderApp(device, { timezone: "Europe/Lisbon" });

@@ -47,10 +47,15 @@ describe("Paywall", () => {
     expect(screen.getByLabelText("Loading plans")).toBeOnTheScreen();
   });
 
-  test("preselects the yearly plan, with its saving", async () => {
+  test("preselects the yearly plan", async () => {
     await renderPaywall();
 
     expect(screen.getByRole("radio", { name: "Yearly, US$39.99 a year" })).toBeChecked();
+  });
+
+  test("shows the yearly plan's saving", async () => {
+    await renderPaywall();
+
     expect(screen.getByText("Save 33%")).toBeOnTheScreen();
   });
 
@@ -96,7 +101,7 @@ describe("Paywall", () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
-  test("says when the server rejects the receipt", async () => {
+  test("shows a message when the server rejects the receipt", async () => {
     await renderPaywall({
       billing: { ...createFakeBilling(), purchasePlan: async () => "unknown" },
     });
@@ -106,7 +111,7 @@ describe("Paywall", () => {
     expect(screen.getByText(/We couldn’t verify that purchase/)).toBeOnTheScreen();
   });
 
-  test("says when purchases are unavailable", async () => {
+  test("shows a message when purchases are unavailable", async () => {
     await renderPaywall({ billing: createUnavailableBilling() });
 
     expect(screen.getByText(/Purchases aren’t available/)).toBeOnTheScreen();
@@ -213,7 +218,7 @@ describe("Subscription", () => {
     expect(app.getState().isPro).toBe(true);
   });
 
-  test("says when the restored subscription has ended", async () => {
+  test("shows a message when the restored subscription has ended", async () => {
     const billing = createFakeBilling();
     billing.lapseSubscription();
     await renderSubscription({ billing });

@@ -5,7 +5,7 @@ import { pauseRoutines } from "@/stores/routine-writes";
 import { stubAchievements, unlockAchievement } from "@/tests/achievement-fixtures";
 import { pressButton } from "@/tests/interactions";
 import { advanceTimers, renderApp } from "@/tests/render-app";
-import { createSignedInDevice } from "@/tests/test-device";
+import { createSignedInDevice, type TestDevice } from "@/tests/test-device";
 
 async function createProgressDevice(timezone = "UTC") {
   const device = await createSignedInDevice({ profile: { timezone } });
@@ -15,18 +15,26 @@ async function createProgressDevice(timezone = "UTC") {
   return device;
 }
 
-function renderProgress(device: Parameters<typeof renderApp>[0]) {
+function renderProgress(device: TestDevice) {
   return renderApp(device, { path: "/progress" });
 }
 
-describe("Level", () => {
-  test("shows the total XP and the way to the next level", async () => {
+describe("level", () => {
+  test("shows the total XP", async () => {
     const device = await createProgressDevice();
     seedRoutine(device.store, { historyDayCount: 12 });
 
     await renderProgress(device);
 
     expect(screen.getByText("120 XP in total")).toBeOnTheScreen();
+  });
+
+  test("shows the progress to the next level", async () => {
+    const device = await createProgressDevice();
+    seedRoutine(device.store, { historyDayCount: 12 });
+
+    await renderProgress(device);
+
     expect(screen.getByRole("heading", { name: "Level 1" })).toBeOnTheScreen();
     expect(screen.getByRole("progressbar", { name: "180 XP to level 2" })).toHaveAccessibilityValue(
       { now: 10 },
@@ -34,7 +42,7 @@ describe("Level", () => {
   });
 });
 
-describe("Streaks", () => {
+describe("streaks", () => {
   test("shows each routine's current and best streak", async () => {
     const device = await createProgressDevice();
     seedRoutine(device.store, { historyDayCount: 12, isDone: (date) => date !== "2027-01-19" });
@@ -46,7 +54,7 @@ describe("Streaks", () => {
     ).toBeOnTheScreen();
   });
 
-  test("tells the last seven days apart", async () => {
+  test("labels the outcome of each of the last seven days", async () => {
     const device = await createProgressDevice();
     const { routine } = seedRoutine(device.store, {
       kind: "weekly",
@@ -81,7 +89,7 @@ describe("Streaks", () => {
     expect(screen.getByText("1 more day to a 14-day streak")).toBeOnTheScreen();
   });
 
-  test("leads an account without routines to the editor", async () => {
+  test("navigates an account without routines to the editor", async () => {
     await renderProgress(await createProgressDevice());
 
     await pressButton(/Start your first streak/);
@@ -90,7 +98,7 @@ describe("Streaks", () => {
   });
 });
 
-describe("Achievements", () => {
+describe("achievements", () => {
   test("lists unlocked ones first, then the nearest to unlocking", async () => {
     await renderProgress(await createProgressDevice());
 
@@ -156,7 +164,7 @@ describe("Achievements", () => {
     expect(screen.getByLabelText("Loading")).toBeOnTheScreen();
   });
 
-  test("says so when offline with no cached catalogue", async () => {
+  test("shows a message when offline with no cached catalogue", async () => {
     const device = await createProgressDevice();
     device.network.isOnline = false;
 

@@ -5,9 +5,8 @@ import { seedRoutine } from "@/dev/seed-habits";
 import type { Review, ReviewKey, ReviewStats } from "@/domain/reviews";
 import { pressButton, pressControl } from "@/tests/interactions";
 import { renderApp } from "@/tests/render-app";
-import { createSignedInDevice, TODAY } from "@/tests/test-device";
+import { createSignedInDevice, LAPSED_PROFILE, TODAY } from "@/tests/test-device";
 
-const LAPSED = { proUntil: "2027-01-20T00:00:00Z" };
 const RATE = { doneCount: 4, dueCount: 5, percent: 80 };
 const STATS: ReviewStats = {
   doneCount: 51,
@@ -32,7 +31,7 @@ const STATS: ReviewStats = {
   goals: [{ ...RATE, goalId: "goal", title: "Run a 10k", targetDate: null }],
 };
 
-function createReview(fields: Partial<Review> = {}): Review {
+function buildReview(fields: Partial<Review> = {}): Review {
   const { period = "week", startDate = "2027-01-18" } = fields;
   const row = { id: `${period}:${startDate}`, updatedAt: STATS.generatedAt, deletedAt: null };
   return { ...row, period, startDate, stats: STATS, aiSummary: "A **strong** week.", ...fields };
@@ -45,7 +44,7 @@ async function createReviewDevice(fields: Partial<Review> = {}, profile = {}) {
   const requestedKeys: ReviewKey[] = [];
   device.backend.stubRoute("POST /ai/review", ({ body }) => {
     requestedKeys.push(body as ReviewKey);
-    const review = createReview({ ...(body as ReviewKey), ...fields });
+    const review = buildReview({ ...(body as ReviewKey), ...fields });
     device.database.putRow("reviews", review);
     return review.aiSummary ? review : createErrorResponse(503, "coach_unavailable");
   });
@@ -117,7 +116,7 @@ describe("requests", () => {
     [false, 0],
   ])("a stored review with isRunning %s is requested %i times", async (isRunning, requestCount) => {
     const device = await createReviewDevice();
-    device.store.storeServerRows({ reviews: [createReview({ stats: { ...STATS, isRunning } })] });
+    device.store.storeServerRows({ reviews: [buildReview({ stats: { ...STATS, isRunning } })] });
 
     await renderApp(device, { path: "/reviews" });
 
@@ -142,7 +141,7 @@ describe("requests", () => {
 
   test("get the summary on a retry", async () => {
     const { device } = await renderReviews({ aiSummary: null });
-    device.backend.stubRoute("POST /ai/review", () => createReview());
+    device.backend.stubRoute("POST /ai/review", () => buildReview());
 
     await pressButton("Try again");
 
@@ -179,8 +178,8 @@ describe("without Pro", () => {
   });
 
   test("a lapsed account reads its latest stored review, with no request", async () => {
-    const device = await createReviewDevice({}, LAPSED);
-    device.store.storeServerRows({ reviews: [createReview({ startDate: "2027-01-04" })] });
+    const device = await createReviewDevice({}, LAPSED_PROFILE);
+    device.store.storeServerRows({ reviews: [buildReview({ startDate: "2027-01-04" })] });
 
     await renderApp(device, { path: "/reviews" });
 

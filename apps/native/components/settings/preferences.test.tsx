@@ -72,7 +72,7 @@ describe("Profile and privacy", () => {
     expect(getServerProfile()).toMatchObject(expected);
   });
 
-  test("leads to blocked people", async () => {
+  test("navigates to blocked people", async () => {
     await openScreen("/settings/profile");
 
     await pressButton("Blocked people");
@@ -110,7 +110,7 @@ describe("Notifications", () => {
   });
 });
 
-describe("The permission banner in Settings", () => {
+describe("the permission banner in Settings", () => {
   test("opens the system's settings when permission is denied", async () => {
     const { services } = await openScreen("/settings", "denied");
 

@@ -44,7 +44,7 @@ test.each([
   expect(services.device.openWebPage).toHaveBeenCalledWith(url);
 });
 
-describe("Appearance", () => {
+describe("appearance", () => {
   test("a theme changes the accent", async () => {
     await openSettings({ isPro: true });
 
@@ -65,7 +65,7 @@ describe("Appearance", () => {
   });
 });
 
-describe("The background", () => {
+describe("the background", () => {
   test("takes the picked photo", async () => {
     const { photos, getPhotoName } = await openSettings();
     photos.pickPhoto.mockResolvedValue("beach.jpg");
@@ -113,7 +113,7 @@ describe("The background", () => {
   });
 });
 
-describe("The sync status", () => {
+describe("the sync status", () => {
   test("gives the age of the last sync", async () => {
     const { device, resumeAt } = await openSettings();
     device.backend.stubRoute("GET /sync/pull", () => new Promise(() => {}));

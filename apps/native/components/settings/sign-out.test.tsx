@@ -28,7 +28,7 @@ async function requestDeletion(answer = "Delete everything") {
   await pressButton(answer);
 }
 
-describe("Signing out", () => {
+describe("signing out", () => {
   test("returns to Sign-in, and no later render throws", async () => {
     const { resumeAt } = await openSettings();
     const logError = jest.spyOn(console, "error");
@@ -104,7 +104,7 @@ describe("Signing out", () => {
   });
 });
 
-describe("A deletion request", () => {
+describe("a deletion request", () => {
   test("warns that store billing continues", async () => {
     await openSettings();
 

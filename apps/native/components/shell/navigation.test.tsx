@@ -19,7 +19,7 @@ const ROUTE_PATHS = readdirSync(path.join(__dirname, "../../app/(main)"), {
 
 afterEach(() => jest.restoreAllMocks());
 
-test.each(ROUTE_PATHS)("%s renders offline with a way to leave it", async (routePath) => {
+test.each(ROUTE_PATHS)("%s renders offline with a navigation button", async (routePath) => {
   const device = await createSignedInDevice();
   device.network.isOnline = false;
 
@@ -28,13 +28,13 @@ test.each(ROUTE_PATHS)("%s renders offline with a way to leave it", async (route
   expect(screen.getByRole("button", { name: /^(Open menu|Back|Go to Today)$/ })).toBeOnTheScreen();
 });
 
-test("a link opened while signed out leads to Sign-in", async () => {
+test("a link opened while signed out navigates to Sign-in", async () => {
   await renderApp(createDevice(), { path: "/settings" });
 
   expect(screen.getByRole("button", { name: "Continue with Google" })).toBeOnTheScreen();
 });
 
-test("an unknown link offers the way to Today", async () => {
+test("an unknown link links to Today", async () => {
   await renderApp(await createSignedInDevice(), { path: "/unknown" });
 
   await pressButton("Go to Today");
@@ -47,7 +47,7 @@ test("Today in the drawer leaves another tab", async () => {
   await pressButton("Open menu");
 
   // The drawer stays hidden in Jest, which does not run its animated accessibility props.
-  fireEvent.press(screen.getByRole("link", { name: "Today", includeHiddenElements: true }));
+  fireEvent.press(screen.getByLabelText("Today", { includeHiddenElements: true }));
   await advanceTimers();
 
   expect(screen.getByRole("heading", { name: "Today" })).toBeOnTheScreen();

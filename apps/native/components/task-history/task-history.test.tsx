@@ -1,19 +1,18 @@
 import { screen } from "@testing-library/react-native";
 
-import { seedRoutine } from "@/dev/seed-habits";
+import { seedRoutine, type RoutineSeed } from "@/dev/seed-habits";
 import { addDays, listDates } from "@/domain/time/dates";
 import { reopenTasks, saveCompletionNote, skipTasks } from "@/stores/completion-writes";
 import { pauseRoutines } from "@/stores/routine-writes";
 import { deleteTask } from "@/stores/task-writes";
-import { createSession } from "@/sync/session";
+import { buildMissedTuesdaySeed, TUESDAY } from "@/tests/habit-fixtures";
 import { enterText, pressButton } from "@/tests/interactions";
 import { renderApp } from "@/tests/render-app";
-import { createDevice, createSignedInDevice, TODAY } from "@/tests/test-device";
+import { createSignedInDevice, createUnsyncedDevice, TODAY } from "@/tests/test-device";
 
-const TUESDAY = "2027-01-19";
-const MISSED_TUESDAY = { historyDayCount: 14, isDone: (date: string) => date !== TUESDAY };
+const MISSED_TUESDAY = buildMissedTuesdaySeed(14);
 
-async function seedTask(seed: Parameters<typeof seedRoutine>[1] = { historyDayCount: 14 }) {
+async function seedTask(seed: RoutineSeed = { historyDayCount: 14 }) {
   const device = await createSignedInDevice();
   const { routine, tasks } = seedRoutine(device.store, seed);
   const taskId = tasks[0].id;
@@ -21,7 +20,7 @@ async function seedTask(seed: Parameters<typeof seedRoutine>[1] = { historyDayCo
   return { store: device.store, routineId: routine.id, taskId, openPage };
 }
 
-describe("A task's page", () => {
+describe("a task's page", () => {
   test("shows the current and the best run", async () => {
     const { openPage } = await seedTask(MISSED_TUESDAY);
 
@@ -32,7 +31,7 @@ describe("A task's page", () => {
   });
 
   test("rates the last 30 days, without today's open task", async () => {
-    const { openPage } = await seedTask({ ...MISSED_TUESDAY, historyDayCount: 60 });
+    const { openPage } = await seedTask(buildMissedTuesdaySeed(60));
 
     await openPage();
 
@@ -67,8 +66,8 @@ describe("A task's page", () => {
     expect(screen.getByLabelText("Wednesday: Nothing due")).toBeOnTheScreen();
   });
 
-  test("maps the last 12 months", async () => {
-    const { openPage } = await seedTask({ ...MISSED_TUESDAY, historyDayCount: 365 });
+  test("charts the last 12 months", async () => {
+    const { openPage } = await seedTask(buildMissedTuesdaySeed(365));
 
     await openPage();
 
@@ -103,14 +102,14 @@ describe("A task's page", () => {
     expect(screen.queryByRole("button", { name: "Edit task" })).toBeNull();
   });
 
-  test("says so when no task has the id", async () => {
+  test("shows a message when no task has the id", async () => {
     await renderApp(await createSignedInDevice(), { path: "/tasks/unknown" });
 
     expect(screen.getByText("Nothing here")).toBeOnTheScreen();
   });
 });
 
-describe("A task's notes", () => {
+describe("a task's notes", () => {
   test("are listed newest first", async () => {
     const { store, taskId, openPage } = await seedTask();
     saveCompletionNote(store, taskId, "2027-01-10", "Felt stiff");
@@ -158,9 +157,7 @@ describe("A task's notes", () => {
 });
 
 test("a link to a task waits for the first sync", async () => {
-  const device = createDevice(await createSignedInDevice());
-  device.backend.stubRoute("GET /sync/pull", () => new Promise(() => {}));
-  await createSession(device.coreServices).signIn("dev:Maya");
+  const device = await createUnsyncedDevice();
 
   await renderApp(device, { path: "/tasks/unsynced" });
 

@@ -1,13 +1,13 @@
 import { screen } from "@testing-library/react-native";
 
-import { seedRoutine } from "@/dev/seed-habits";
+import { seedRoutine, type RoutineSeed } from "@/dev/seed-habits";
 import { enterText, pressButton, pressControl } from "@/tests/interactions";
 import { advanceTimers, renderApp } from "@/tests/render-app";
 import { createDevice, createSignedInDevice, TODAY } from "@/tests/test-device";
 
 const STRETCH = { title: "Stretch", subtasks: ["Hamstrings", "Shoulders"] };
 
-async function renderToday(seed: Parameters<typeof seedRoutine>[1] = {}, timezone?: string) {
+async function renderToday(seed: RoutineSeed = {}, timezone?: string) {
   const device = await createSignedInDevice();
   seedRoutine(device.store, { tasks: [STRETCH, "Make the bed"], ...seed });
   return { device, ...(await renderApp(device, { timezone })) };
@@ -41,7 +41,7 @@ describe("completing", () => {
     expect(screen.getByRole("checkbox", { name: "Stretch" })).not.toBeChecked();
   });
 
-  test("every task folds the routine", async () => {
+  test("every task collapses the routine", async () => {
     await renderToday();
 
     await pressControl("checkbox", "Stretch");

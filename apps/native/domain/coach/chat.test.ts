@@ -1,5 +1,5 @@
-import { getMonth } from "@/domain/time/months";
 import { buildMessage } from "@/tests/message-fixtures";
+import { createMonthlyTable } from "@/tests/monthly-table";
 
 import {
   findPageStartMonth,
@@ -9,16 +9,7 @@ import {
 } from "./chat";
 
 function createHistory(messages: StoredMessage[]) {
-  return {
-    listMonths: () => [...new Set(messages.map(({ createdAt }) => getMonth(createdAt)))].sort(),
-    readMonth: jest.fn((month: string) =>
-      Object.fromEntries(
-        messages
-          .filter(({ createdAt }) => getMonth(createdAt) === month)
-          .map((message) => [message.id, message]),
-      ),
-    ),
-  };
+  return createMonthlyTable(messages, (message) => message.createdAt);
 }
 
 function createLongHistory() {

@@ -1,8 +1,8 @@
-import { getMonth } from "@/domain/time/months";
+import { createMonthlyTable } from "@/tests/monthly-table";
 
 import { listFocusDays, type FocusSession } from "./focus-sessions";
 
-function createSession(startedAt: string): FocusSession {
+function buildFocusSession(startedAt: string): FocusSession {
   const fields = { workMin: 25, breakMin: 5, sound: "rain", completedCycles: 2 };
   return {
     ...fields,
@@ -15,15 +15,7 @@ function createSession(startedAt: string): FocusSession {
 }
 
 function createTable(timestamps: string[]) {
-  const sessions = timestamps.map(createSession);
-  return {
-    listMonths: () => [...new Set(timestamps.map(getMonth))],
-    readMonth: jest.fn((month: string) =>
-      Object.fromEntries(
-        sessions.filter((row) => getMonth(row.startedAt) === month).map((row) => [row.id, row]),
-      ),
-    ),
-  };
+  return createMonthlyTable(timestamps.map(buildFocusSession), (session) => session.startedAt);
 }
 
 test("sums a local date whose sessions are in two UTC months", () => {

@@ -47,7 +47,7 @@ function listPlannedTimes(store: AccountStore, overrides = {}) {
 }
 
 describe("a task reminder", () => {
-  test("rings in the profile's time zone", async () => {
+  test("fires in the profile's time zone", async () => {
     const store = await createStore({ timezone: "America/Los_Angeles" });
     seedReminder(store);
 
@@ -61,7 +61,7 @@ describe("a task reminder", () => {
     expect(listPlannedTimes(store)[0]).toBe("2027-01-23T09:00");
   });
 
-  test("rings only on its routine's weekdays", async () => {
+  test("fires only on its routine's weekdays", async () => {
     const store = await createStore();
     seedReminder(store, "18:00", { kind: "weekly", weekdays: [1, 3] });
 
@@ -72,7 +72,7 @@ describe("a task reminder", () => {
     ]);
   });
 
-  test("is silent on a skipped date", async () => {
+  test("is not scheduled on a skipped date", async () => {
     const store = await createStore();
     skipTasks(store, [seedReminder(store).task.id], TODAY);
 
@@ -89,14 +89,14 @@ describe("a task reminder", () => {
     expect(listPlannedTimes(store)[0]).toBe("2027-02-05T18:00");
   });
 
-  test("is silent throughout an open-ended pause", async () => {
+  test("is not scheduled throughout an open-ended pause", async () => {
     const store = await createStore();
     pauseRoutines(store, [seedReminder(store).routine.id], { startDate: TODAY, endDate: null });
 
     expect(listPlannedTimes(store)).toEqual([]);
   });
 
-  test("is silent for the rest of a week whose target is met", async () => {
+  test("is not scheduled for the rest of a week whose target is met", async () => {
     const store = await createStore();
     seedReminder(store, "18:00", { kind: "weekly", restDaysPerWeek: 4, historyDayCount: 3 });
 
@@ -107,7 +107,7 @@ describe("a task reminder", () => {
     ["America/New_York", "2027-03-14", "02:30", "2027-03-14T07:00"],
     ["Europe/Berlin", "2027-03-28", "02:30", "2027-03-28T01:00"],
     ["America/Santiago", "2027-09-05", "00:30", "2027-09-05T04:00"],
-  ])("rings once, just after the clock gap in %s", async (timezone, date, time, expected) => {
+  ])("fires once, just after the clock gap in %s", async (timezone, date, time, expected) => {
     const store = await createStore({ now: `${addDays(date, -1)}T12:00:00Z`, timezone });
     seedReminder(store, time);
 
@@ -116,7 +116,7 @@ describe("a task reminder", () => {
     ]);
   });
 
-  test("rings once when its time occurs twice", async () => {
+  test("fires once when its time occurs twice", async () => {
     const store = await createStore({ now: "2027-11-06T12:00:00Z", timezone: "America/New_York" });
     seedReminder(store, "01:30");
 
@@ -136,7 +136,7 @@ describe("a snooze", () => {
     expect(first).toMatchObject({ kind: "snooze", date: TODAY, timestamp });
   });
 
-  test("is silent once its task is done", async () => {
+  test("is not scheduled once its task is done", async () => {
     const store = await createStore();
     const { task } = seedReminder(store);
     completeTask(store, task.id, TODAY);
@@ -148,14 +148,14 @@ describe("a snooze", () => {
 });
 
 describe("a time capsule", () => {
-  test("is announced at 09:00 local time on its date", async () => {
+  test("is scheduled at 09:00 local time on its date", async () => {
     const store = await createStore({ timezone: "Asia/Tokyo" });
     seedCapsule(store, "2032-06-01");
 
     expect(listPlannedTimes(store)).toEqual(["2032-06-01T00:00"]);
   });
 
-  test("is silent once deleted", async () => {
+  test("is not scheduled once deleted", async () => {
     const store = await createStore();
     const capsule = seedCapsule(store, "2027-06-01");
     store.writeRows([buildDeletion("timeCapsules", capsule, store.clock.getNow())]);
@@ -163,7 +163,7 @@ describe("a time capsule", () => {
     expect(listPlannedTimes(store)).toEqual([]);
   });
 
-  test("is announced while task reminders are switched off", async () => {
+  test("is scheduled while task reminders are switched off", async () => {
     const store = await createStore();
     seedReminder(store);
     seedCapsule(store, "2027-06-01");
@@ -171,7 +171,7 @@ describe("a time capsule", () => {
     expect(listPlannedTimes(store, { areRemindersEnabled: false })).toEqual(["2027-06-01T09:00"]);
   });
 
-  test("beyond the nearest eight gives way to earlier reminders", async () => {
+  test("beyond the nearest eight is displaced by earlier reminders", async () => {
     const store = await createStore();
     seedReminder(store);
     for (let index = 0; index < 70; index += 1) seedCapsule(store, addDays("2030-01-01", index));

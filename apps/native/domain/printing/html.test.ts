@@ -1,5 +1,4 @@
 import { html } from "./html";
-import { renderPrintablePage, renderTable } from "./printable-page";
 
 test("escapes markup and quotes in a value", () => {
   expect(html`${`<b a="1" b='2'>&`}`.markup).toBe("&#60;b a=&#34;1&#34; b=&#39;2&#39;&#62;&#38;");
@@ -11,20 +10,4 @@ test("does not escape a nested template twice", () => {
 
 test("joins a list, keeps zero and omits null", () => {
   expect(html`${["<", 0, null]}`.markup).toBe("&#60;0");
-});
-
-test("a printable page keeps text as text in every position", () => {
-  const text = "<script>";
-  const body = renderTable([text], [[text]]);
-
-  const page = renderPrintablePage({
-    overline: text,
-    title: text,
-    subtitle: text,
-    body,
-    footer: text,
-  });
-
-  expect(page).not.toContain(text);
-  expect(page.match(/&#60;script&#62;/g)).toHaveLength(7);
 });

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { seedRoutine } from "@/dev/seed-habits";
+import { seedRoutine, type RoutineSeed } from "@/dev/seed-habits";
 import { addDays } from "@/domain/time/dates";
 import type { AccountStore } from "@/stores/account-store";
 import { completeTask, reopenTasks, skipTasks, toggleTask } from "@/stores/completion-writes";
@@ -16,7 +16,7 @@ function getRun(store: AccountStore, taskId: string) {
   return calculateTaskRun(state, taskId, state.taskRunCheckpoint);
 }
 
-async function seedTask(seed: Parameters<typeof seedRoutine>[1]) {
+async function seedTask(seed: RoutineSeed) {
   const device = await createSignedInDevice();
   const { routine, tasks } = seedRoutine(device.store, seed);
   return { ...device, routine, task: tasks[0] };

@@ -1,3 +1,5 @@
+import { TODAY } from "@/tests/test-device";
+
 import openApi from "../../../server/openapi.json";
 import {
   calculateDailyShare,
@@ -7,7 +9,6 @@ import {
   type ChallengeValues,
 } from "./challenges";
 
-const TODAY = "2027-01-22";
 const VALUES = { ...getNewChallengeValues(TODAY), title: "Gym month" };
 
 function listInvalidFields(changes: Partial<ChallengeValues>) {
