@@ -6,7 +6,9 @@ import { ConfirmationSheet } from "@/components/ui/confirmation-sheet";
 import { useAccount } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
 import { useShowToast } from "@/contexts/toast-context";
+import { hasUnsentMessage } from "@/domain/coach/chat";
 import { CAPSULE_DRAFT } from "@/stores/capsule-writes";
+import { UNSENT_MESSAGES } from "@/stores/unsent-messages";
 
 import { useSignOut } from "./use-sign-out";
 
@@ -23,10 +25,11 @@ export function SignOutButton(): ReactNode {
   }
 
   function handlePress(): void {
-    const count = store.getState().pendingOperationCount;
+    const { pendingOperationCount: count, chatMessages } = store.getState();
     const warnings = [
       count > 0 && t("pending", { count }),
       deviceValues.getValue(CAPSULE_DRAFT) && t("draft"),
+      hasUnsentMessage(chatMessages, deviceValues.getValue(UNSENT_MESSAGES)) && t("unsentMessages"),
     ].filter(Boolean);
     if (warnings.length === 0) return handleSignOut();
     openOverlay(

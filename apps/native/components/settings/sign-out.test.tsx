@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { CAPSULE_DRAFT } from "@/stores/capsule-writes";
 import { BACKGROUND_PHOTO } from "@/stores/device-settings";
 import { updateProfile } from "@/stores/profile-writes";
+import { saveUnsentMessage } from "@/stores/unsent-messages";
 import { pressButton } from "@/tests/interactions";
 import { advanceTimers, renderApp } from "@/tests/render-app";
 import { createSignedInDevice, TODAY } from "@/tests/test-device";
@@ -83,6 +84,17 @@ describe("signing out", () => {
     await pressButton("Sign out");
 
     expect(screen.getByText(/^Your draft letter is only on this phone/)).toBeOnTheScreen();
+  });
+
+  test("asks first when a coach message is unsent", async () => {
+    const device = await createSignedInDevice();
+    const message = { id: "message", text: "Hello", createdAt: `${TODAY}T12:00:00Z` };
+    saveUnsentMessage(device.deviceValues, message);
+    await renderApp(device, { path: "/settings" });
+
+    await pressButton("Sign out");
+
+    expect(screen.getByText(/^A message to your coach wasn’t sent/)).toBeOnTheScreen();
   });
 
   test("keeps the queue when the user stays", async () => {

@@ -4,6 +4,7 @@ import { createMonthlyTable } from "@/tests/monthly-table";
 import {
   findPageStartMonth,
   findRecentCoachNotice,
+  hasUnsentMessage,
   listMessages,
   type StoredMessage,
 } from "./chat";
@@ -78,4 +79,10 @@ describe("findRecentCoachNotice", () => {
 
     expect(findRecentCoachNotice(createHistory([notice]), today, timezone)).toBe(notice);
   });
+});
+
+test("hasUnsentMessage ignores a message that the server has stored", () => {
+  const message = buildMessage();
+
+  expect(hasUnsentMessage(createHistory([message]), [message])).toBe(false);
 });

@@ -54,6 +54,16 @@ export function listMessages(
   ]);
 }
 
+/** Ignores an entry of `unsentMessages` that the server has since stored. */
+export function hasUnsentMessage(
+  history: ChatHistory,
+  unsentMessages: readonly UnsentMessage[],
+): boolean {
+  return (
+    unsentMessages.length > 0 && !listMessages(history, unsentMessages, null).every(isStoredMessage)
+  );
+}
+
 /** Returns the latest message that the coach sent unprompted today or yesterday. */
 export function findRecentCoachNotice(
   history: ChatHistory,
