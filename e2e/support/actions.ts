@@ -21,6 +21,13 @@ export function getRadio(page: Page, name: string | RegExp): Locator {
   return page.getByRole("radio", { name });
 }
 
+/** `page` must show Sign-in. */
+export async function chooseTestAccount(page: Page, accountName: string): Promise<void> {
+  await getButton(page, "Continue with a test account").click();
+  await getTextbox(page, "Another account").fill(accountName);
+  await getButton(page, "Sign in").click();
+}
+
 /** Signs in through the screens. Celebrations are dismissed as they appear, unless kept. */
 export async function signIn(
   page: Page,
@@ -32,9 +39,7 @@ export async function signIn(
       noWaitAfter: true,
     });
   await page.goto("/");
-  await getButton(page, "Continue with a test account").click();
-  await getTextbox(page, "Another account").fill(accountName);
-  await getButton(page, "Sign in").click();
+  await chooseTestAccount(page, accountName);
   await expect(getHeading(page, /^(Today|What should we call you\?)$/)).toBeVisible();
 }
 

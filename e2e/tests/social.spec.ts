@@ -4,6 +4,7 @@ import { seedRoutine } from "@/dev/seed-habits";
 import { updateProfile } from "@/stores/profile-writes";
 
 import {
+  chooseTestAccount,
   getButton,
   getCheckbox,
   getHeading,
@@ -105,6 +106,18 @@ test("a challenge joined by link counts only the picked task", async ({ page, cr
   await openTab(page, "Social");
 
   await expect(page.getByText("1 of 12 tasks")).toBeVisible();
+});
+
+test("a friend link opened while signed out continues after sign-in", async ({
+  page,
+  createAccount,
+}) => {
+  const account = await createAccount();
+  await page.goto("/social?section=friends&code=ABC234");
+
+  await chooseTestAccount(page, account.name);
+
+  await expect(getTextbox(page, "Add a friend by code")).toHaveValue("ABC234");
 });
 
 test("a schedule disappears once its owner stops sharing it", async ({ page, createAccount }) => {

@@ -160,7 +160,7 @@ async function mergeEntries(
       return;
     }
     if (!isInRange(date)) {
-      // Loop marks future days as not owed, which is no loss to report.
+      // Loop marks future days as not required, so omitting one is not reported.
       if (status === "done") countAdjustment(adjustmentCounts, "dateOutOfRange");
       return;
     }

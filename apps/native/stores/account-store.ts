@@ -73,11 +73,11 @@ export function createAccountStore({
       hasSynced: position.hasSynced,
       areStreaksSuspended,
     };
-    const keepsStreaks =
+    const canReuseStreaks =
       previous &&
       (areStreaksSuspended || STREAK_INPUTS.every((key) => previous[key] === state[key]));
     const streaks =
-      state.hasSynced && !keepsStreaks
+      state.hasSynced && !canReuseStreaks
         ? progress.calculateStreaks(state)
         : (previous?.streaks ?? {});
     return { ...state, streaks, taskRunCheckpoint: progress.getTaskRunCheckpoint() };

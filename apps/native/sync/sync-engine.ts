@@ -93,9 +93,9 @@ export function createSyncEngine({
 
   function syncNow(): Promise<boolean> {
     needsPull = true;
-    const sync = (runningSync ??= runSync());
+    runningSync ??= runSync();
     status.setState({ isSyncing: true });
-    return sync;
+    return runningSync;
   }
 
   function startAutoSync(): () => void {

@@ -100,14 +100,14 @@ function useSelectedDate(today: IsoDate): [IsoDate, (date: IsoDate) => void] {
 }
 
 function NoRoutinesNotice(): ReactNode {
-  const { t } = useTranslation("calendar", { keyPrefix: "empty" });
+  const { t } = useTranslation(["calendar", "editors"]);
   const openOverlay = useOpenOverlay();
   return (
-    <NoticeCard icon="sparkles" title={t("title")}>
-      <Text>{t("message")}</Text>
+    <NoticeCard icon="sparkles" title={t("empty.title")}>
+      <Text>{t("empty.message")}</Text>
       <Button
         icon="add"
-        label={t("action")}
+        label={t("editors:routine.newTitle")}
         onPress={() => openOverlay(<RoutineEditor />)}
         className="mt-1"
       />

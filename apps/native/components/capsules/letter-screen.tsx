@@ -2,15 +2,14 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { FirstSyncGate } from "@/components/sync/first-sync-gate";
+import { MissingRowScreen } from "@/components/sync/missing-row-screen";
 import { IconButton } from "@/components/ui/icon-button";
 import { navigateBack } from "@/components/ui/navigate-back";
 import { Screen } from "@/components/ui/screen";
 import { ScrollBody } from "@/components/ui/scroll-body";
-import { EmptyView } from "@/components/ui/state-views";
 import { useAccountState } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
-import { listUndeleted } from "@/domain/rows";
+import { findUndeleted } from "@/domain/rows";
 
 import { DeleteCapsuleSheet } from "./delete-capsule-sheet";
 import { WriteLetterButton } from "./draft-controls";
@@ -21,10 +20,23 @@ export function LetterScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const openOverlay = useOpenOverlay();
   const capsule = useAccountState((state) =>
-    listUndeleted(state.timeCapsules).find((row) => row.id === id && row.opened),
+    state.hasSynced ? findUndeleted(state.timeCapsules, id) : undefined,
   );
 
-  const deleteButton = capsule && (
+  if (!capsule?.opened) {
+    return (
+      <MissingRowScreen
+        screenTitle={t("letter.title")}
+        overline={t("title")}
+        icon="mail"
+        title={t("letter.missingTitle")}
+        message={t("letter.missingMessage")}
+        action={{ label: t("letter.showAll"), onPress: () => router.dismissTo("/capsules") }}
+      />
+    );
+  }
+
+  const deleteButton = (
     <IconButton
       icon="trash-outline"
       label={t("delete.action")}
@@ -33,23 +45,10 @@ export function LetterScreen(): ReactNode {
   );
   return (
     <Screen hasBackButton title={t("letter.title")} overline={t("title")} actions={deleteButton}>
-      <FirstSyncGate>
-        {capsule ? (
-          <ScrollBody footer={<WriteLetterButton label={t("letter.writeBack")} />}>
-            <LetterCard capsule={capsule} />
-            <SealedPeriodSummary capsule={capsule} />
-          </ScrollBody>
-        ) : (
-          <ScrollBody>
-            <EmptyView
-              icon="mail"
-              title={t("letter.missingTitle")}
-              message={t("letter.missingMessage")}
-              action={{ label: t("letter.showAll"), onPress: () => router.dismissTo("/capsules") }}
-            />
-          </ScrollBody>
-        )}
-      </FirstSyncGate>
+      <ScrollBody footer={<WriteLetterButton label={t("letter.writeBack")} />}>
+        <LetterCard capsule={capsule} />
+        <SealedPeriodSummary capsule={capsule} />
+      </ScrollBody>
     </Screen>
   );
 }

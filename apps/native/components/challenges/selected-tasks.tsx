@@ -42,7 +42,7 @@ export function SelectedTasksCard({ challenge }: Props): ReactNode {
 }
 
 function SelectedTasksSheet({ challenge: { id, ownTaskIds } }: Props): ReactNode {
-  const { t } = useTranslation("social", { keyPrefix: "challengeTasks" });
+  const { t } = useTranslation(["social", "common"]);
   const { closeOverlay } = useCurrentOverlay();
   const [taskIds, setTaskIds] = useState(ownTaskIds);
   const mutation = useSocialMutation(
@@ -51,10 +51,16 @@ function SelectedTasksSheet({ challenge: { id, ownTaskIds } }: Props): ReactNode
   );
   return (
     <FormSheet
-      title={t("title")}
-      subtitle={t("recount")}
+      title={t("challengeTasks.title")}
+      subtitle={t("challengeTasks.recount")}
       isEdited={taskIds !== ownTaskIds}
-      footer={<SubmitButton label={t("save")} mutation={mutation} onPress={mutation.mutate} />}
+      footer={
+        <SubmitButton
+          label={t("common:actions.save")}
+          mutation={mutation}
+          onPress={mutation.mutate}
+        />
+      }
     >
       <TaskPicker taskIds={taskIds} onChange={setTaskIds} />
     </FormSheet>

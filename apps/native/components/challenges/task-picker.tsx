@@ -14,7 +14,7 @@ type Props = { taskIds: string[]; onChange: (taskIds: string[]) => void };
 
 /** A deleted task is not listed but stays in `taskIds`, so that its completions still count. */
 export function TaskPicker({ taskIds, onChange }: Props): ReactNode {
-  const { t } = useTranslation("social", { keyPrefix: "challengeTasks" });
+  const { t } = useTranslation(["social", "editors"]);
   const openOverlay = useOpenOverlay();
   const tasks = useAccountState(listActiveTasks);
   const routines = useAccountState((state) => state.routines);
@@ -51,13 +51,13 @@ export function TaskPicker({ taskIds, onChange }: Props): ReactNode {
           );
         })}
         <ListRow
-          title={t("newTask")}
+          title={t("editors:task.newTitle")}
           leading={<Icon name="add" color="accent" size={26} />}
           hasChevron={false}
           onPress={() => openOverlay(<TaskEditor />)}
         />
       </ListCard>
-      <Banner icon="lock-closed-outline" text={t("privacy")} />
+      <Banner icon="lock-closed-outline" text={t("challengeTasks.privacy")} />
     </>
   );
 }

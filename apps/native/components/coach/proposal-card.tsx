@@ -15,7 +15,7 @@ import { confirmProposal, dismissProposal } from "@/stores/proposal-writes";
 import { ProposalDetails } from "./proposal-details";
 
 export function ProposalCard({ proposal }: { proposal: Proposal }): ReactNode {
-  const { t } = useTranslation("coach", { keyPrefix: "proposal" });
+  const { t } = useTranslation(["coach", "common"]);
   const { device } = useServices();
   const { store } = useAccount();
   const { action } = proposal;
@@ -34,25 +34,32 @@ export function ProposalCard({ proposal }: { proposal: Proposal }): ReactNode {
     <Card tone={canConfirm ? "selected" : "plain"} className="gap-2.5">
       <View aria-live="polite" className="flex-row items-center gap-2">
         <Text variant="overline" color={canConfirm ? "accent" : "muted"} className="flex-1">
-          {t(`titles.${action.type}`)}
+          {t(`proposal.titles.${action.type}`)}
         </Text>
         {proposalState === "applied" && (
-          <Badge color="success" icon="checkmark" text={t(`applied.${action.type}`)} />
+          <Badge color="success" icon="checkmark" text={t(`proposal.applied.${action.type}`)} />
         )}
-        {proposalState === "dismissed" && <Badge color="muted" text={t("dismissed")} />}
+        {proposalState === "dismissed" && <Badge color="muted" text={t("proposal.dismissed")} />}
       </View>
       <ProposalDetails action={action} isApplied={proposalState === "applied"} />
-      {conflict && <Banner icon="information-circle-outline" text={t(`conflicts.${conflict}`)} />}
+      {conflict && (
+        <Banner icon="information-circle-outline" text={t(`proposal.conflicts.${conflict}`)} />
+      )}
       {canConfirm && (
         <View className="flex-row flex-wrap gap-2 pt-1">
           <Button
             variant="secondary"
             size="small"
-            label={t("dismiss")}
+            label={t("common:actions.dismiss")}
             onPress={() => dismissProposal(store, proposal)}
             className="grow border border-border bg-surface"
           />
-          <Button size="small" label={t("confirm")} onPress={handleConfirm} className="grow" />
+          <Button
+            size="small"
+            label={t("proposal.confirm")}
+            onPress={handleConfirm}
+            className="grow"
+          />
         </View>
       )}
     </Card>

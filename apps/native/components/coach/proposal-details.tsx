@@ -50,7 +50,7 @@ function useTargetRoutine(action: TaskAction): { kind?: RoutineKind; label?: str
 }
 
 function CreationDetails({ action }: { action: Schemas["CreateTaskAction"] }): ReactNode {
-  const { t } = useTranslation(["coach", "common"]);
+  const { t } = useTranslation(["coach", "common", "today"]);
   const { formatTime } = useFormatters();
   const { task } = useStoredTask(action.taskId);
   const today = useAccountState((state) => state.today);
@@ -59,7 +59,7 @@ function CreationDetails({ action }: { action: Schemas["CreateTaskAction"] }): R
     target.label,
     action.reminderTime && formatTime(action.reminderTime),
     t("common:xp", { xp: calculateTaskXp(0) }),
-    task && task.startDate > today && t("proposal.startsTomorrow"),
+    task && task.startDate > today && t("today:task.startsTomorrow"),
   ]);
   return <TaskSummary kind={target.kind} title={action.title} details={details} />;
 }

@@ -3,13 +3,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ProNotice } from "@/components/paywall/pro-notice";
-import { FirstSyncGate } from "@/components/sync/first-sync-gate";
+import { MissingRowScreen } from "@/components/sync/missing-row-screen";
 import { Button } from "@/components/ui/button";
 import { navigateBack } from "@/components/ui/navigate-back";
 import { NoticeCard } from "@/components/ui/notice-card";
 import { Screen } from "@/components/ui/screen";
 import { ScrollBody } from "@/components/ui/scroll-body";
-import { EmptyView } from "@/components/ui/state-views";
 import { useAccount, useAccountState } from "@/contexts/account-context";
 import { useShowToast } from "@/contexts/toast-context";
 import type { Experiment } from "@/domain/experiments";
@@ -32,19 +31,14 @@ export function ExperimentDetailScreen(): ReactNode {
   );
   if (experiment) return <ExperimentDetail experiment={experiment} />;
   return (
-    <Screen hasBackButton title={t("title")}>
-      <FirstSyncGate>
-        <ScrollBody>
-          <EmptyView
-            icon="flask"
-            iconColor="muted"
-            title={t("missingTitle")}
-            message={t("missingMessage")}
-            action={{ label: t("missingAction"), onPress: () => router.dismissTo("/experiments") }}
-          />
-        </ScrollBody>
-      </FirstSyncGate>
-    </Screen>
+    <MissingRowScreen
+      screenTitle={t("title")}
+      icon="flask"
+      iconColor="muted"
+      title={t("missingTitle")}
+      message={t("missingMessage")}
+      action={{ label: t("missingAction"), onPress: () => router.dismissTo("/experiments") }}
+    />
   );
 }
 

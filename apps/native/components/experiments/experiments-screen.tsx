@@ -16,7 +16,7 @@ import { listExperiments, listUnfinishedExperiments, type Experiment } from "@/d
 import { ExperimentCard } from "./experiment-card";
 import { useOpenExperimentEditor } from "./use-open-experiment-editor";
 
-const STEPS = [
+const INTRODUCTION_STEPS = [
   { name: "choose", icon: "git-compare", color: "accent" },
   { name: "log", icon: "shuffle", color: "daily" },
   { name: "learn", icon: "sparkles", color: "success" },
@@ -72,7 +72,7 @@ function ExperimentIntroduction(): ReactNode {
         message={t("empty.message")}
       />
       <ListCard>
-        {STEPS.map(({ name, icon, color }) => (
+        {INTRODUCTION_STEPS.map(({ name, icon, color }) => (
           <ListRow
             key={name}
             icon={icon}

@@ -26,10 +26,11 @@ import { deleteFocusSession, FOCUS_TIMER, restoreFocusSession } from "@/stores/f
 import { SOUND_CONFIGS } from "./sounds";
 
 export function FocusDaySection({ day }: { day: FocusDay }): ReactNode {
-  const { findDayName, formatDay } = useDayFormatters();
+  const { t } = useTranslation();
+  const { formatDay } = useDayFormatters();
   const { formatMinutes } = useDurationFormatters();
   const today = useAccountState((state) => state.today);
-  const dateText = day.date === today ? findDayName(today) : formatDay(day.date, "weekdayAndDate");
+  const dateText = day.date === today ? t("days.today") : formatDay(day.date, "weekdayAndDate");
   return (
     <View className="pt-3.5">
       <TitledSection title={joinDetails([dateText, formatMinutes(day.minuteCount)])}>

@@ -119,7 +119,7 @@ function LinkedTaskRow({ task, routine, rate }: RowProps): ReactNode {
 }
 
 function TaskActions({ goal }: { goal: Goal }): ReactNode {
-  const { t } = useTranslation("goals");
+  const { t } = useTranslation(["goals", "editors"]);
   const openOverlay = useOpenOverlay();
   const hasTasks = useAccountState((state) => listActiveTasks(state).length > 0);
   if (goal.archived) return null;
@@ -136,7 +136,7 @@ function TaskActions({ goal }: { goal: Goal }): ReactNode {
       )}
       <Button
         icon="add"
-        label={t("page.newTask")}
+        label={t("editors:task.newTitle")}
         onPress={() => openOverlay(<TaskEditor goalId={goal.id} />)}
         className="grow px-3"
       />

@@ -15,9 +15,9 @@ import { ImportFailureView, ImportProgressView, ImportSuccessView } from "./impo
 import { useProgressMutation } from "./use-progress-mutation";
 
 export function ImportExportScreen(): ReactNode {
-  const { t } = useTranslation("importExport");
+  const { t } = useTranslation(["importExport", "settings"]);
   return (
-    <Screen hasBackButton overline={t("overline")} title={t("title")}>
+    <Screen hasBackButton overline={t("settings:sections.data")} title={t("title")}>
       <FirstSyncGate>
         <ImportExportBody />
       </FirstSyncGate>

@@ -29,7 +29,7 @@ const STORE_SUBSCRIPTIONS_URL =
     : "https://play.google.com/store/account/subscriptions";
 
 export function SubscriptionScreen(): ReactNode {
-  const { t } = useTranslation("paywall");
+  const { t } = useTranslation(["paywall", "common"]);
   const { billing, device } = useServices();
   const { syncEngine } = useAccount();
   const proUntil = useAccountState((state) => state.profile.proUntil);
@@ -42,7 +42,11 @@ export function SubscriptionScreen(): ReactNode {
   });
 
   return (
-    <Screen hasBackButton title={t("subscription.title")} overline={t("subscription.overline")}>
+    <Screen
+      hasBackButton
+      title={t("subscription.title")}
+      overline={t("common:navigation.settings")}
+    >
       <ScrollBody onRefresh={() => Promise.all([syncEngine.syncNow(), status.refetch()])}>
         <CurrentPlanCard status={status.data ?? null} />
         <PurchaseBanner purchase={purchase} />
@@ -112,7 +116,7 @@ function CurrentPlanCard({ status }: { status: BillingStatus | null }): ReactNod
         <Button
           variant="onHero"
           size="small"
-          label={t(hasLapsed ? "subscription.renew" : "subscription.upgrade")}
+          label={t(hasLapsed ? "notice.lapsedAction" : "subscription.upgrade")}
           onPress={() => requirePro("general")}
           className="mt-3"
         />

@@ -17,7 +17,7 @@ import { PauseSheet } from "./pause-sheet";
 import { RoutineEditor } from "./routine-editor";
 
 export function RoutineMenu({ routine, date }: { routine: Routine; date: IsoDate }): ReactNode {
-  const { t } = useTranslation("today");
+  const { t } = useTranslation(["today", "editors"]);
   const { store } = useAccount();
   const openOverlay = useOpenOverlay();
   const skipDay = useSkipDay();
@@ -38,7 +38,7 @@ export function RoutineMenu({ routine, date }: { routine: Routine; date: IsoDate
       <MenuItem
         icon="pencil"
         iconColor="daily"
-        title={t("routine.edit")}
+        title={t("editors:routine.editTitle")}
         onPress={() => openOverlay(<RoutineEditor routine={routine} />)}
       />
       {pausedIds.includes(routine.id) ? (

@@ -16,7 +16,7 @@ import { useErrorFormatter } from "@/hooks/use-error-formatter";
 
 import { useSignOut } from "./use-sign-out";
 
-const STEPS = [
+const DELETION_STAGES = [
   { name: "request", icon: "eye-off", color: "night" },
   { name: "cancellation", icon: "arrow-undo", color: "daily" },
   { name: "erasure", icon: "trash", color: "danger" },
@@ -29,7 +29,7 @@ export function DeletionScreen(): ReactNode {
       <ScrollBody footer={<DeletionRequestButton />}>
         <TitledSection title={t("deletion.timeline")}>
           <ListCard>
-            {STEPS.map(({ name, icon, color }) => (
+            {DELETION_STAGES.map(({ name, icon, color }) => (
               <ListRow
                 key={name}
                 icon={icon}

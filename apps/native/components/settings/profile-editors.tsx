@@ -15,7 +15,7 @@ const nameFormSchema = z.object({ name: createRequiredTextSchema(TEXT_LIMITS.dis
 type Props = { initialValue: string; onSave: (value: string) => void };
 
 export function NameEditor({ initialValue, onSave }: Props): ReactNode {
-  const { t } = useTranslation(["settings", "common"]);
+  const { t } = useTranslation(["settings", "common", "onboarding"]);
   const { closeOverlay } = useCurrentOverlay();
   const form = useForm({
     defaultValues: { name: initialValue },
@@ -31,7 +31,7 @@ export function NameEditor({ initialValue, onSave }: Props): ReactNode {
   return (
     <FormSheet
       title={t("profile.name")}
-      subtitle={t("profile.nameHint")}
+      subtitle={t("onboarding:name.subtitle")}
       isEdited={isEdited}
       footer={<Button label={t("common:actions.save")} onPress={form.handleSubmit} />}
     >
@@ -39,7 +39,7 @@ export function NameEditor({ initialValue, onSave }: Props): ReactNode {
         {(field) => (
           <FormTextField
             field={field}
-            label={t("profile.nameLabel")}
+            label={t("onboarding:name.label")}
             maxLength={TEXT_LIMITS.displayName}
             autoCapitalize="words"
             returnKeyType="done"

@@ -20,7 +20,7 @@ import { updateProfile } from "@/stores/profile-writes";
 import { NameEditor, TimezoneEditor } from "./profile-editors";
 
 export function ProfileSettingsScreen(): ReactNode {
-  const { t } = useTranslation("settings");
+  const { t } = useTranslation(["settings", "social"]);
   const { store } = useAccount();
   const profile = useAccountState((state) => state.profile);
   return (
@@ -37,7 +37,7 @@ export function ProfileSettingsScreen(): ReactNode {
             <ListRow
               icon="ban"
               iconColor="danger"
-              title={t("profile.blocked")}
+              title={t("social:blocked.title")}
               onPress={() => router.push("/settings/blocked")}
             />
           </ListCard>

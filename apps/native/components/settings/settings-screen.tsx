@@ -88,7 +88,7 @@ function AccountSection(): ReactNode {
 }
 
 function DataSection(): ReactNode {
-  const { t } = useTranslation("settings");
+  const { t } = useTranslation(["settings", "importExport"]);
   return (
     <TitledSection title={t("sections.data")}>
       <ListCard>
@@ -96,7 +96,7 @@ function DataSection(): ReactNode {
         <ListRow
           icon="swap-vertical"
           iconColor="success"
-          title={t("links.data")}
+          title={t("importExport:title")}
           onPress={() => router.push("/settings/data")}
         />
         <ListRow

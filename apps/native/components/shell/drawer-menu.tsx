@@ -29,7 +29,7 @@ const DESTINATIONS = [
 ] as const;
 
 export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation(["common", "paywall"]);
   const insets = useSafeAreaInsets();
   const isOpen = useDrawerStatus() === "open";
   const { isPro, hasLapsed, requirePro } = useProGate();
@@ -80,7 +80,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): 
         <Touchable onPress={() => requirePro("general")} className="px-5">
           <HeroCard className="py-4">
             <Text variant="row" color="white">
-              {t("navigation.proTitle")}
+              {t("paywall:title")}
             </Text>
             <Text variant="caption" weight="semibold" color="white">
               {t("navigation.proSubtitle")}

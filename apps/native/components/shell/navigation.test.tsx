@@ -34,7 +34,7 @@ test("a link opened while signed out navigates to Sign-in", async () => {
   expect(screen.getByRole("button", { name: "Continue with Google" })).toBeOnTheScreen();
 });
 
-test("an unknown link links to Today", async () => {
+test("an unknown route has a button to Today", async () => {
   await renderApp(await createSignedInDevice(), { path: "/unknown" });
 
   await pressButton("Go to Today");

@@ -21,7 +21,7 @@ import { RunFigures } from "./run-figures";
 import { TaskYearSection } from "./task-year-section";
 
 export function TaskHistoryScreen(): ReactNode {
-  const { t } = useTranslation("calendar", { keyPrefix: "task" });
+  const { t } = useTranslation(["calendar", "editors"]);
   const { id } = useLocalSearchParams<{ id: string }>();
   const { syncEngine } = useAccount();
   const openOverlay = useOpenOverlay();
@@ -34,13 +34,13 @@ export function TaskHistoryScreen(): ReactNode {
   return (
     <Screen
       hasBackButton
-      title={task?.title ?? t("title")}
+      title={task?.title ?? t("task.title")}
       overline={routine?.name}
       actions={
         isActive && (
           <IconButton
             icon="pencil"
-            label={t("edit")}
+            label={t("editors:task.editTitle")}
             onPress={() => openOverlay(<TaskEditor task={task} />)}
           />
         )
@@ -48,7 +48,7 @@ export function TaskHistoryScreen(): ReactNode {
     >
       <FirstSyncGate>
         <ScrollBody onRefresh={syncEngine.syncNow}>
-          {!isActive && <Banner icon="trash-outline" text={t("deleted")} />}
+          {!isActive && <Banner icon="trash-outline" text={t("task.deleted")} />}
           {task && <TaskStatistics task={task} />}
         </ScrollBody>
       </FirstSyncGate>

@@ -12,7 +12,7 @@ import { listUndeleted } from "@/domain/rows";
 type Props = { value: string | null; onChange: (goalId: string | null) => void };
 
 export function GoalField({ value, onChange }: Props): ReactNode {
-  const { t } = useTranslation("editors");
+  const { t } = useTranslation(["editors", "goals"]);
   const openOverlay = useOpenOverlay();
   const goals = useAccountState((state) =>
     listUndeleted(state.goals).filter((goal) => !goal.archived || goal.id === value),
@@ -41,7 +41,7 @@ export function GoalField({ value, onChange }: Props): ReactNode {
       ))}
       <MenuItem
         icon="add"
-        title={t("task.newGoal")}
+        title={t("goals:newGoal")}
         onPress={() => openOverlay(<GoalEditor onCreated={onChange} />)}
       />
     </MenuSheet>

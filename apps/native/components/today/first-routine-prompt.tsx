@@ -10,7 +10,7 @@ import { useAccount } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
 
 export function FirstRoutinePrompt(): ReactNode {
-  const { t } = useTranslation("today");
+  const { t } = useTranslation(["today", "editors"]);
   const { syncEngine } = useAccount();
   const openOverlay = useOpenOverlay();
   return (
@@ -21,7 +21,7 @@ export function FirstRoutinePrompt(): ReactNode {
         title={t("empty.title")}
         message={t("empty.message")}
         action={{
-          label: t("newRoutine"),
+          label: t("editors:routine.newTitle"),
           icon: "add",
           onPress: () => openOverlay(<RoutineEditor />),
         }}

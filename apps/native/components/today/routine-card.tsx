@@ -56,7 +56,7 @@ export function RoutineCard({ routine, date, isDeferred = false }: Props): React
 
   function getSummary(): string {
     if (tasks.length === 0) return t("routine.noTasks");
-    if (dueCount === 0) return t("routine.nothingDue");
+    if (dueCount === 0) return t("nothingDue");
     return isComplete ? t("routine.allDone") : t("routine.progress", { doneCount, dueCount });
   }
 

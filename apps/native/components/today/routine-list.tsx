@@ -21,7 +21,7 @@ import { TodayHero } from "./today-hero";
 import { TodayNotice } from "./today-notice";
 
 export function RoutineList({ today }: { today: IsoDate }): ReactNode {
-  const { t } = useTranslation(["today", "common"]);
+  const { t } = useTranslation(["today", "common", "editors"]);
   const { store, syncEngine } = useAccount();
   const openOverlay = useOpenOverlay();
   const { height } = useWindowDimensions();
@@ -80,7 +80,7 @@ export function RoutineList({ today }: { today: IsoDate }): ReactNode {
       <Button
         variant="secondary"
         icon="add"
-        label={t("newRoutine")}
+        label={t("editors:routine.newTitle")}
         onPress={() => openOverlay(<RoutineEditor />)}
       />
     </ScrollBody>

@@ -13,7 +13,11 @@ import { Touchable } from "@/components/ui/touchable";
 import { useAccountState } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
 import { useFormatters } from "@/contexts/services-context";
-import { findCompletion, getCompletionState } from "@/domain/habits/completions";
+import {
+  findCompletion,
+  getCompletionState,
+  type CompletionState,
+} from "@/domain/habits/completions";
 import { listSubtasks } from "@/domain/habits/habits";
 import { isTaskInRoutineOn } from "@/domain/habits/schedule";
 import { calculateTaskXp } from "@/domain/progress/xp";
@@ -41,7 +45,7 @@ export const TaskRow = memo(function TaskRow({
   badge,
   extraMenuItem,
 }: Props): ReactNode {
-  const { t } = useTranslation(["today", "common"]);
+  const { t } = useTranslation("today");
   const { formatTime } = useFormatters();
   const openOverlay = useOpenOverlay();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -68,13 +72,6 @@ export const TaskRow = memo(function TaskRow({
     subtasks.length > 0 && t("task.subtaskProgress", { doneCount, count: subtasks.length }),
     status !== "open" && note,
   ]);
-  const xpLabel = isDone
-    ? earnedXp > 0 && <Badge color="success" text={t("task.earnedXp", { xp: earnedXp })} />
-    : status === "open" && (
-        <Text variant="caption" weight="bold" color="muted">
-          {t("common:xp", { xp: calculateTaskXp(subtasks.length) })}
-        </Text>
-      );
 
   return (
     <View>
@@ -110,7 +107,9 @@ export const TaskRow = memo(function TaskRow({
               </Text>
             )}
           </View>
-          {badge ?? xpLabel}
+          {badge ?? (
+            <XpLabel status={status} xp={isDone ? earnedXp : calculateTaskXp(subtasks.length)} />
+          )}
           {wasToggledHere && isDone && earnedXp > 0 && <RisingXp xp={earnedXp} />}
         </Touchable>
         {subtasks.length > 0 && (
@@ -127,3 +126,15 @@ export const TaskRow = memo(function TaskRow({
     </View>
   );
 });
+
+function XpLabel({ status, xp }: { status: CompletionState; xp: number }): ReactNode {
+  const { t } = useTranslation(["today", "common"]);
+  if (status === "skipped" || xp === 0) return null;
+  if (status === "done") return <Badge color="success" text={t("task.earnedXp", { xp })} />;
+
+  return (
+    <Text variant="caption" weight="bold" color="muted">
+      {t("common:xp", { xp })}
+    </Text>
+  );
+}

@@ -25,7 +25,7 @@ export function TodayHero(): ReactNode {
   );
 
   function getHeadline(): string {
-    if (dueCount === 0) return t("hero.nothingDue");
+    if (dueCount === 0) return t("nothingDue");
     if (doneCount === dueCount) return t("hero.allDone");
     return t(`hero.${period}`, { name, count: dueCount - doneCount });
   }

@@ -12,6 +12,8 @@ import { ListCard } from "./list";
 import { Logo } from "./logo";
 import { Text } from "./text";
 
+const SKELETON_ROW_COUNT = 4;
+
 export function CenteredMessage({ title, message }: { title: string; message: string }): ReactNode {
   return (
     <View className="gap-2 px-4">
@@ -89,19 +91,13 @@ export function ErrorView({
   );
 }
 
-export function SkeletonView({
-  hasHero,
-  rowCount = 4,
-}: {
-  hasHero?: boolean;
-  rowCount?: number;
-}): ReactNode {
+export function SkeletonView({ hasHero }: { hasHero?: boolean }): ReactNode {
   const { t } = useTranslation();
   return (
     <View accessible aria-busy aria-label={t("loading")} className="gap-3.5">
       {hasHero && <Skeleton variant="pulse" className="h-[124px] rounded-hero" />}
       <ListCard>
-        {Array.from({ length: rowCount }, (_, index) => (
+        {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
           <View key={index} className="h-[60px] flex-row items-center gap-3">
             <Skeleton variant="pulse" className="size-10 rounded-tile" />
             <View className="flex-1 gap-2">

@@ -1,5 +1,5 @@
 import { clsx } from "clsx";
-import { useState, type ComponentProps, type ReactNode, type Ref } from "react";
+import { useState, type ComponentProps, type ReactNode } from "react";
 import { TextInput, View } from "react-native";
 
 import { usePalette } from "@/contexts/palette-context";
@@ -7,10 +7,7 @@ import { usePalette } from "@/contexts/palette-context";
 import { FieldError } from "./field-error";
 import { getTextClassName, Text } from "./text";
 
-type PlainTextInputProps = ComponentProps<typeof TextInput> & {
-  label: string;
-  ref?: Ref<TextInput>;
-};
+type PlainTextInputProps = ComponentProps<typeof TextInput> & { label: string };
 
 /** An input in the app's type and colours, without a frame. */
 export function PlainTextInput({ label, className, ...props }: PlainTextInputProps): ReactNode {

@@ -97,23 +97,31 @@ export function createMemoryBackend(clock: Clock): MemoryBackend {
     return Response.json({ token, profile, deletionCancelled: false, serverTime: getServerTime() });
   }
 
+  function findHandler(target: string): RouteHandler | undefined {
+    for (const [route, handler] of [...stubs, ...syncRoutes]) {
+      const pattern = new RegExp(`^${route.replace(/\{\w+\}/g, "[^/]+")}$`);
+      if (pattern.test(target)) return handler;
+    }
+    return undefined;
+  }
+
   async function handleRequest(request: Request): Promise<Response> {
     const url = new URL(request.url);
     const target = `${request.method} ${url.pathname}`;
     const body = JSON.parse((await request.text()) || "null");
-    const handler = [...stubs, ...syncRoutes].find(([route]) =>
-      new RegExp(`^${route.replace(/\{\w+\}/g, "[^/]+")}$`).test(target),
-    )?.[1];
-    if (target === "POST /auth/session" && !handler) return createSessionResponse(body);
+    if (target === "POST /auth/session") return createSessionResponse(body);
 
     const token = request.headers.get("Authorization")?.replace("Bearer ", "") ?? "";
-    const database =
-      target === "POST /auth/session" ? createRowDatabase() : databaseByToken.get(token);
+    const database = databaseByToken.get(token);
     if (!database) return createErrorResponse(401, "unauthorized");
-    if (target === "DELETE /auth/session") databaseByToken.delete(token);
-    else if (!handler) return createErrorResponse(503, "service_unavailable");
+    if (target === "DELETE /auth/session") {
+      databaseByToken.delete(token);
+      return new Response(null, { status: 204 });
+    }
 
-    const result = await handler?.({ url, body, database });
+    const handler = findHandler(target);
+    if (!handler) return createErrorResponse(503, "service_unavailable");
+    const result = await handler({ url, body, database });
     if (result instanceof Response) return result;
     return result === undefined ? new Response(null, { status: 204 }) : Response.json(result);
   }
