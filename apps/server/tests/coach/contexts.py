@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from dev.samples.habits import FRIDAY, SAMPLE_ROUTINES
+from dev.samples.routines import FREE_ACCOUNT_ROUTINES, FRIDAY
 from emberday.coach.context import CoachContext
 from emberday.habits.schemas import GoalRow
 from emberday.progress.history import HabitHistory
@@ -47,7 +47,7 @@ def create_sample_context(extra_titles=(), last_done_date=YESTERDAY, **fields):
     """Return the sample routines after 14 days in which only the Friday walks were missed."""
     dates = [TODAY - timedelta(days=age) for age in range(14, 0, -1)]
     routines, tasks, statuses, usual_times = [], [], {}, {}
-    for sample in SAMPLE_ROUTINES:
+    for sample in FREE_ACCOUNT_ROUTINES:
         routine = create_routine_row(
             id=get_named_id(sample.name),
             name=sample.name,

@@ -25,3 +25,10 @@ async def test_sample_challenges_cover_every_status_and_scope(sample_account):
         ("upcoming", "all"),
         ("ended", "all"),
     ]
+
+
+async def test_free_and_pro_sample_accounts_do_not_tie(sample_account):
+    entries = (await sample_account.get("/leaderboards/friends")).json()["entries"]
+
+    ranks = {entry["displayName"]: entry["rank"] for entry in entries}
+    assert ranks["Maya"] < ranks["Imani"]
