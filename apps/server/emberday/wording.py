@@ -15,6 +15,14 @@ def format_count(count: int, noun: str) -> str:
     return f"{count} {noun}" if count == 1 else f"{count} {noun}s"
 
 
+def format_duration(total_minutes: int) -> str:
+    hours, minutes = divmod(total_minutes, 60)
+    parts = [format_count(hours, "hour")] if hours else []
+    if minutes or not hours:
+        parts.append(format_count(minutes, "minute"))
+    return " ".join(parts)
+
+
 def format_weekdays(weekdays: list[int]) -> str:
     for group_name, group_weekdays in WEEKDAY_GROUPS.items():
         if sorted(weekdays) == group_weekdays:

@@ -6,7 +6,7 @@ from emberday.accounts.schemas import CoachPersonality
 from emberday.coach.drafts import Draft
 from emberday.markdown import format_bold, remove_redundant_full_stops
 from emberday.reviews.schemas import ReviewPeriod, ReviewRate, ReviewStats
-from emberday.wording import WEEKDAY_NAMES, format_count, join_items
+from emberday.wording import WEEKDAY_NAMES, format_count, format_duration, join_items
 
 Assessment = Literal["unstarted", "strong", "mixed", "weak"]
 AdviceTopic = Literal["nothing_due", "weakest_task", "open_tasks", "missed_tasks", "nothing_missed"]
@@ -21,19 +21,19 @@ _OPENINGS: dict[Assessment, dict[CoachPersonality, str]] = {
         "tough": "Nothing on the board yet.",
     },
     "strong": {
-        "supportive": "A {period} to be proud of.",
-        "balanced": "A strong {period}.",
-        "tough": "A good {period}. That’s the standard now.",
+        "supportive": "A {subject} to be proud of.",
+        "balanced": "A strong {subject}.",
+        "tough": "A good {subject}. That’s the standard now.",
     },
     "mixed": {
         "supportive": "You kept showing up, and that counts.",
-        "balanced": "A steady {period}, with room to grow.",
-        "tough": "A middling {period}. You can do better.",
+        "balanced": "A steady {subject}, with room to grow.",
+        "tough": "A middling {subject}. You can do better.",
     },
     "weak": {
-        "supportive": "Some {period}s are harder than others, and that’s okay.",
-        "balanced": "A difficult {period}.",
-        "tough": "This {period} got away from you.",
+        "supportive": "Some {subject}s are harder than others, and that’s okay.",
+        "balanced": "A difficult {subject}.",
+        "tough": "A weak {subject}. Turn it around.",
     },
 }
 
@@ -69,7 +69,8 @@ _ADVICE: dict[AdviceTopic, dict[CoachPersonality, str]] = {
 def compose_review_draft(
     period: ReviewPeriod, stats: ReviewStats, personality: CoachPersonality
 ) -> Draft:
-    opening = _OPENINGS[_assess_period(stats)][personality].format(period=period)
+    subject = "start" if _is_in_first_half(stats) else period
+    opening = _OPENINGS[_assess_period(stats)][personality].format(subject=subject)
     paragraphs: list[list[str | None]] = [
         [
             opening if stats.due_count or stats.open_count else None,
@@ -85,6 +86,11 @@ def compose_review_draft(
     )
     required_phrase = None if stats.percent is None else f"{stats.percent}%"
     return Draft(remove_redundant_full_stops(markdown), personality, required_phrase)
+
+
+def _is_in_first_half(stats: ReviewStats) -> bool:
+    elapsed = stats.covered_end_date - stats.chart[0].start_date
+    return elapsed < stats.end_date - stats.covered_end_date
 
 
 def _assess_period(stats: ReviewStats) -> Assessment:
@@ -131,7 +137,7 @@ def _describe_totals(stats: ReviewStats) -> str | None:
     if stats.perfect_day_count:
         clauses.append(f"had {format_count(stats.perfect_day_count, 'perfect day')}")
     if stats.focus_minutes:
-        clauses.append(f"focused for {format_count(stats.focus_minutes, 'minute')}")
+        clauses.append(f"focused for {format_duration(stats.focus_minutes)}")
     return f"You {join_items(clauses)}." if clauses else None
 
 

@@ -4,6 +4,7 @@ from dev.operations import (
     build_deletion,
     build_edit,
 )
+from dev.tool_operations import build_focus_session
 from tests.reviews.support import THIS_WEEK_START, get_january_time, request_review, request_summary
 from tests.support.account import NOW, PERSONALITIES
 
@@ -46,3 +47,19 @@ async def test_title_with_a_full_stop_ends_its_sentence(account, habits):
     await account.push(build_edit(habits.goal, NOW, title="Run a 10K."))
 
     assert "towards **Run a 10K.**\n" in await request_summary(account)
+
+
+@pytest.mark.parametrize(
+    ("period", "expected"), [("year", "A steady start"), ("month", "A steady month")]
+)
+async def test_period_in_its_first_half_is_called_a_start(account, period, expected):
+    assert (await request_summary(account, period, "2027-01-01")).startswith(expected)
+
+
+@pytest.mark.parametrize(
+    ("cycle_count", "expected"), [(1, "25 minutes"), (12, "5 hours"), (19, "7 hours 55 minutes")]
+)
+async def test_focus_time_is_stated_in_hours_and_minutes(account, cycle_count, expected):
+    await account.push(build_focus_session(get_january_time(12), cycle_count))
+
+    assert f"focused for {expected}." in await request_summary(account)
