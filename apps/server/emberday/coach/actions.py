@@ -13,8 +13,6 @@ from emberday.habits.schemas import TaskRow
 from emberday.markdown import format_bold
 
 MAX_ACTION_COUNT = 12
-# The dates that Calendar can complete, today included.
-COMPLETABLE_DAY_COUNT = 7
 
 
 def is_action_valid(context: CoachContext, action: CoachAction) -> bool:
@@ -29,7 +27,7 @@ def is_action_valid(context: CoachContext, action: CoachAction) -> bool:
         is_change = bool(changed_fields) and action.changed_fields == changed_fields
         return is_change and _is_routine_valid(context, action)
     return (
-        0 <= (context.today - action.date).days < COMPLETABLE_DAY_COUNT
+        context.is_completable(action.date)
         and context.is_scheduled(task, action.date)
         and not context.is_done(task.id, action.date)
     )

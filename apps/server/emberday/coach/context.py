@@ -18,6 +18,8 @@ from emberday.progress.schedule import RoutineDay, get_routine_id_on, get_schedu
 from emberday.progress.schemas import StreakValue
 
 CONTEXT_DAY_COUNT = 14
+# The dates that Calendar can complete, today included.
+COMPLETABLE_DAY_COUNT = 7
 
 
 class ChatTurn(NamedTuple):
@@ -82,6 +84,9 @@ class CoachContext:
             for task in routine_day.undone_tasks
         }
         return [task for task in self.tasks.values() if task.id in undone_ids]
+
+    def is_completable(self, day: date) -> bool:
+        return 0 <= (self.today - day).days < COMPLETABLE_DAY_COUNT
 
     def is_done(self, task_id: UUID, day: date) -> bool:
         return self.history.statuses.get((task_id, day)) == "done"

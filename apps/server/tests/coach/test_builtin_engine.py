@@ -9,6 +9,7 @@ from emberday.coach.builtin.engine import BuiltInEngine, interpret_message
 from tests.coach.chat import send_turns
 from tests.coach.contexts import (
     TODAY,
+    YESTERDAY,
     create_context,
     create_context_with_moved_task,
     create_context_with_tasks,
@@ -44,7 +45,8 @@ CONTEXT = create_sample_context()
         ("I feel like giving up", "completed 114 tasks"),
         ("did I stretch yesterday?", "**Stretch** is checked off yesterday."),
         ("finished my night routine", "**Wind down** and takes its streak to 15 days"),
-        ("when do I usually stretch", "usually around 7:35 am"),
+        ("when do I usually stretch", "usually around 7:35\u00a0am"),
+        ("move stretch to 7:30am", "with a reminder at 7:30\u00a0am, so there’s nothing to change"),
         ("what do I have on sunday", "- **Sunday reset**: Do the laundry and Plan the week"),
         ("what's my best habit", "done 14 of 14 times"),
         ("how is keep moving going", "**95%** of the tasks in **Keep moving**"),
@@ -69,6 +71,25 @@ async def test_misses_in_every_routine_are_explained_by_the_length_of_the_list()
     context = create_sample_context(last_done_date=TODAY - timedelta(days=5))
 
     assert "spread over your list" in (await send_turns(context, "why do I keep failing")).text
+
+
+async def test_streak_reply_names_the_dates_that_restore_a_streak():
+    context = create_sample_context(last_done_date=TODAY - timedelta(days=3))
+
+    reply = await send_turns(context, "I missed yesterday, can I get my streak back?")
+
+    assert "left unfinished on Wednesday and yesterday" in reply.text
+
+
+@pytest.mark.parametrize(("missed_day_count", "expected"), [(0, False), (6, True), (7, False)])
+async def test_restoring_is_offered_only_within_the_calendar_limit(missed_day_count, expected):
+    done_date = YESTERDAY - timedelta(days=missed_day_count)
+    task = create_task_row(startDate=done_date)
+    context = create_context([create_routine_row()], [task], {(task.id, done_date): "done"})
+
+    reply = await send_turns(context, "How is my streak?")
+
+    assert ("its streak comes back" in reply.text) is expected
 
 
 async def test_history_lists_the_undone_tasks():

@@ -1,3 +1,4 @@
+import re
 from datetime import timedelta
 
 import pytest
@@ -11,7 +12,7 @@ from tests.coach.contexts import (
     create_context_with_tasks,
     create_sample_context,
 )
-from tests.support.account import NOW
+from tests.support.account import NOW, PERSONALITIES
 from tests.support.rows import get_named_id
 
 CONTEXT = create_sample_context()
@@ -103,3 +104,31 @@ async def test_night_task_reported_after_midnight_counts_for_yesterday():
     [action] = (await send_turns(context, "just did my journal")).actions
 
     assert action.date == YESTERDAY
+
+
+@pytest.mark.parametrize("personality", PERSONALITIES)
+@pytest.mark.parametrize("text", ["add yoga at 9pm", "move journal to 9pm", "What do I miss most?"])
+async def test_reply_leaves_the_time_to_its_proposal(personality, text):
+    reply = await send_turns(create_sample_context(personality=personality), text)
+
+    assert reply.actions[0].reminder_time
+    assert not re.search(r"\d:\d\d", reply.text)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("I want to sleep better", ("Put the phone away", "night")),
+        ("help me get fit", ("Move for 10 minutes", "daily")),
+        ("I'd like to read more", ("Read 5 pages", "night")),
+        ("I want to be less stressed", ("Take 5 slow breaths", "daily")),
+    ],
+)
+async def test_wish_gets_one_starter_task(text, expected):
+    [action] = (await send_turns(create_context(), text)).actions
+
+    assert (action.title, action.new_routine.kind) == expected
+
+
+async def test_wish_about_an_existing_task_proposes_nothing():
+    assert (await send_turns(CONTEXT, "I want to read more")).actions == []

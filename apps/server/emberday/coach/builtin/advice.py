@@ -2,7 +2,6 @@
 
 from functools import partial
 
-from emberday.coach.actions import COMPLETABLE_DAY_COUNT
 from emberday.coach.builtin import statistics, topics, vocabulary
 from emberday.coach.builtin.clarification import resolve_task
 from emberday.coach.builtin.matching import list_mentioned_tasks, match_routines, match_tasks
@@ -76,8 +75,7 @@ def answer_task_statement(context: CoachContext, words: Words) -> Reply | None:
 
 def _discuss_task(context: CoachContext, statement: Statement, task: TaskRow) -> Reply:
     day = statement.day or context.today
-    is_recent = (context.today - day).days < COMPLETABLE_DAY_COUNT
-    if statement.words.contains(vocabulary.STRUGGLE) or not is_recent:
+    if statement.words.contains(vocabulary.STRUGGLE) or not context.is_completable(day):
         return _review_task(context, task)
     if statement.words.contains("tomorrow"):
         key = "task.plan"

@@ -3,7 +3,7 @@
 from collections import defaultdict
 from datetime import date, timedelta
 
-from emberday.coach.actions import COMPLETABLE_DAY_COUNT, MAX_ACTION_COUNT
+from emberday.coach.actions import MAX_ACTION_COUNT
 from emberday.coach.builtin import topics, vocabulary
 from emberday.coach.builtin.clarification import resolve_task
 from emberday.coach.builtin.matching import list_similar_tasks, match_routines, match_tasks
@@ -141,7 +141,7 @@ def _propose_completions(context: CoachContext, actions: list[CompleteTaskAction
 
 def _get_outcome(context: CoachContext, action: CompleteTaskAction, proposal_count: int) -> str:
     """Return the name of the template for `action`."""
-    if (context.today - action.date).days >= COMPLETABLE_DAY_COUNT:
+    if not context.is_completable(action.date):
         return "too_old"
     if context.is_done(action.task_id, action.date):
         return "already_done"

@@ -8,6 +8,7 @@ from emberday.coach.builtin.clarification import expand_pronoun
 from emberday.coach.builtin.complete_task import answer_completion, answer_unclear_completion
 from emberday.coach.builtin.edit_task import answer_edit_command
 from emberday.coach.builtin.replies import Reply, render_reply
+from emberday.coach.builtin.starter_tasks import answer_wish
 from emberday.coach.builtin.vocabulary import CLOSING, OPENING
 from emberday.coach.builtin.words import Words, trim_request
 from emberday.coach.context import CoachContext
@@ -69,6 +70,7 @@ INTENT_HANDLERS: dict[str, IntentHandler] = {
     "undo": _match_template(topics.UNDO, "guide.undo"),
     "complete": answer_completion,
     "motivation": _match_topic(topics.MOTIVATION, encouragement.motivate_user),
+    "wish": answer_wish,
     "discouraged": _match_topic(topics.DISCOURAGED, encouragement.encourage_user),
     "pause": _match_template(topics.PAUSE, "guide.pause"),
     "settings": _match_template(topics.SETTINGS, "guide.settings"),

@@ -45,9 +45,9 @@ def propose_schedule(context: CoachContext, task: TaskRow, schedule: Schedule) -
     action = build_update_action(task, reminder_time=time, **choice._asdict())
     destination = describe_destination(context, action)
     if not action.changed_fields:
-        return render_reply(context, "edit.unchanged", task=task, destination=destination)
+        return _describe_unchanged_task(context, task, destination)
     if time and action.changed_fields == ["reminderTime"]:
-        reply = render_reply(context, "edit.retime", task=task, time=format_time(time))
+        reply = render_reply(context, "edit.retime", task=task)
     else:
         reply = render_reply(context, "edit.move", task=task, destination=destination)
     return reply.add_actions(action)
@@ -76,5 +76,13 @@ def describe_destination(context: CoachContext, action: TaskAction) -> str:
         reply = render_reply(context, "destination.new", kind=routine.kind)
     if action.reminder_time is None:
         return reply.text
-    time = format_time(action.reminder_time)
-    return render_reply(context, "destination.reminder", routine=reply.text, time=time).text
+    return render_reply(context, "destination.reminder", routine=reply.text).text
+
+
+def _describe_unchanged_task(context: CoachContext, task: TaskRow, destination: str) -> Reply:
+    if task.reminder_time is None:
+        return render_reply(context, "edit.unchanged", task=task, destination=destination)
+    time = format_time(task.reminder_time)
+    return render_reply(
+        context, "edit.unchanged_reminder", task=task, destination=destination, time=time
+    )

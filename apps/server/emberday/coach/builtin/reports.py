@@ -74,7 +74,9 @@ def report_streaks(context: CoachContext) -> Reply:
     summary = describe_top_streak(context) or render_reply(context, "streak.none")
     lines = [_describe_streak(context, row) for row in routines if context.streaks[row.id].best]
     table = join_lines(*lines) if lines else None
-    return join_paragraphs(summary, table, suggest_streak_step(context))
+    return join_paragraphs(
+        summary, table, _describe_restorable_streak(context), suggest_streak_step(context)
+    )
 
 
 def report_level(context: CoachContext) -> Reply:
@@ -138,6 +140,13 @@ def _describe_streak(context: CoachContext, routine: RoutineRow) -> Reply:
     key = "streak.line_at_best" if streak.current == streak.best else "streak.line"
     days = format_count(streak.current, "day")
     return render_reply(context, key, routine=routine, days=days, best=streak.best)
+
+
+def _describe_restorable_streak(context: CoachContext) -> Reply | None:
+    for routine in reversed(statistics.list_routines_by_streak(context)):
+        if dates := statistics.list_restorable_dates(context, routine):
+            return render_reply(context, "streak.restorable", routine=routine, dates=dates)
+    return None
 
 
 def _describe_goal(context: CoachContext, goal: GoalRow) -> Reply:

@@ -1,5 +1,7 @@
 """The figures that advice is chosen from."""
 
+from datetime import date
+from itertools import groupby
 from typing import NamedTuple
 
 from emberday.coach.context import CoachContext
@@ -41,3 +43,13 @@ def list_routines_by_streak(context: CoachContext) -> list[RoutineRow]:
 
 def count_done_today(context: CoachContext) -> int:
     return sum(context.is_done(task_id, context.today) for task_id in context.tasks)
+
+
+def list_restorable_dates(context: CoachContext, routine: RoutineRow) -> list[date]:
+    """Return the missed dates that ended the last streak, if Calendar can still change them all."""
+    days = [day for day in context.list_past_days(routine) if day.outcome in ("complete", "missed")]
+    runs = [list(run) for _, run in groupby(days, key=lambda day: day.outcome)]
+    # The first run follows no known streak.
+    missed_runs = [run for run in runs[1:] if run[0].outcome == "missed"]
+    dates = [day.date for day in missed_runs[-1]] if missed_runs else []
+    return dates if all(context.is_completable(day) for day in dates) else []

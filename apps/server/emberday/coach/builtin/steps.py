@@ -4,7 +4,7 @@ from emberday.coach.actions import build_update_action
 from emberday.coach.builtin.proposals import get_expected_time
 from emberday.coach.builtin.replies import Reply, render_reply
 from emberday.coach.builtin.statistics import list_routines_by_streak
-from emberday.coach.builtin.times import count_minutes_between, format_time
+from emberday.coach.builtin.times import count_minutes_between
 from emberday.coach.context import CoachContext
 from emberday.habits.schemas import TaskRow
 from emberday.wording import format_count
@@ -20,12 +20,7 @@ def suggest_improvement(context: CoachContext, task: TaskRow) -> Reply:
         and count_minutes_between(usual_time, reminder_time) < MIN_REMINDER_GAP_MINUTES
     ):
         return render_reply(context, "step.shrink", task=task)
-    reply = render_reply(
-        context,
-        "step.move_reminder" if reminder_time else "step.add_reminder",
-        usual_time=format_time(usual_time),
-        reminder_time=reminder_time and format_time(reminder_time),
-    )
+    reply = render_reply(context, "step.move_reminder" if reminder_time else "step.add_reminder")
     return reply.add_actions(build_update_action(task, reminder_time=usual_time))
 
 

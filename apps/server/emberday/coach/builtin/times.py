@@ -88,7 +88,7 @@ def parse_time(time: str) -> ClockTime:
 def format_time(time: str) -> str:
     """Format HH:MM on the 12-hour clock."""
     hour, minute, _ = parse_time(time)
-    return f"{hour % 12 or 12}:{minute:02} {'am' if hour < 12 else 'pm'}"
+    return f"{hour % 12 or 12}:{minute:02}\N{NO-BREAK SPACE}{'am' if hour < 12 else 'pm'}"
 
 
 def count_minutes_between(first_time: str, second_time: str) -> int:
