@@ -52,8 +52,8 @@ test("running and finished experiments", async ({ page, server, createAccount })
     variantB: "In the armchair",
     days: 14,
   });
-  await syncRows();
   await server.setClock("2027-01-22T08:00:00Z");
+  await syncRows();
   await server.setCoachMode("fail");
   await signIn(page, name);
   await openDrawerItem(page, "Experiments");

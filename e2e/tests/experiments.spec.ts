@@ -20,8 +20,8 @@ test("a lapse pauses an experiment, and a renewal resumes it where it stopped", 
   const account = await createAccount({ isPro: true });
   const [task] = seedRoutine(account.store).tasks;
   seedExperiment(account.store, task!.id, "A4 B3 B2 A5 A4 B3 B3 A4 A4");
-  await account.syncRows();
   await server.setClock("2027-02-22T08:00:00Z");
+  await account.syncRows();
   await account.redeemReceipt("dev:lapsed");
   await signIn(page, account.name);
   await openDrawerItem(page, "Experiments");

@@ -55,14 +55,5 @@ export function findReview(
 }
 
 export function hasActivity(stats: ReviewStats): boolean {
-  return stats.dueCount > 0 || stats.xp > 0 || stats.focusMinutes > 0;
-}
-
-/** Today's open tasks lower the rate until the day ends, so a decrease is hidden until then. */
-export function getVisiblePointChange({
-  percentPointChange,
-  openCount,
-}: Pick<ReviewStats, "percentPointChange" | "openCount">): number | null {
-  const isProvisional = percentPointChange !== null && percentPointChange < 0 && openCount > 0;
-  return isProvisional ? null : percentPointChange;
+  return stats.dueCount > 0 || stats.openCount > 0 || stats.xp > 0 || stats.focusMinutes > 0;
 }

@@ -74,11 +74,23 @@ describe("a review", () => {
     }
   });
 
-  test("hides a decrease while tasks are still open", async () => {
-    await renderReviews({ stats: { ...STATS, percentPointChange: -9, openCount: 2 } });
+  test("counts open tasks separately", async () => {
+    await renderReviews({ stats: { ...STATS, openCount: 2 } });
 
     expect(screen.getByText("51 of 56 tasks · 2 still open")).toBeOnTheScreen();
-    expect(screen.queryByText("Down 9 points")).toBeNull();
+  });
+
+  test("shows a decrease while tasks are still open", async () => {
+    await renderReviews({ stats: { ...STATS, percentPointChange: -9, openCount: 2 } });
+
+    expect(screen.getByText("Down 9 points")).toBeOnTheScreen();
+  });
+
+  test("shows only the open count before any task is done or missed", async () => {
+    const counts = { doneCount: 0, dueCount: 0, openCount: 2, xp: 0, focusMinutes: 0 };
+    await renderReviews({ stats: { ...STATS, ...counts, percent: null } });
+
+    expect(screen.getByText("2 still open")).toBeOnTheScreen();
   });
 
   test("is an empty state when nothing happened", async () => {

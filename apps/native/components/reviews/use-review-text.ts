@@ -4,7 +4,7 @@ import type { IconName } from "@/components/ui/icon";
 import { joinDetails } from "@/components/ui/join-details";
 import { getRoutineIcon } from "@/components/ui/routine-icon";
 import { useFormatters } from "@/contexts/services-context";
-import { getVisiblePointChange, type ReviewStats } from "@/domain/reviews";
+import type { ReviewStats } from "@/domain/reviews";
 import { useDurationFormatters } from "@/hooks/use-duration-formatters";
 import { useNumberFormatters } from "@/hooks/use-number-formatters";
 import type { ColorName } from "@/theme/palette";
@@ -42,8 +42,10 @@ export function useReviewText(stats: ReviewStats): ReviewText {
   const { formatNumber, formatPercent } = useNumberFormatters();
   const sections = useRateSections(stats);
 
+  const hasOnlyOpenTasks = stats.dueCount === 0 && stats.openCount > 0;
+
   function describeChange(): ReviewText["change"] {
-    const pointChange = getVisiblePointChange(stats);
+    const pointChange = stats.percentPointChange;
     if (pointChange === null) return null;
     const baseline = t("change.baseline", { percent: stats.previousPeriod.percent });
     if (pointChange === 0) return { text: t("change.level"), icon: "remove", baseline };
@@ -55,7 +57,7 @@ export function useReviewText(stats: ReviewStats): ReviewText {
   return {
     rate: formatPercent(stats.percent),
     taskCount: joinDetails([
-      t("tasks", { doneCount: stats.doneCount, count: stats.dueCount }),
+      !hasOnlyOpenTasks && t("tasks", { doneCount: stats.doneCount, count: stats.dueCount }),
       stats.openCount > 0 && t("openTasks", { count: stats.openCount }),
     ]),
     change: describeChange(),
