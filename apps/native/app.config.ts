@@ -40,6 +40,9 @@ const config: ExpoConfig = {
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // The server is the backup, and a restored copy would have no session token.
     allowBackup: false,
+    // Without it, Android 12 and later delay reminders.
+    permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
     adaptiveIcon: {
       foregroundImage: "./assets/images/adaptive-icon.png",
       monochromeImage: "./assets/images/monochrome-icon.png",

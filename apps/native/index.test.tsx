@@ -5,6 +5,7 @@ import Constants from "expo-constants";
 import { readAppSettings } from "@/services/app-settings";
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent: jest.fn() }));
+jest.mock("@react-native-community/datetimepicker", () => ({}));
 jest.mock("expo-audio", () => ({}));
 jest.mock("expo-notifications", () => ({}));
 jest.mock("expo-constants", () => ({

@@ -23,6 +23,7 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
+  maxWorkers: "100%",
   testTimeout: 120_000,
   workerIdleMemoryLimit: "1500MB",
   projects: [

@@ -25,8 +25,11 @@ function openPicker(mode: "date" | "time", value: string, onChange = jest.fn()) 
   return jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0];
 }
 
-test("the picker opens on the local date", () => {
-  expect(openPicker("date", "2027-03-14").value).toEqual(new Date(2027, 2, 14));
+test("the picker opens on the date, in UTC", () => {
+  expect(openPicker("date", "2027-03-14")).toMatchObject({
+    value: new Date("2027-03-14T00:00:00Z"),
+    timeZoneName: "UTC",
+  });
 });
 
 test.each([
@@ -35,7 +38,7 @@ test.each([
 ] as const)("a chosen %s is reported as text", (mode, value, expected) => {
   const onChange = jest.fn();
 
-  openPicker(mode, value, onChange).onChange({ type: "set" }, new Date(2027, 3, 2, 18, 5));
+  openPicker(mode, value, onChange).onChange({ type: "set" }, new Date("2027-04-02T18:05:00Z"));
 
   expect(onChange).toHaveBeenCalledWith(expected);
 });

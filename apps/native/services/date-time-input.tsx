@@ -2,8 +2,6 @@ import DateTimePicker, {
   DateTimePickerAndroid,
   type DateTimePickerEvent,
 } from "@react-native-community/datetimepicker";
-import { format } from "date-fns/format";
-import { parseISO } from "date-fns/parseISO";
 import type { ComponentType, ReactNode } from "react";
 import { Platform } from "react-native";
 
@@ -26,13 +24,15 @@ export function NativeDateTimeInput(props: DateTimeInputProps): ReactNode {
   const { mode, label, value, minDate, maxDate, accentColor, onChange, renderButton } = props;
   const pickerOptions = {
     mode,
-    // Any date without a daylight saving change can carry the time.
-    value: parseISO(mode === "date" ? value : `2001-01-15T${value}`),
-    minimumDate: minDate ? parseISO(minDate) : undefined,
-    maximumDate: maxDate ? parseISO(maxDate) : undefined,
+    // Hermes and the system can disagree on a past date's local offset, so the picker runs in UTC.
+    timeZoneName: "UTC",
+    value: new Date(mode === "date" ? value : `2001-01-15T${value}:00Z`),
+    minimumDate: minDate ? new Date(minDate) : undefined,
+    maximumDate: maxDate ? new Date(maxDate) : undefined,
     onChange(event: DateTimePickerEvent, date?: Date): void {
-      if (event.type === "set" && date)
-        onChange(format(date, mode === "date" ? "yyyy-MM-dd" : "HH:mm"));
+      if (event.type !== "set" || !date) return;
+      const timestamp = date.toISOString();
+      onChange(mode === "date" ? timestamp.slice(0, 10) : timestamp.slice(11, 16));
     },
   };
 

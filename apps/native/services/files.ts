@@ -14,19 +14,24 @@ export type Files = {
 // In points. iOS prints without margins unless given these; Android reads the page's `@page` rule.
 const PAGE_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
 
+/** The picker and the printer each leave a copy of the user's data in the cache. */
+async function readAndDeleteFile(file: File): Promise<Uint8Array> {
+  const bytes = await file.bytes();
+  file.delete();
+  return bytes;
+}
+
 export function createNativeFiles(): Files {
   return {
     async pickFile() {
-      const asset = (await getDocumentAsync()).assets?.[0];
+      const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
       if (!asset) return null;
       const file = new File(asset.uri);
-      return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes() };
+      return { name: asset.name, byteCount: file.size, readBytes: () => readAndDeleteFile(file) };
     },
     async renderPdf(html) {
-      const file = new File((await printToFileAsync({ html, margins: PAGE_MARGINS })).uri);
-      const bytes = await file.bytes();
-      file.delete();
-      return bytes;
+      const { uri } = await printToFileAsync({ html, margins: PAGE_MARGINS });
+      return readAndDeleteFile(new File(uri));
     },
   };
 }

@@ -9,10 +9,19 @@ export type Sharing = {
   copyText: (text: string) => Promise<void>;
   shareText: (text: string) => Promise<void>;
   shareFile: (file: SharedFile) => Promise<void>;
+  deleteSharedFiles: () => void;
 };
+
+const SHARED_DIRECTORY = "shared";
+
+function deleteSharedFiles(): void {
+  const directory = new Directory(Paths.cache, SHARED_DIRECTORY);
+  if (directory.exists) directory.delete();
+}
 
 export function createNativeSharing(): Sharing {
   return {
+    deleteSharedFiles,
     async copyText(text) {
       await setStringAsync(text);
     },
@@ -21,9 +30,8 @@ export function createNativeSharing(): Sharing {
     },
     async shareFile({ name, mimeType, bytes }) {
       // The receiving app may read the file after the sheet closes, so the next share deletes it.
-      const directory = new Directory(Paths.cache, "shared");
-      if (directory.exists) directory.delete();
-      const file = new File(directory, name);
+      deleteSharedFiles();
+      const file = new File(new Directory(Paths.cache, SHARED_DIRECTORY), name);
       file.create({ intermediates: true });
       file.write(bytes);
       await shareAsync(file.uri, { mimeType });

@@ -55,6 +55,7 @@ export async function renderApp(device: TestDevice, options: RenderOptions = {})
     sharing: {
       copyText: jest.fn(async () => {}),
       shareText: jest.fn(async () => {}),
+      deleteSharedFiles: jest.fn(),
       shareFile: jest.fn(async () => {}),
     },
     DateTimeInput: ({ label, value, onChange }) => (

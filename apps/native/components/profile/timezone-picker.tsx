@@ -9,7 +9,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { useAccountState } from "@/contexts/account-context";
 import { useFormatters } from "@/contexts/services-context";
 import { getLocalTime } from "@/domain/time/dates";
-import { describeTimezone, isTimezoneSupported, searchTimezones } from "@/domain/time/timezones";
+import { describeTimezone, searchTimezones } from "@/domain/time/timezones";
 import { useDeviceTimezone } from "@/hooks/use-device-timezone";
 
 const MAX_RESULT_COUNT = 20;
@@ -25,9 +25,7 @@ export function TimezonePicker({ value, onChange }: Props): ReactNode {
   const candidates = query.trim()
     ? searchTimezones(query)
     : [...new Set([value, deviceTimezone])].map(describeTimezone);
-  const entries = candidates
-    .slice(0, MAX_RESULT_COUNT)
-    .filter((entry) => isTimezoneSupported(entry.timezone));
+  const entries = candidates.slice(0, MAX_RESULT_COUNT);
 
   return (
     <>

@@ -6,20 +6,26 @@ import { useAccount, useAccountState } from "@/contexts/account-context";
 import { useSyncStatus } from "@/hooks/use-sync-status";
 
 /** Shows a screen's body once the first pull is complete, so that it never looks empty too early. */
-export function FirstSyncGate({ children }: { children: ReactNode }): ReactNode {
+export function FirstSyncGate({
+  skeleton,
+  children,
+}: {
+  skeleton?: ReactNode;
+  children: ReactNode;
+}): ReactNode {
   const hasSynced = useAccountState((state) => state.hasSynced);
-  return hasSynced ? children : <FirstSyncView />;
+  return hasSynced ? children : <FirstSyncView skeleton={skeleton} />;
 }
 
-function FirstSyncView(): ReactNode {
+function FirstSyncView({ skeleton }: { skeleton: ReactNode }): ReactNode {
   const { syncEngine } = useAccount();
   const failure = useSyncStatus("failure");
   return (
     <ScrollBody>
       {failure ? (
-        <ErrorView isOffline={failure === "offline"} onRetry={syncEngine.syncNow} />
+        <ErrorView isCentered isOffline={failure === "offline"} onRetry={syncEngine.syncNow} />
       ) : (
-        <SkeletonView hasHero />
+        (skeleton ?? <SkeletonView hasHero />)
       )}
     </ScrollBody>
   );

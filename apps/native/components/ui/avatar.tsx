@@ -14,7 +14,10 @@ type Props = { name: string; size?: number; color?: ColorName };
 export function Avatar({ name, size = 40, color }: Props): ReactNode {
   const palette = usePalette();
   const characters = Array.from(name);
-  const hash = characters.reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const hash = characters.reduce(
+    (sum, character) => (sum * 31 + character.charCodeAt(0)) % 1_009,
+    0,
+  );
   const tint = color ?? COLORS[hash % COLORS.length] ?? "accent";
   return (
     <View

@@ -8,9 +8,9 @@ const getCardClassName = tv({
   base: "overflow-hidden rounded-card bg-surface",
   variants: {
     tone: {
-      plain: "border border-border p-[18px]",
-      accent: "border border-accent/30 p-[18px]",
-      selected: "border-2 border-accent p-[17px]",
+      plain: "border border-border p-4.5",
+      accent: "border border-accent/30 p-4.5",
+      selected: "border-2 border-accent p-4.25",
     },
   },
 });

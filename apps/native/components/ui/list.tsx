@@ -51,7 +51,9 @@ export function ListRow({
     <View className="min-h-[60px] flex-row items-center gap-3 py-2.5">
       {icon ? <IconTile name={icon} color={iconColor} /> : leading}
       <View className="flex-1">
-        <Text variant="row">{title}</Text>
+        <Text variant="row" numberOfLines={3}>
+          {title}
+        </Text>
         {subtitle ? (
           <Text variant="caption" color="muted">
             {subtitle}

@@ -25,7 +25,6 @@ export function ScreenFrame({ children }: { children: ReactNode }): ReactNode {
           <Image
             source={{ uri: backgroundUri }}
             contentFit="cover"
-            blurRadius={4}
             style={StyleSheet.absoluteFill}
           />
           <View className="flex-1 bg-background/80" />

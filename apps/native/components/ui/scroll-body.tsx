@@ -1,8 +1,10 @@
+import { clsx } from "clsx";
 import { createContext, use, useState, type ReactNode, type Ref } from "react";
 import { RefreshControl, View } from "react-native";
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  useKeyboardState,
   type KeyboardAwareScrollViewRef,
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -42,6 +44,7 @@ export function ScrollBody({
 }: ScrollBodyProps): ReactNode {
   const { accent } = usePalette();
   const bottomInset = useBottomInset();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [footerHeight, setFooterHeight] = useState(0);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -80,7 +83,8 @@ export function ScrollBody({
         <KeyboardStickyView offset={{ opened: bottomInset }}>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            className="gap-2 px-5 pt-2.5"
+            collapsable={false}
+            className={clsx("gap-2 px-5 pt-2.5", isKeyboardVisible && "bg-background")}
             style={{ paddingBottom: bottomInset + GAP }}
           >
             {footer}

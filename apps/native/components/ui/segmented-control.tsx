@@ -25,6 +25,8 @@ export function SegmentedControl<Value>({
             className="shrink grow py-1"
           >
             <View
+              // Android drops the radius of a flattened view that later gains a background.
+              collapsable={false}
               className={clsx(
                 "min-h-9 items-center justify-center rounded-tile px-1.5",
                 isSelected && "bg-segment shadow-sm",

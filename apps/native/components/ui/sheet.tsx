@@ -9,7 +9,6 @@ import { Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { OVERLAY_EXIT_MS, useCurrentOverlay } from "@/contexts/overlay-context";
-import { usePalette } from "@/contexts/palette-context";
 import { useAndroidBack } from "@/hooks/use-android-back";
 
 import { IconButton } from "./icon-button";
@@ -19,13 +18,25 @@ import { Text } from "./text";
 
 const ENTRANCE_MS = 280;
 
+// The library's own background and handle are elements that a screen reader stops on.
+function SheetBackground(): ReactNode {
+  return <View className="absolute inset-0 rounded-t-hero border-t border-border bg-background" />;
+}
+
+function SheetHandle(): ReactNode {
+  return (
+    <View className="items-center py-2.5">
+      <View className="h-[5px] w-10 rounded-full bg-border" />
+    </View>
+  );
+}
+
 type FrameProps = Omit<BottomSheetProps, "children"> & {
   onRequestClose: () => void;
   children: ReactNode;
 };
 
 export function SheetFrame({ onRequestClose, children, ...props }: FrameProps): ReactNode {
-  const palette = usePalette();
   const { top } = useSafeAreaInsets();
   const { isClosing, closeOverlay } = useCurrentOverlay();
   const sheetRef = useRef<BottomSheet>(null);
@@ -37,7 +48,7 @@ export function SheetFrame({ onRequestClose, children, ...props }: FrameProps): 
   }, [isClosing]);
 
   return (
-    <>
+    <View collapsable={false} onAccessibilityEscape={onRequestClose} className="flex-1">
       <OverlayFade>
         <Pressable
           aria-hidden
@@ -58,19 +69,13 @@ export function SheetFrame({ onRequestClose, children, ...props }: FrameProps): 
         overDragResistanceFactor={0}
         onClose={closeOverlay}
         animationConfigs={animationConfigs}
-        backgroundStyle={{
-          backgroundColor: palette.background,
-          borderTopLeftRadius: 32,
-          borderTopRightRadius: 32,
-          borderRadius: 0,
-          boxShadow: `0 -1px 0 ${palette.border}`,
-        }}
-        handleIndicatorStyle={{ backgroundColor: palette.border, width: 40, height: 5 }}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
         {...props}
       >
         {children}
       </BottomSheet>
-    </>
+    </View>
   );
 }
 

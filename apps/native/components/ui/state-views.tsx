@@ -1,3 +1,4 @@
+import { clsx } from "clsx";
 import { Skeleton } from "heroui-native/skeleton";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -35,6 +36,8 @@ type EmptyViewProps = {
   title: string;
   message: string;
   action?: ButtonProps;
+  /** Centres the view in the space that is left, for a screen that shows nothing else. */
+  isCentered?: boolean;
 };
 
 export function EmptyView({
@@ -44,10 +47,11 @@ export function EmptyView({
   title,
   message,
   action,
+  isCentered,
 }: EmptyViewProps): ReactNode {
   const palette = usePalette();
   return (
-    <View className="gap-4 pt-4">
+    <View className={clsx("gap-4 pt-4", isCentered && "grow justify-center pb-16")}>
       <View aria-hidden className="flex-row items-center justify-center">
         {sideIcons && (
           <View className="mt-6 -mr-2.5 -rotate-12">
@@ -75,13 +79,16 @@ export function EmptyView({
 export function ErrorView({
   isOffline,
   onRetry,
+  isCentered,
 }: {
+  isCentered?: boolean;
   isOffline: boolean;
   onRetry: () => void;
 }): ReactNode {
   const { t } = useTranslation();
   return (
     <EmptyView
+      isCentered={isCentered}
       icon={isOffline ? "cloud-offline" : "alert-circle"}
       iconColor={isOffline ? "muted" : "danger"}
       title={t(isOffline ? "errors.offlineTitle" : "errors.unknownTitle")}

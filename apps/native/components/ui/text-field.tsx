@@ -1,6 +1,6 @@
 import { clsx } from "clsx";
 import { useState, type ComponentProps, type ReactNode } from "react";
-import { TextInput, View } from "react-native";
+import { Platform, TextInput, View } from "react-native";
 
 import { usePalette } from "@/contexts/palette-context";
 
@@ -17,6 +17,9 @@ export function PlainTextInput({ label, className, ...props }: PlainTextInputPro
       aria-label={label}
       placeholderTextColor={palette.muted}
       cursorColor={palette.accent}
+      selectionColor={Platform.select({ ios: palette.accent })}
+      selectionHandleColor={palette.accent}
+      maxFontSizeMultiplier={2}
       keyboardAppearance={palette.scheme}
       textAlignVertical={props.multiline ? "top" : "center"}
       className={getTextClassName({
@@ -67,7 +70,7 @@ export function TextField({
           <PlainTextInput
             {...props}
             className={clsx(
-              "px-4 pb-2.5",
+              "pr-4 pb-2.5 pl-4",
               props.multiline ? "min-h-24 pt-0.5" : "-mt-[26px] pt-7",
               className,
             )}

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Text as NativeText, type TextProps } from "react-native";
+import { Platform, Text as NativeText, type TextProps } from "react-native";
 import { tv, type VariantProps } from "tailwind-variants";
 
 import { usePalette } from "@/contexts/palette-context";
@@ -41,6 +41,10 @@ export function Text({
   const isLarge = variant === "display" || variant === "title" || variant === "headline";
   return (
     <NativeText
+      // Unlike View, Text does not map `aria-live` itself.
+      accessibilityLiveRegion={Platform.select({
+        android: props["aria-live"] === "polite" ? "polite" : undefined,
+      })}
       maxFontSizeMultiplier={isLarge ? 1.3 : 2}
       className={getTextClassName({ variant, weight, className })}
       style={[{ color: palette[color], fontVariant: ["lining-nums"] }, style]}

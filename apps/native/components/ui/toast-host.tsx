@@ -1,11 +1,13 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ToastContext, type Toast } from "@/contexts/toast-context";
 
+import { Icon } from "./icon";
 import { GUTTER } from "./scroll-body";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
@@ -18,6 +20,7 @@ const BOTTOM_OFFSET = 148;
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => state.height);
   const [toast, setToast] = useState<Toast | null>(null);
 
   useEffect(() => {
@@ -45,22 +48,24 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
             position: "absolute",
             left: GUTTER,
             right: GUTTER,
-            bottom: bottom + BOTTOM_OFFSET,
+            bottom: Math.max(bottom + BOTTOM_OFFSET, keyboardHeight + GUTTER),
+            alignItems: "center",
             pointerEvents: toast.onUndo ? "auto" : "none",
           }}
         >
-          <View className="min-h-[52px] flex-row items-center rounded-input bg-foreground shadow-lg">
+          <View className="min-h-11 max-w-full flex-row items-center rounded-button bg-foreground pl-3.5 shadow-lg">
+            <Icon name="information-circle" color="background" />
             <Text
               role="alert"
               weight="semibold"
               color="background"
               numberOfLines={4}
-              className="flex-1 px-[18px] py-3"
+              className="shrink py-2.5 pr-4 pl-2 text-[14px] leading-[20px]"
             >
               {toast.message}
             </Text>
             {toast.onUndo && (
-              <Touchable onPress={handleUndo} className="min-h-11 justify-center px-[18px]">
+              <Touchable onPress={handleUndo} className="min-h-11 justify-center pr-4 pl-1">
                 <Text weight="extrabold" color="background" className="underline">
                   {t("actions.undo")}
                 </Text>

@@ -22,6 +22,7 @@ export function createBrowserFiles(): Files {
 export function createBrowserSharing({ copyText }: Sharing): Sharing {
   return {
     copyText,
+    deleteSharedFiles() {},
     shareText: copyText,
     async shareFile({ name, bytes }) {
       const link = document.createElement("a");

@@ -1,6 +1,8 @@
 import { fromZonedTime } from "date-fns-tz";
 import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
 
+import { resolveTimezone } from "./timezones";
+
 /** A calendar date as `YYYY-MM-DD`. Such strings compare in date order. */
 export type IsoDate = string;
 /** A time of day as `HH:MM`. */
@@ -16,17 +18,17 @@ const DAY_MS = 86_400_000;
 export const ALL_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 export function getLocalDate(timestamp: number | string, timezone: string): IsoDate {
-  return formatInTimeZone(new Date(timestamp), timezone, "yyyy-MM-dd");
+  return formatInTimeZone(new Date(timestamp), resolveTimezone(timezone), "yyyy-MM-dd");
 }
 
 export function getLocalTime(timestamp: number | string, timezone: string): IsoTime {
-  return formatInTimeZone(new Date(timestamp), timezone, "HH:mm");
+  return formatInTimeZone(new Date(timestamp), resolveTimezone(timezone), "HH:mm");
 }
 
 /** A `time` that a clock change skips resolves to the first minute after the gap. */
 export function resolveLocalTime(date: IsoDate, time: IsoTime, timezone: string): number {
   const dateTime = `${date}T${time}`;
-  let timestamp = fromZonedTime(dateTime, timezone).getTime();
+  let timestamp = fromZonedTime(dateTime, resolveTimezone(timezone)).getTime();
   while (`${getLocalDate(timestamp, timezone)}T${getLocalTime(timestamp, timezone)}` < dateTime) {
     timestamp += MINUTE_MS;
   }

@@ -7,17 +7,36 @@ const UTC_ENTRY = { timezone: "UTC", city: "UTC", region: "Coordinated Universal
 
 export function describeTimezone(timezone: string): TimezoneEntry {
   if (timezone === UTC_ENTRY.timezone) return UTC_ENTRY;
-  const group = timezoneGroups.find(({ name }) => name === timezone);
+  const group =
+    timezoneGroups.find(({ name }) => name === timezone) ??
+    timezoneGroups.find((candidate) => candidate.group.includes(timezone));
   return {
     timezone,
     city: timezone.slice(timezone.lastIndexOf("/") + 1).replaceAll("_", " "),
-    region: group ? `${group.countryName} · ${group.alternativeName}` : timezone,
+    region: group ? `${group.countryName} · ${group.mainCities.join(", ")}` : timezone,
   };
 }
 
-/** An older phone does not support the zones that were added or renamed since its release. */
-export function isTimezoneSupported(timezone: string): boolean {
+function isTimezoneSupported(timezone: string): boolean {
   return !Number.isNaN(getTimezoneOffset(timezone));
+}
+
+const resolvedTimezones = new Map<string, string>();
+
+/**
+ * Returns a name for `timezone` that this device's Intl accepts, or else the device's own zone.
+ * Hermes accepts only the names that the system lists, and iOS omits some, such as Asia/Kolkata.
+ */
+export function resolveTimezone(timezone: string): string {
+  let name = resolvedTimezones.get(timezone);
+  if (name === undefined) {
+    const aliases = timezoneGroups.find(({ group }) => group.includes(timezone))?.group ?? [];
+    name =
+      [timezone, ...aliases].find(isTimezoneSupported) ??
+      new Intl.DateTimeFormat().resolvedOptions().timeZone;
+    resolvedTimezones.set(timezone, name);
+  }
+  return name;
 }
 
 function normalizeText(text: string): string {
