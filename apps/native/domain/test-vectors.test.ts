@@ -1,7 +1,8 @@
+// Runs the cases that the server's tests also run.
+
 import { calculateStreak } from "@/domain/progress/streak";
 import { calculateCompletionXp, calculateLevelProgress } from "@/domain/progress/xp";
 import { getLocalDate } from "@/domain/time/dates";
-// Runs the cases that the server's tests also run.
 import { createHistory } from "@/tests/habit-fixtures";
 
 import levelCases from "../../../test-vectors/levels.json";

@@ -1,3 +1,4 @@
+import { isStillLastNight } from "@/domain/habits/day-plan";
 import { listActiveTasks } from "@/domain/habits/habits";
 import type { Streak } from "@/domain/progress/streak";
 import type { TaskRunCheckpoint } from "@/domain/progress/task-runs";
@@ -32,6 +33,7 @@ type TimeState = {
   minuteTimestamp: number;
   today: IsoDate;
   localTime: IsoTime;
+  isLastNightOpen: boolean;
   isPro: boolean;
 };
 
@@ -69,10 +71,12 @@ export function readTableState(tables: RowTables): TableState {
 }
 
 export function getTimeState(profile: Profile, now: number): TimeState {
+  const localTime = getLocalTime(now, profile.timezone);
   return {
     minuteTimestamp: now - (now % MINUTE_MS),
     today: getLocalDate(now, profile.timezone),
-    localTime: getLocalTime(now, profile.timezone),
+    localTime,
+    isLastNightOpen: isStillLastNight(localTime),
     isPro: profile.proUntil !== null && Date.parse(profile.proUntil) > now,
   };
 }

@@ -40,7 +40,14 @@ type AccountStoreOptions = {
 type PullPosition = { cursor: string; hasSynced: boolean };
 
 const PULL_POSITION_KEY = "pullPosition";
-const STREAK_INPUTS = ["routines", "tasks", "completions", "today", "hasSynced"] as const;
+const STREAK_INPUTS = [
+  "routines",
+  "tasks",
+  "completions",
+  "today",
+  "isLastNightOpen",
+  "hasSynced",
+] as const;
 
 export function createAccountStore({
   storage,

@@ -1,9 +1,10 @@
 import { findCompletion, getCompletionState, sumXp } from "@/domain/habits/completions";
+import { listLastNightRoutines, type TimedHistory } from "@/domain/habits/day-plan";
 import { listActiveRoutines } from "@/domain/habits/habits";
-import type { HabitHistory } from "@/domain/habits/routine-days";
 import { calculateStreak, type Streak, type StreakCheckpoint } from "@/domain/progress/streak";
 import { advanceTaskRunCheckpoint, type TaskRunCheckpoint } from "@/domain/progress/task-runs";
 import type { RowsByKey } from "@/domain/rows";
+import { addDays } from "@/domain/time/dates";
 import { getMonth } from "@/domain/time/months";
 import type { JsonStorage } from "@/storage/json-storage";
 import type { RowChange, RowTables } from "@/storage/row-tables";
@@ -13,7 +14,7 @@ type ProgressCache = {
   applyChanges: (changes: readonly RowChange[]) => void;
   getTotalXp: () => number;
   /** Also advances the checkpoints of the streaks and of the task runs. */
-  calculateStreaks: (history: HabitHistory) => RowsByKey<Streak>;
+  calculateStreaks: (history: TimedHistory) => RowsByKey<Streak>;
   getTaskRunCheckpoint: () => TaskRunCheckpoint | undefined;
 };
 
@@ -65,9 +66,18 @@ export function createProgressCache(storage: JsonStorage, tables: RowTables): Pr
 
     calculateStreaks(history) {
       const storedCheckpoints = checkpoints;
+      const lastNightRoutines = listLastNightRoutines(history);
       const streaks: Record<string, Streak> = {};
       for (const routine of listActiveRoutines(history.routines)) {
-        const { streak, checkpoint } = calculateStreak(history, routine, checkpoints[routine.id]);
+        const openDate = lastNightRoutines.includes(routine)
+          ? addDays(history.today, -1)
+          : undefined;
+        const { streak, checkpoint } = calculateStreak(
+          history,
+          routine,
+          checkpoints[routine.id],
+          openDate,
+        );
         streaks[routine.id] = streak;
         if (checkpoint !== checkpoints[routine.id]) {
           checkpoints = { ...checkpoints, [routine.id]: checkpoint };

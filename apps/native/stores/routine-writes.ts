@@ -21,6 +21,9 @@ export type RoutineValues = Pick<
   "name" | "kind" | "weekdays" | "restDaysPerWeek" | "displayGroup"
 >;
 
+// Written together, so that edits from two devices cannot merge into a schedule that neither chose.
+const SCHEDULE_FIELDS = ["kind", "weekdays", "restDaysPerWeek", "scheduleHistory"];
+
 export function buildRoutineCreation(
   store: AccountStore,
   id: string,
@@ -49,7 +52,11 @@ export function buildRoutineUpdate(
 
   const latest = requireRow(state.routines, routine.id);
   const scheduleHistory = closeScheduleHistory(latest, addDays(state.today, -1));
-  return buildUpdate("routines", routine, { ...changes, scheduleHistory });
+  return {
+    ...write,
+    values: { ...write.values, scheduleHistory },
+    changedFields: [...new Set([...write.changedFields, ...SCHEDULE_FIELDS])],
+  };
 }
 
 export function buildRoutineTaskWrites(

@@ -1,4 +1,5 @@
 // A row from the server replaces the local one unless an operation for it is still queued.
+
 import type { Changes, Row, Schemas, TableName } from "@/domain/rows";
 import type { RowChange } from "@/storage/row-tables";
 import type { QueuedOperation, SyncQueue } from "@/storage/sync-queue";

@@ -2,7 +2,7 @@ import { seedRoutine } from "@/dev/seed-habits";
 import { findCompletion } from "@/domain/habits/completions";
 import { completeTask, saveCompletionNote } from "@/stores/completion-writes";
 import { updateProfile } from "@/stores/profile-writes";
-import { pauseRoutines } from "@/stores/routine-writes";
+import { buildRoutineUpdate, pauseRoutines } from "@/stores/routine-writes";
 import { buildUpdate } from "@/stores/row-writes";
 import { deleteTask } from "@/stores/task-writes";
 import { createSignedInDevice, createTestClock, TODAY } from "@/tests/test-device";
@@ -109,4 +109,21 @@ test("completing on a stale device keeps the note and the XP", async () => {
     expected,
     expected,
   ]);
+});
+
+test("two schedule edits end in the later schedule, not in a mixture", async () => {
+  const { first, second, routine, syncBoth } = await createDevices();
+  first.store.writeRows([
+    buildRoutineUpdate(first.store.getState(), routine, { kind: "weekly", weekdays: [1, 3, 5] }),
+  ]);
+  second.store.writeRows([
+    buildRoutineUpdate(second.store.getState(), routine, { kind: "weekly", restDaysPerWeek: 4 }),
+  ]);
+
+  const [state] = await syncBoth();
+
+  expect(state.routines[routine.id]).toMatchObject({
+    weekdays: [1, 2, 3, 4, 5, 6, 7],
+    restDaysPerWeek: 4,
+  });
 });

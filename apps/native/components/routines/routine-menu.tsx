@@ -6,8 +6,7 @@ import { MenuItem, MenuSheet } from "@/components/ui/menu-sheet";
 import { useAccount, useAccountState } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
 import { listSkippableTasks } from "@/domain/habits/day-plan";
-import { listActiveRoutines } from "@/domain/habits/habits";
-import { findPauseOn } from "@/domain/habits/schedule";
+import { listPausedRoutineIds } from "@/domain/habits/pauses";
 import type { Routine } from "@/domain/rows";
 import type { IsoDate } from "@/domain/time/dates";
 import { useSkipDay } from "@/hooks/use-skip-day";
@@ -22,11 +21,7 @@ export function RoutineMenu({ routine, date }: { routine: Routine; date: IsoDate
   const openOverlay = useOpenOverlay();
   const skipDay = useSkipDay();
   const canSkipDay = useAccountState((state) => listSkippableTasks(state, date).length > 0);
-  const pausedIds = useAccountState(({ routines, today }) =>
-    listActiveRoutines(routines)
-      .filter((other) => findPauseOn(other, today))
-      .map(({ id }) => id),
-  );
+  const pausedIds = useAccountState(listPausedRoutineIds);
 
   return (
     <MenuSheet title={routine.name}>

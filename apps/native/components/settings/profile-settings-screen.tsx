@@ -15,7 +15,7 @@ import { useAccount, useAccountState } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
 import { useFormatters } from "@/contexts/services-context";
 import { describeTimezone } from "@/domain/time/timezones";
-import { updateProfile } from "@/stores/profile-writes";
+import { changeTimezone, updateProfile } from "@/stores/profile-writes";
 
 import { NameEditor, TimezoneEditor } from "./profile-editors";
 
@@ -70,7 +70,7 @@ function ProfileDetailsCard(): ReactNode {
   const timezoneEditor = (
     <TimezoneEditor
       initialValue={profile.timezone}
-      onSave={(timezone) => updateProfile(store, { timezone })}
+      onSave={(timezone) => changeTimezone(store, timezone)}
     />
   );
   return (

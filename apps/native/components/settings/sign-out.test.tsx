@@ -59,6 +59,14 @@ describe("signing out", () => {
     expect(services.photos.deletePhoto).toHaveBeenCalledWith("beach.jpg");
   });
 
+  test("deletes the last export", async () => {
+    const { services } = await openSettings();
+
+    await pressButton("Sign out");
+
+    expect(services.sharing.deleteSharedFiles).toHaveBeenCalledTimes(1);
+  });
+
   test("cancels all notifications", async () => {
     const { services } = await openSettings();
     const cancelAllNotifications = jest.spyOn(services.push, "cancelAllNotifications");

@@ -25,7 +25,7 @@ test.each(ROUTE_PATHS)("%s renders offline with a navigation button", async (rou
 
   await renderApp(device, { path: routePath });
 
-  expect(screen.getByRole("button", { name: /^(Open menu|Back|Go to Today)$/ })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: /^(Open menu|Back)$/ })).toBeOnTheScreen();
 });
 
 test("a link opened while signed out navigates to Sign-in", async () => {

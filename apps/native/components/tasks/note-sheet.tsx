@@ -43,6 +43,7 @@ export function NoteSheet({ task, date }: { task: Task; date: IsoDate }): ReactN
         {(field) => (
           <FormTextField
             field={field}
+            autoFocus
             multiline
             label={t("note.title")}
             placeholder={t("note.placeholder")}

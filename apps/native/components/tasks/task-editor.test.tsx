@@ -117,3 +117,12 @@ test("saving keeps a field that synced while the editor was open", async () => {
 
   expect(getTask()).toMatchObject({ title: "Yoga", reminderTime: "09:00" });
 });
+
+test("a task can move to a new routine of a kind that the account lacks", async () => {
+  const { getTask, getState } = await openEditor();
+
+  await pressControl("radio", "Daily routine");
+  await pressButton("Save");
+
+  expect(getState().routines[getTask().routineId].kind).toBe("daily");
+});

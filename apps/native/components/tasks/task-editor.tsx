@@ -50,13 +50,14 @@ export function TaskEditor({ task, routineId, goalId }: Props): ReactNode {
   const { store } = useAccount();
   const { closeOverlay } = useCurrentOverlay();
   const showToast = useShowToast();
-  const routineOptions = useRoutineOptions(task?.routineId ?? routineId);
+  const { existingRoutines, newRoutines } = useRoutineOptions(task?.routineId ?? routineId);
+  const routineOptions = [...existingRoutines, ...newRoutines];
   const [subtasks] = useState(() => (task ? listSubtasks(store.getState().subtasks, task.id) : []));
 
   const form = useForm({
     defaultValues: {
       title: task?.title ?? "",
-      routineId: routineOptions.routines[0]?.id ?? "",
+      routineId: routineOptions[0]?.id ?? "",
       goalId: task?.goalId ?? goalId ?? null,
       reminderTime: task?.reminderTime ?? null,
       subtasks: subtasks.map(({ id, title }) => ({ id, title })),
@@ -66,11 +67,9 @@ export function TaskEditor({ task, routineId, goalId }: Props): ReactNode {
     onSubmit({ value: { subtasks: subtaskItems, ...fields } }) {
       const id = task?.id ?? store.generateId();
       const values = { ...fields, title: fields.title.trim() };
-      const newRoutines = routineOptions.routines.filter(
-        (option) => routineOptions.areNew && option.id === values.routineId,
-      );
+      const createdRoutines = newRoutines.filter((option) => option.id === values.routineId);
       store.writeRows([
-        ...newRoutines.map((option) =>
+        ...createdRoutines.map((option) =>
           buildRoutineCreation(store, option.id, { ...DAILY_SCHEDULE, ...option }),
         ),
         task
@@ -103,18 +102,19 @@ export function TaskEditor({ task, routineId, goalId }: Props): ReactNode {
         {(field) => (
           <FormTextField
             field={field}
+            autoFocus={!task}
             label={t("task.title")}
             placeholder={t("task.titlePlaceholder")}
             maxLength={TEXT_LIMITS.title}
           />
         )}
       </form.Field>
-      <TitledSection title={t(routineOptions.areNew ? "task.newRoutine" : "task.routine")}>
+      <TitledSection title={t(existingRoutines.length === 0 ? "task.newRoutine" : "task.routine")}>
         <form.Field name="routineId">
           {(field) => (
             <ScrollingChipGroup
               label={t("task.routine")}
-              choices={routineOptions.routines.map(({ id, name, kind }) => ({
+              choices={routineOptions.map(({ id, name, kind }) => ({
                 value: id,
                 label: name,
                 ...getRoutineIcon(kind),

@@ -36,14 +36,15 @@ export function TaskMenu({
 
   return (
     <MenuSheet title={task.title} subtitle={formatDate(date, "weekdayAndDate")}>
-      {state === "skipped" ? (
+      {state === "skipped" && (
         <MenuItem
           icon="arrow-undo"
           iconColor="morning"
           title={t("undoSkip")}
           onPress={() => reopenTasks(store, [task.id], date)}
         />
-      ) : (
+      )}
+      {state === "open" && (
         <MenuItem
           icon="play-skip-forward"
           iconColor="morning"

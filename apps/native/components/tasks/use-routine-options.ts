@@ -11,32 +11,31 @@ const DEFAULT_KINDS = ["morning", "daily", "night"] as const;
 type RoutineOption = Pick<Routine, "id" | "name" | "kind">;
 
 type RoutineOptions = {
-  /** The first is `preferredId`, or else a routine for this time of day. */
-  routines: RoutineOption[];
-  /** True on an account with no routine. Saving the task then creates the chosen one. */
-  areNew: boolean;
+  existingRoutines: RoutineOption[];
+  /** One for each daily kind that the account lacks. Saving the task creates the chosen one. */
+  newRoutines: RoutineOption[];
 };
 
-/** Returns the routines that a task can join, fixed when the editor opens. */
+/**
+ * Returns the routines that a task can join, fixed when the editor opens. Each list starts with
+ * `preferredId`, or else with a routine for this time of day.
+ */
 export function useRoutineOptions(preferredId: string | undefined): RoutineOptions {
   const { t } = useTranslation("editors");
   const { store } = useAccount();
   const [options] = useState(() => {
     const state = store.getState();
-    const existing = listActiveRoutines(state.routines);
-    const areNew = existing.length === 0;
-    const routines = areNew
-      ? DEFAULT_KINDS.map((kind) => ({
-          id: store.generateId(),
-          name: t(`task.defaultRoutines.${kind}`),
-          kind,
-        }))
-      : existing;
+    const existingRoutines = listActiveRoutines(state.routines);
+    const newRoutines = DEFAULT_KINDS.filter((kind) =>
+      existingRoutines.every((routine) => routine.kind !== kind),
+    ).map((kind) => ({ id: store.generateId(), name: t(`task.defaultRoutines.${kind}`), kind }));
     const isPreferred = ({ id, kind }: RoutineOption): boolean =>
       preferredId ? id === preferredId : kind === getCurrentGroup(state.localTime);
+    const sortOptions = (routines: RoutineOption[]): RoutineOption[] =>
+      routines.sort((a, b) => Number(isPreferred(b)) - Number(isPreferred(a)));
     return {
-      routines: routines.sort((a, b) => Number(isPreferred(b)) - Number(isPreferred(a))),
-      areNew,
+      existingRoutines: sortOptions(existingRoutines),
+      newRoutines: sortOptions(newRoutines),
     };
   });
   return options;

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 
 import { RoutineEditor } from "@/components/routines/routine-editor";
 import { TemplateList } from "@/components/routines/template-list";
-import { SyncBanner } from "@/components/sync/sync-banner";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { EmptyView } from "@/components/ui/state-views";
 import { useAccount } from "@/contexts/account-context";
@@ -15,7 +14,6 @@ export function FirstRoutinePrompt(): ReactNode {
   const openOverlay = useOpenOverlay();
   return (
     <ScrollBody hasFloatingButton onRefresh={syncEngine.syncNow}>
-      <SyncBanner />
       <EmptyView
         sideIcons={["partly-sunny", "moon"]}
         title={t("empty.title")}

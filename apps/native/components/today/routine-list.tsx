@@ -4,7 +4,6 @@ import { useWindowDimensions, View, type LayoutChangeEvent } from "react-native"
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { RoutineEditor } from "@/components/routines/routine-editor";
-import { SyncBanner } from "@/components/sync/sync-banner";
 import { Button } from "@/components/ui/button";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { SectionTitle, TitledSection } from "@/components/ui/section";
@@ -12,6 +11,7 @@ import { useAccount, useAccountState } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
 import { findCurrentRoutine, isPlannedOn, listLastNightRoutines } from "@/domain/habits/day-plan";
 import { groupRoutines, listActiveRoutines } from "@/domain/habits/habits";
+import { findAbsence } from "@/domain/habits/pauses";
 import type { Routine } from "@/domain/rows";
 import { addDays, type IsoDate } from "@/domain/time/dates";
 
@@ -19,6 +19,7 @@ import { NotTodaySection } from "./not-today-section";
 import { RoutineCard } from "./routine-card";
 import { TodayHero } from "./today-hero";
 import { TodayNotice } from "./today-notice";
+import { useTimezoneNotice } from "./use-timezone-notice";
 
 export function RoutineList({ today }: { today: IsoDate }): ReactNode {
   const { t } = useTranslation(["today", "common", "editors"]);
@@ -28,15 +29,17 @@ export function RoutineList({ today }: { today: IsoDate }): ReactNode {
   const activeRoutines = useAccountState((state) => listActiveRoutines(state.routines));
   const lastNightRoutines = useAccountState(listLastNightRoutines);
   const plannedRoutines = activeRoutines.filter((routine) => isPlannedOn(routine, today));
+  const hasTimezoneNotice = useTimezoneNotice() !== null;
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const hasInitialPosition = useRef(false);
 
-  /** Opens the list at the current routine, if earlier routines would push it out of view. */
+  /** Opens the list at the current routine, unless that is in view or an urgent notice is. */
   function handleRoutineLayout(routine: Routine, { nativeEvent }: LayoutChangeEvent): void {
     if (hasInitialPosition.current) return;
     const currentRoutine = findCurrentRoutine(store.getState()) ?? plannedRoutines[0];
     if (routine.id !== currentRoutine?.id) return;
     hasInitialPosition.current = true;
+    if (hasTimezoneNotice || findAbsence(store.getState())) return;
     if (routine !== plannedRoutines[0] && nativeEvent.layout.y > height / 2) {
       scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
     }
@@ -44,7 +47,6 @@ export function RoutineList({ today }: { today: IsoDate }): ReactNode {
 
   return (
     <ScrollBody hasFloatingButton scrollRef={scrollRef} onRefresh={syncEngine.syncNow}>
-      <SyncBanner />
       <TodayHero />
       {lastNightRoutines.length > 0 && (
         <TitledSection title={t("lastNight")}>

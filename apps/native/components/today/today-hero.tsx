@@ -13,7 +13,7 @@ import { calculateLevelProgress } from "@/domain/progress/xp";
 
 export function TodayHero(): ReactNode {
   const { t } = useTranslation(["today", "common"]);
-  const name = useAccountState((state) => state.profile.displayName);
+  const name = useAccountState((state) => state.profile.displayName.split(" ")[0]);
   const period = useAccountState(({ localTime }) =>
     isStillLastNight(localTime) ? "late" : getCurrentGroup(localTime),
   );

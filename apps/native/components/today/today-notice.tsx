@@ -2,8 +2,10 @@ import type { ReactNode } from "react";
 
 import { useCoachNotice } from "@/components/coach/use-coach-notice";
 import { useExperimentNotice } from "@/components/experiments/use-experiment-notice";
+import { useFocusNotice } from "@/components/focus/use-focus-notice";
 
 import { useAbsenceNotice } from "./use-absence-notice";
+import { usePauseNotice } from "./use-pause-notice";
 import { useTimezoneNotice } from "./use-timezone-notice";
 import { useYesterdayNotice } from "./use-yesterday-notice";
 
@@ -12,6 +14,8 @@ export function TodayNotice(): ReactNode {
   const notices = [
     useTimezoneNotice(),
     useAbsenceNotice(),
+    useFocusNotice(),
+    usePauseNotice(),
     useYesterdayNotice(),
     useExperimentNotice(),
     useCoachNotice(),

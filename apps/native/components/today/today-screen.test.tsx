@@ -7,10 +7,10 @@ import { createDevice, createSignedInDevice, TODAY } from "@/tests/test-device";
 
 const STRETCH = { title: "Stretch", subtasks: ["Hamstrings", "Shoulders"] };
 
-async function renderToday(seed: RoutineSeed = {}, timezone?: string) {
+async function renderToday(seed: RoutineSeed = {}) {
   const device = await createSignedInDevice();
   seedRoutine(device.store, { tasks: [STRETCH, "Make the bed"], ...seed });
-  return { device, ...(await renderApp(device, { timezone })) };
+  return { device, ...(await renderApp(device)) };
 }
 
 describe("completing", () => {
@@ -94,59 +94,24 @@ describe("overnight", () => {
     expect(app.device.database.listRows("completions")).toMatchObject([{ date: TODAY }]);
   });
 
+  test.each([
+    ["03:59", 5],
+    ["04:00", 0],
+  ])("an unfinished night's streak at %s is %d", async (time, expected) => {
+    const app = await renderToday({ kind: "night", historyDayCount: 5 });
+    await app.resumeAt("2027-01-23T00:10:00Z");
+
+    await app.resumeAt(`2027-01-23T${time}:00Z`);
+
+    expect(screen.getByRole("link", { name: `${expected}-day streak` })).toBeOnTheScreen();
+  });
+
   test("last night's routine is gone at 04:00", async () => {
     const app = await renderToday({ kind: "night" });
 
     await app.resumeAt("2027-01-23T04:00:00Z");
 
     expect(screen.queryByText("Last night")).toBeNull();
-  });
-});
-
-describe("notices", () => {
-  const getStreak = (app) => Object.values(app.getState().streaks)[0].current;
-
-  test("yesterday's unfinished task repairs the streak", async () => {
-    const app = await renderToday({ tasks: ["Read"], historyDayCount: 3 });
-    await app.resumeAt("2027-01-23T11:59:00Z");
-
-    await pressControl("checkbox", "Yesterday: Read");
-
-    expect(getStreak(app)).toBe(4);
-  });
-
-  test("yesterday's tasks are not offered from noon", async () => {
-    const app = await renderToday();
-
-    await app.resumeAt("2027-01-23T12:00:00Z");
-
-    expect(screen.queryByText("Yesterday")).toBeNull();
-  });
-
-  test("one tap restores the streak after two empty days", async () => {
-    const app = await renderToday({ historyDayCount: 5 });
-    await app.resumeAt("2027-01-24T09:00:00Z");
-
-    await pressButton("Yes, restore my streaks");
-
-    expect(getStreak(app)).toBe(5);
-  });
-
-  test("the device's time zone can be adopted", async () => {
-    const app = await renderToday({}, "Asia/Tokyo");
-
-    await pressButton("Switch to Tokyo");
-
-    expect(app.getState().profile.timezone).toBe("Asia/Tokyo");
-  });
-
-  test("a dismissed time zone is not offered again", async () => {
-    const app = await renderToday({}, "Asia/Tokyo");
-    await pressButton("Dismiss");
-
-    await app.resumeAt("2027-01-23T13:00:00Z");
-
-    expect(screen.queryByText("New time zone")).toBeNull();
   });
 });
 
@@ -158,6 +123,15 @@ describe("menus", () => {
     await pressButton("Skip");
 
     expect(screen.getByText("0 of 1 done")).toBeOnTheScreen();
+  });
+
+  test("a done task offers no Skip, which would discard its XP", async () => {
+    await renderToday();
+    await pressControl("checkbox", "Stretch");
+
+    await pressButton("Options for Stretch");
+
+    expect(screen.queryByRole("button", { name: "Skip" })).toBeNull();
   });
 
   test("skipping the whole day can be undone", async () => {

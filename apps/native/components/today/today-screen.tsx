@@ -1,11 +1,15 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import { FirstSyncGate } from "@/components/sync/first-sync-gate";
+import { SyncBanner } from "@/components/sync/sync-banner";
 import { TaskEditor } from "@/components/tasks/task-editor";
 import { StreakBadge } from "@/components/ui/badge";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
+import { Touchable } from "@/components/ui/touchable";
 import { useAccountState } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
 import { useFormatters } from "@/contexts/services-context";
@@ -15,9 +19,12 @@ import { getHighestStreak } from "@/stores/account-state";
 import { FirstRoutinePrompt } from "./first-routine-prompt";
 import { RoutineList } from "./routine-list";
 
+const MIN_LONG_DATE_WIDTH = 375;
+
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation("today");
   const { formatDate } = useFormatters();
+  const { width } = useWindowDimensions();
   const openOverlay = useOpenOverlay();
   const today = useAccountState((state) => state.today);
   const hasSynced = useAccountState((state) => state.hasSynced);
@@ -26,10 +33,11 @@ export function TodayScreen(): ReactNode {
   return (
     <Screen
       title={t("title")}
-      overline={formatDate(today, "weekdayAndDate")}
+      overline={formatDate(today, width < MIN_LONG_DATE_WIDTH ? "dayAndMonth" : "weekdayAndDate")}
       actions={hasSynced && hasRoutines && <HighestStreak />}
     >
       <FirstSyncGate>
+        <SyncBanner className="mx-5 mb-3" />
         {hasRoutines ? <RoutineList key={today} today={today} /> : <FirstRoutinePrompt />}
         <IconButton
           variant="floating"
@@ -43,5 +51,10 @@ export function TodayScreen(): ReactNode {
 }
 
 function HighestStreak(): ReactNode {
-  return <StreakBadge isLarge count={useAccountState(getHighestStreak)} />;
+  const count = useAccountState(getHighestStreak);
+  return (
+    <Touchable role="link" onPress={() => router.navigate("/progress")}>
+      <StreakBadge isLarge count={count} />
+    </Touchable>
+  );
 }

@@ -10,7 +10,7 @@ import { describeTimezone } from "@/domain/time/timezones";
 import { useDeviceTimezone } from "@/hooks/use-device-timezone";
 import { useDeviceValue } from "@/hooks/use-device-value";
 import type { DeviceValue } from "@/stores/device-values";
-import { updateProfile } from "@/stores/profile-writes";
+import { changeTimezone } from "@/stores/profile-writes";
 
 const DISMISSED_TIMEZONE: DeviceValue<string | null> = {
   key: "dismissedTimezone",
@@ -42,7 +42,7 @@ export function useTimezoneNotice(): ReactNode {
       <Button
         size="small"
         label={t("action", cities)}
-        onPress={() => updateProfile(store, { timezone })}
+        onPress={() => changeTimezone(store, timezone)}
       />
     </NoticeCard>
   );

@@ -6,10 +6,11 @@ import { TaskCheckbox } from "@/components/tasks/task-checkbox";
 import { Button } from "@/components/ui/button";
 import { NoticeCard } from "@/components/ui/notice-card";
 import { Text } from "@/components/ui/text";
-import { useAccountState } from "@/contexts/account-context";
+import { useAccount, useAccountState } from "@/contexts/account-context";
 import { listMissedTasksOfYesterday } from "@/domain/habits/day-plan";
 import { addDays, type IsoDate } from "@/domain/time/dates";
 import { useDeviceValue } from "@/hooks/use-device-value";
+import { skipTasks } from "@/stores/completion-writes";
 import type { DeviceValue } from "@/stores/device-values";
 
 const DISMISSED_YESTERDAY: DeviceValue<IsoDate | null> = {
@@ -20,6 +21,7 @@ const COLLAPSED_TASK_COUNT = 3;
 
 export function useYesterdayNotice(): ReactNode {
   const { t } = useTranslation("today", { keyPrefix: "notices.yesterday" });
+  const { store } = useAccount();
   const [dismissedDate, setDismissedDate] = useDeviceValue(DISMISSED_YESTERDAY);
   const [isExpanded, setIsExpanded] = useState(false);
   const yesterday = useAccountState((state) => addDays(state.today, -1));
@@ -30,7 +32,7 @@ export function useYesterdayNotice(): ReactNode {
   return (
     <NoticeCard icon="time" title={t("title")} onDismiss={() => setDismissedDate(yesterday)}>
       <Text>{t("message", { count: tasks.length })}</Text>
-      <View className="-mb-2 -ml-2">
+      <View className="-ml-2">
         {visibleTasks.map((task) => (
           <View key={task.id} className="flex-row items-center gap-1">
             <TaskCheckbox
@@ -52,6 +54,17 @@ export function useYesterdayNotice(): ReactNode {
           />
         )}
       </View>
+      <Button
+        size="small"
+        label={t("skip")}
+        onPress={() =>
+          skipTasks(
+            store,
+            tasks.map(({ id }) => id),
+            yesterday,
+          )
+        }
+      />
     </NoticeCard>
   );
 }

@@ -12,7 +12,10 @@ import { getRoutineGroup, listActiveRoutines, listHistoricalTasks } from "./habi
 import { getRoutineDay, listRoutineDays, type HabitHistory, type RoutineDay } from "./routine-days";
 import { findPauseOn, isRoutineScheduledOn, isTaskInRoutineOn } from "./schedule";
 
-type Moment = HabitHistory & { localTime: IsoTime; profile: Pick<Profile, "timezone"> };
+export type TimedHistory = HabitHistory & {
+  localTime: IsoTime;
+  profile: Pick<Profile, "timezone">;
+};
 
 const LAST_NIGHT_END_TIME = "04:00";
 const NOON = "12:00";
@@ -73,38 +76,38 @@ export function getWeekProgress(
 }
 
 /** Returns the night routines that were unfinished at midnight, until 04:00. */
-export function listLastNightRoutines(moment: Moment): Routine[] {
-  if (!isStillLastNight(moment.localTime)) return [];
-  const yesterday = addDays(moment.today, -1);
+export function listLastNightRoutines(history: TimedHistory): Routine[] {
+  if (!isStillLastNight(history.localTime)) return [];
+  const yesterday = addDays(history.today, -1);
   const isDoneAfterMidnight = (task: Task): boolean => {
-    const completedAt = findCompletion(moment.completions, task.id, yesterday)?.completedAt;
-    return !!completedAt && getLocalDate(completedAt, moment.profile.timezone) === moment.today;
+    const completedAt = findCompletion(history.completions, task.id, yesterday)?.completedAt;
+    return !!completedAt && getLocalDate(completedAt, history.profile.timezone) === history.today;
   };
-  return listActiveRoutines(moment.routines).filter((routine) => {
+  return listActiveRoutines(history.routines).filter((routine) => {
     if (getRoutineGroup(routine) !== "night" || !isPlannedOn(routine, yesterday)) return false;
-    const day = getRoutineDay(moment, routine, yesterday);
+    const day = getRoutineDay(history, routine, yesterday);
     return day.undoneTasks.length > 0 || day.doneTasks.some(isDoneAfterMidnight);
   });
 }
 
 /** Returns the tasks missed yesterday, until noon, except those that show as last night's. */
-export function listMissedTasksOfYesterday(moment: Moment): Task[] {
-  if (moment.localTime >= NOON) return [];
-  const lastNightRoutines = listLastNightRoutines(moment);
-  return listActiveRoutines(moment.routines)
+export function listMissedTasksOfYesterday(history: TimedHistory): Task[] {
+  if (history.localTime >= NOON) return [];
+  const lastNightRoutines = listLastNightRoutines(history);
+  return listActiveRoutines(history.routines)
     .filter((routine) => !lastNightRoutines.includes(routine))
-    .map((routine) => getRoutineDay(moment, routine, addDays(moment.today, -1)))
+    .map((routine) => getRoutineDay(history, routine, addDays(history.today, -1)))
     .filter((day) => day.outcome === "missed")
     .flatMap((day) => day.undoneTasks)
     .filter((task) => task.deletedAt === null);
 }
 
 /** Returns the unfinished routine for this time of day, or else the first unfinished one. */
-export function findCurrentRoutine(moment: Moment): Routine | undefined {
-  if (isStillLastNight(moment.localTime)) return undefined;
-  const unfinished = listActiveRoutines(moment.routines).filter(
-    (routine) => getRoutineDay(moment, routine, moment.today).outcome === "open",
+export function findCurrentRoutine(history: TimedHistory): Routine | undefined {
+  if (isStillLastNight(history.localTime)) return undefined;
+  const unfinished = listActiveRoutines(history.routines).filter(
+    (routine) => getRoutineDay(history, routine, history.today).outcome === "open",
   );
-  const group = getCurrentGroup(moment.localTime);
+  const group = getCurrentGroup(history.localTime);
   return unfinished.find((routine) => getRoutineGroup(routine) === group) ?? unfinished[0];
 }

@@ -1,7 +1,8 @@
+// The server implements the same rules; `test-vectors/` tests both.
+
 import type { Routine, Task } from "@/domain/rows";
 import { getWeekday, getWeekStart, listDates, type IsoDate } from "@/domain/time/dates";
 
-// The server implements the same rules; `test-vectors/` tests both.
 import { getTaskState } from "./completions";
 import { listHistoricalTasks, type Habits } from "./habits";
 import { findPauseOn, getScheduleOn, listScheduledTasks } from "./schedule";

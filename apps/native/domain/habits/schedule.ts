@@ -1,5 +1,6 @@
-import type { Routine, Task } from "@/domain/rows";
 // The server implements the same rules; `test-vectors/` tests both.
+
+import type { Routine, Task } from "@/domain/rows";
 import { ALL_WEEKDAYS, getWeekday, type IsoDate } from "@/domain/time/dates";
 
 type Schedule = Pick<Routine, "weekdays" | "restDaysPerWeek">;

@@ -1,5 +1,6 @@
-import type { Completion } from "@/domain/rows";
 // The server implements the same rules; `test-vectors/` tests both.
+
+import type { Completion } from "@/domain/rows";
 import { countDaysBetween, type IsoDate } from "@/domain/time/dates";
 
 const BASE_XP = 10;
