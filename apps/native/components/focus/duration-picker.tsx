@@ -4,9 +4,9 @@ import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { ChipGroup } from "@/components/ui/chip-group";
 import { Icon } from "@/components/ui/icon";
 import { ListCard, ListRow } from "@/components/ui/list";
+import { PresetGrid } from "@/components/ui/preset-grid";
 import { Sheet } from "@/components/ui/sheet";
 import { Stepper } from "@/components/ui/stepper";
 import { Text } from "@/components/ui/text";
@@ -18,7 +18,7 @@ import { FOCUS_SETTINGS } from "@/stores/focus-writes";
 
 const DURATION_FIELDS = {
   work: { name: "workMin", max: 180, presets: [1, 10, 15, 25, 45, 50, 60, 90] },
-  break: { name: "breakMin", max: 60, presets: [1, 3, 5, 10, 15, 20, 30] },
+  break: { name: "breakMin", max: 60, presets: [1, 2, 3, 5, 10, 15, 20, 30] },
 } as const;
 
 export function DurationPicker({ isDisabled }: { isDisabled: boolean }): ReactNode {
@@ -67,7 +67,8 @@ function DurationSheet({ phase }: { phase: TimedPhase }): ReactNode {
   };
   return (
     <Sheet title={t(`durationSheet.${phase}`)}>
-      <ChipGroup
+      <PresetGrid
+        columnCount={4}
         {...inputProps}
         choices={presets.map((minutes) => ({
           value: minutes,

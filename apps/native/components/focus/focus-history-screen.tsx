@@ -46,6 +46,7 @@ function FocusDayList(): ReactNode {
     return (
       <ScrollBody onRefresh={syncEngine.syncNow}>
         <EmptyView
+          isCentered
           icon="timer"
           sideIcons={["bonfire", "rainy"]}
           title={t("emptyTitle")}

@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import { createFakePush } from "@/dev/fakes/fake-push";
 import { pressButton, pressControl } from "@/tests/interactions";
@@ -21,6 +22,31 @@ async function startTimer() {
   await pressButton("Start");
   return app;
 }
+
+describe("the notice on Today", () => {
+  test.each([
+    ["10:01", "Focus · 24 min left"],
+    ["10:27", "Break · 3 min left"],
+    ["10:31", "Focus cycle done"],
+  ])("at %s reads %s", async (time, expected) => {
+    const app = await startTimer();
+    await act(async () => router.navigate("/"));
+
+    await app.resumeAt(getTimestamp(time));
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  test("opens the timer", async () => {
+    await startTimer();
+    await pressButton("Pause");
+    await act(async () => router.navigate("/"));
+
+    await pressButton(/Focus paused · 25 min left/);
+
+    expect(screen.getByRole("timer")).toBeOnTheScreen();
+  });
+});
 
 describe("the timer", () => {
   test("counts down each second", async () => {

@@ -36,7 +36,7 @@ export function SoundPicker(): ReactNode {
           />
         </Touchable>
       </View>
-      <View className="flex-row gap-2">
+      <View className="flex-row gap-1.5">
         {AMBIENT_SOUNDS.map((sound) => (
           <OptionCard
             key={sound}
@@ -51,7 +51,7 @@ export function SoundPicker(): ReactNode {
               weight="bold"
               numberOfLines={1}
               adjustsFontSizeToFit
-              className="text-[12px] leading-[18px]"
+              className="text-[11px] leading-[18px]"
             >
               {t(`sounds.${sound}`)}
             </Text>
