@@ -142,6 +142,6 @@ test("rest days and the longest titles on a small phone", async ({ page, createA
   await captureScreen(page, "calendar/small-day");
   await openTaskPage(page, LONGEST_TITLE);
   await captureScreen(page, "calendar/small-task");
-  await scrollToHeading(page, "Last 12 months");
+  await scrollToHeading(page, "Since Jul 2026");
   await captureScreen(page, "calendar/small-task-year");
 });

@@ -50,6 +50,23 @@ describe("the month", () => {
     expect(getDateCell("19 January")).toHaveAccessibleName(/2 of 3 done$/);
   });
 
+  test("selects today again once the date has changed", async () => {
+    const app = await openCalendar(MISSED_TUESDAY);
+    await selectDate("19 January");
+
+    await app.resumeAt("2027-02-02T13:00:00Z");
+
+    expect(getDateCell("2 February")).toBeChecked();
+  });
+
+  test("selects today for a link with an invalid date", async () => {
+    const path = `/calendar?date=2026-02-31&selectedOn=${TODAY}`;
+
+    await renderApp(await createSignedInDevice(), { path });
+
+    expect(getDateCell("22 January")).toBeChecked();
+  });
+
   test("marks a missed day", async () => {
     await openCalendar(MISSED_TUESDAY);
 
@@ -86,7 +103,7 @@ describe("the month", () => {
 
     await pressButton("Previous month");
 
-    expect(screen.getByText("2026 · 100% done")).toBeOnTheScreen();
+    expect(screen.getByText("100% in Dec 2026")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Previous month" })).toBeDisabled();
   });
 

@@ -45,6 +45,8 @@ export function DayCell({ day, isToday, isSelected, onSelect }: Props): ReactNod
       )}
     >
       <View
+        // Android loses the radius of a flattened view that later gains a background.
+        collapsable={false}
         className="flex-1 items-center justify-center rounded-tile"
         style={getTileStyle(day, palette)}
       >

@@ -35,7 +35,9 @@ export function DayEntryRow({ entry, date, today }: Props): ReactNode {
   function announceStreakIncrease(): void {
     const count = store.getState().streaks[routine.id]?.current ?? 0;
     if (date < today && count > streak) {
-      showToast({ message: t("day.streakRepaired", { name: routine.name, count }) });
+      const messageKey =
+        routine.kind === "weekly" ? "day.weeklyStreakRepaired" : "day.streakRepaired";
+      showToast({ message: t(messageKey, { name: routine.name, count }) });
     }
   }
 
@@ -60,7 +62,9 @@ export function DayEntryRow({ entry, date, today }: Props): ReactNode {
         className="min-h-[58px] flex-1 flex-row items-center gap-2 py-2 pl-1"
       >
         <View className="flex-1">
-          <Text variant="row">{task.title}</Text>
+          <Text variant="row" numberOfLines={2}>
+            {task.title}
+          </Text>
           <Text variant="caption" color="muted" numberOfLines={2}>
             {details}
           </Text>

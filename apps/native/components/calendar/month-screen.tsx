@@ -15,12 +15,13 @@ import { useAccount, useAccountState } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
 import { useFormatters } from "@/contexts/services-context";
 import { getCalendarMonth, getFirstMonth } from "@/domain/progress/calendar";
-import { getEarlierDate, type IsoDate } from "@/domain/time/dates";
 import { addMonths, getMonth, getMonthEnd, getYear } from "@/domain/time/months";
 import { useHabitHistory } from "@/hooks/use-habit-history";
 
 import { DayDetails } from "./day-details";
 import { MonthGrid } from "./month-grid";
+import { MonthSkeleton } from "./month-skeleton";
+import { useSelectedDate } from "./use-selected-date";
 
 // Below this window width, the longest month name does not fit between the header's buttons.
 const MIN_FULL_TITLE_WIDTH = 360;
@@ -42,10 +43,10 @@ export function MonthScreen(): ReactNode {
   const isNarrow = width / fontScale < MIN_FULL_TITLE_WIDTH;
 
   function getOverline(): string {
-    const year = getYear(selectedDate);
     const { percent } = rate;
-    if (!hasSynced || percent === null) return year;
-    return t(isCurrentMonth ? "currentMonthRate" : "pastMonthRate", { year, percent });
+    if (!hasSynced || percent === null) return getYear(selectedDate);
+    if (isCurrentMonth) return t("currentMonthRate", { percent });
+    return t("pastMonthRate", { percent, month: formatDate(selectedDate, "shortMonthAndYear") });
   }
 
   const pagingButtons = (
@@ -69,7 +70,7 @@ export function MonthScreen(): ReactNode {
       overline={getOverline()}
       actions={hasSynced && pagingButtons}
     >
-      <FirstSyncGate>
+      <FirstSyncGate skeleton={<MonthSkeleton />}>
         <ScrollBody hasFloatingButton={!isCurrentMonth} onRefresh={syncEngine.syncNow}>
           <SyncBanner />
           <MonthGrid days={days} today={today} selectedDate={selectedDate} onSelect={selectDate} />
@@ -88,15 +89,6 @@ export function MonthScreen(): ReactNode {
       </FirstSyncGate>
     </Screen>
   );
-}
-
-/** Selecting today or a later date makes the selection follow today across midnight. */
-function useSelectedDate(today: IsoDate): [IsoDate, (date: IsoDate) => void] {
-  const [pastDate, setPastDate] = useState<IsoDate | null>(null);
-  return [
-    getEarlierDate(pastDate ?? today, today),
-    (date) => setPastDate(date < today ? date : null),
-  ];
 }
 
 function NoRoutinesNotice(): ReactNode {

@@ -8,14 +8,14 @@ import { usePalette } from "@/contexts/palette-context";
 import type { DayOutcome, RoutineDay } from "@/domain/habits/routine-days";
 import type { ColorName } from "@/theme/palette";
 
-/** Each outcome has a shape of its own, so that colour is not the only difference. */
+/** Outcomes differ in height or opacity, so that colour is not the only difference. */
 const BAR_SHAPES = {
-  complete: { height: 20, isHollow: false, opacity: 1 },
-  open: { height: 20, isHollow: true, opacity: 0.6 },
-  rest: { height: 13, isHollow: false, opacity: 0.6 },
-  paused: { height: 13, isHollow: true, opacity: 1 },
-  missed: { height: 7, isHollow: false, opacity: 1 },
-  notDue: { height: 3, isHollow: false, opacity: 0.4 },
+  complete: { height: 20, opacity: 1 },
+  open: { height: 20, opacity: 0.25 },
+  rest: { height: 15, opacity: 0.7 },
+  paused: { height: 11, opacity: 0.5 },
+  missed: { height: 7, opacity: 1 },
+  notDue: { height: 3, opacity: 0.4 },
 } satisfies Record<DayOutcome, object>;
 
 const LEGEND_OUTCOMES = ["open", "missed", "rest", "paused", "notDue"] as const;
@@ -51,14 +51,10 @@ export function DayBarLegend({ outcomes }: { outcomes: DayOutcome[] }): ReactNod
 
 function DayBar({ outcome, color }: { outcome: DayOutcome; color?: ColorName }): ReactNode {
   const barColor = usePalette()[color ?? OUTCOME_STYLES[outcome].color];
-  const { isHollow, ...shape } = BAR_SHAPES[outcome];
   return (
     <View
       className="w-[7px] rounded-full"
-      style={[
-        shape,
-        isHollow ? { borderWidth: 1.5, borderColor: barColor } : { backgroundColor: barColor },
-      ]}
+      style={{ ...BAR_SHAPES[outcome], backgroundColor: barColor }}
     />
   );
 }

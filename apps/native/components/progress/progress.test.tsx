@@ -54,6 +54,37 @@ describe("streaks", () => {
     ).toBeOnTheScreen();
   });
 
+  test("opens Calendar on the last missed date", async () => {
+    const device = await createProgressDevice();
+    seedRoutine(device.store, { historyDayCount: 12, isDone: (date) => date > "2027-01-19" });
+    await renderProgress(device);
+    await pressButton(/^Slow start/);
+
+    await pressButton("Fix Tuesday in Calendar");
+
+    expect(screen.getByRole("radio", { name: / 19 January,/ })).toBeChecked();
+  });
+
+  test("offers no repair without a missed date", async () => {
+    const device = await createProgressDevice();
+    seedRoutine(device.store, { historyDayCount: 12 });
+    await renderProgress(device);
+
+    await pressButton(/^Slow start/);
+
+    expect(screen.queryByRole("button", { name: /in Calendar$/ })).toBeNull();
+  });
+
+  test("counts a weekly routine's streak in times", async () => {
+    const device = await createProgressDevice();
+    seedRoutine(device.store, { kind: "weekly", weekdays: [7], historyDayCount: 28 });
+    await renderProgress(device);
+
+    await pressButton(/best 4$/);
+
+    expect(screen.getByText("3 more times to reach 7 in a row")).toBeOnTheScreen();
+  });
+
   test("labels the outcome of each of the last seven days", async () => {
     const device = await createProgressDevice();
     const { routine } = seedRoutine(device.store, {

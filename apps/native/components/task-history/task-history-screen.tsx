@@ -1,11 +1,11 @@
-import { useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FirstSyncGate } from "@/components/sync/first-sync-gate";
+import { MissingRowScreen } from "@/components/sync/missing-row-screen";
 import { TaskEditor } from "@/components/tasks/task-editor";
 import { Banner } from "@/components/ui/banner";
-import { UnknownRouteScreen } from "@/components/ui/fallback-screens";
 import { IconButton } from "@/components/ui/icon-button";
 import { RecentRateHero } from "@/components/ui/recent-rate-hero";
 import { Screen } from "@/components/ui/screen";
@@ -21,20 +21,31 @@ import { RunFigures } from "./run-figures";
 import { TaskYearSection } from "./task-year-section";
 
 export function TaskHistoryScreen(): ReactNode {
-  const { t } = useTranslation(["calendar", "editors"]);
+  const { t } = useTranslation(["calendar", "editors", "common"]);
   const { id } = useLocalSearchParams<{ id: string }>();
   const { syncEngine } = useAccount();
   const openOverlay = useOpenOverlay();
-  const hasSynced = useAccountState((state) => state.hasSynced);
   const task = useAccountState((state) => Object.values(state.tasks).find((row) => row.id === id));
   const routine = useAccountState((state) => task && state.routines[task.routineId]);
   const isActive = task?.deletedAt === null && routine?.deletedAt === null;
 
-  if (hasSynced && !task) return <UnknownRouteScreen />;
+  if (!task) {
+    return (
+      <MissingRowScreen
+        screenTitle={t("task.title")}
+        icon="checkbox"
+        iconColor="muted"
+        title={t("task.missingTitle")}
+        message={t("task.missingMessage")}
+        action={{ label: t("common:actions.goToToday"), onPress: () => router.dismissTo("/") }}
+      />
+    );
+  }
+
   return (
     <Screen
       hasBackButton
-      title={task?.title ?? t("task.title")}
+      title={task.title}
       overline={routine?.name}
       actions={
         isActive && (
@@ -49,7 +60,7 @@ export function TaskHistoryScreen(): ReactNode {
       <FirstSyncGate>
         <ScrollBody onRefresh={syncEngine.syncNow}>
           {!isActive && <Banner icon="trash-outline" text={t("task.deleted")} />}
-          {task && <TaskStatistics task={task} />}
+          <TaskStatistics task={task} />
         </ScrollBody>
       </FirstSyncGate>
     </Screen>

@@ -56,6 +56,22 @@ describe("a task's page", () => {
     expect(screen.getAllByText("Nothing to count yet")).toHaveLength(2);
   });
 
+  test("has no weekday chart for a new task", async () => {
+    const { openPage } = await seedTask({});
+
+    await openPage();
+
+    expect(screen.queryByText("By weekday")).toBeNull();
+  });
+
+  test("starts the heatmap at the task's start month", async () => {
+    const { openPage } = await seedTask({ historyDayCount: 30 });
+
+    await openPage();
+
+    expect(screen.getByRole("img", { name: /^Days by month/ })).toHaveTextContent(/^DecJan1/);
+  });
+
   test("rates each weekday", async () => {
     const { openPage } = await seedTask({ ...MISSED_TUESDAY, kind: "weekly", weekdays: [1, 2] });
 
@@ -102,10 +118,11 @@ describe("a task's page", () => {
     expect(screen.queryByRole("button", { name: "Edit task" })).toBeNull();
   });
 
-  test("shows a message when no task has the id", async () => {
+  test("shows a message and a back button when no task has the id", async () => {
     await renderApp(await createSignedInDevice(), { path: "/tasks/unknown" });
 
-    expect(screen.getByText("Nothing here")).toBeOnTheScreen();
+    expect(screen.getByText("This task isn’t here")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Back" })).toBeOnTheScreen();
   });
 });
 

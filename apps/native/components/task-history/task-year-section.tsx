@@ -30,17 +30,19 @@ export function TaskYearSection({ task }: { task: Task }): ReactNode {
   const year = getTaskYear(history, task, lastMonth);
   const hasEarlierYear = task.startDate < year.startDate;
   const hasLaterYear = yearOffset < 0;
-  const rangeTitle = formatDayRange(
-    formatDate(year.startDate, "shortMonthAndYear"),
-    formatDate(year.endDate, "shortMonthAndYear"),
-  );
+
+  function getTitle(): string {
+    const month = formatDate(year.startDate, "shortMonthAndYear");
+    if (hasLaterYear) return formatDayRange(month, formatDate(year.endDate, "shortMonthAndYear"));
+    return hasEarlierYear ? t("currentYear") : t("sinceStart", { month });
+  }
 
   return (
     <>
       <View className="flex-row items-center gap-2 pt-1 pl-1">
         <View className="flex-1">
           <Text role="heading" variant="section">
-            {hasLaterYear ? rangeTitle : t("currentYear")}
+            {getTitle()}
           </Text>
           <Text variant="caption" color="muted">
             {joinDetails([
@@ -65,15 +67,17 @@ export function TaskYearSection({ task }: { task: Task }): ReactNode {
         )}
       </View>
       <YearGrid year={year} />
-      <TitledSection title={t("weekdays")}>
-        <RateChart
-          bars={year.weekdayRates.map(({ weekday, rate }) => ({
-            label: formatWeekday(weekday, "weekday"),
-            shortLabel: formatWeekday(weekday, "shortWeekday"),
-            rate,
-          }))}
-        />
-      </TitledSection>
+      {year.rate.dueCount > 0 && (
+        <TitledSection title={t("weekdays")}>
+          <RateChart
+            bars={year.weekdayRates.map(({ weekday, rate }) => ({
+              label: formatWeekday(weekday, "weekday"),
+              shortLabel: formatWeekday(weekday, "shortWeekday"),
+              rate,
+            }))}
+          />
+        </TitledSection>
+      )}
       <TitledSection title={t("notes")}>
         <NoteList key={lastMonth} task={task} days={year.days} />
       </TitledSection>

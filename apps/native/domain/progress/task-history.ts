@@ -16,6 +16,7 @@ import {
 } from "@/domain/time/dates";
 import {
   addMonths,
+  getMonth,
   getMonthEnd,
   getMonthStart,
   MONTHS_PER_YEAR,
@@ -27,7 +28,7 @@ import { calculateCompletionRate, type CompletionRate } from "./completion-rate"
 export type TaskOutcome = DayOutcome | "skipped";
 export type TaskDay = { date: IsoDate; outcome: TaskOutcome; note: string | null };
 
-/** Twelve consecutive months of one task. `days` stops at today. */
+/** Up to twelve months of one task, none before its start month. `days` stops at today. */
 export type TaskYear = {
   startDate: IsoDate;
   endDate: IsoDate;
@@ -46,15 +47,17 @@ export function getTaskOutcome(completions: Completions, task: Task, day: Routin
 }
 
 export function getTaskYear(history: HabitHistory, task: Task, lastMonth: IsoMonth): TaskYear {
-  const firstMonth = addMonths(lastMonth, 1 - MONTHS_PER_YEAR);
-  const startDate = getMonthStart(firstMonth);
+  const months = Array.from({ length: MONTHS_PER_YEAR }, (_, index) => addMonths(lastMonth, -index))
+    .filter((month) => month >= getMonth(task.startDate) || month === lastMonth)
+    .reverse();
+  const startDate = getMonthStart(addMonths(lastMonth, 1 - months.length));
   const endDate = getEarlierDate(getMonthEnd(lastMonth), history.today);
   const days = listRoutineDaysOfTask(history, task, startDate, endDate);
   const weekdays = days.map((day) => getWeekday(day.date));
   return {
     startDate,
     endDate,
-    months: Array.from({ length: MONTHS_PER_YEAR }, (_, index) => addMonths(firstMonth, index)),
+    months,
     days: days.map((day) => getTaskDay(history.completions, task, day)),
     rate: calculateCompletionRate(days, [task]),
     weekdayRates: ALL_WEEKDAYS.map((weekday) => {
