@@ -78,6 +78,14 @@ test("the first goal", async ({ page, createAccount }) => {
   await captureScreen(page, "goals/page-without-tasks");
 });
 
+test("a link to an unknown goal", async ({ page, createAccount }) => {
+  const account = await createAccount();
+  await signIn(page, account.name);
+  await page.goto("/goals/unknown");
+  await getButton(page, "See all goals").waitFor();
+  await captureScreen(page, "goals/missing");
+});
+
 test("Goals during the first sync", async ({ page }) => {
   await suspendPulls(page);
   await signIn(page, "maya");

@@ -21,7 +21,7 @@ test("a new goal and its linked task reach a second device", async ({
   await page.getByLabel("Reach it by").fill("2027-06-01");
   await getButton(page, "Save").click();
   await getButton(page, "Link tasks").click();
-  await page.getByRole("switch", { name: "Stretch" }).click();
+  await page.getByRole("checkbox", { name: "Stretch" }).click();
 
   await expect
     .poll(async () => {

@@ -1,10 +1,10 @@
-import { useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FirstSyncGate } from "@/components/sync/first-sync-gate";
+import { MissingRowScreen } from "@/components/sync/missing-row-screen";
 import { Button } from "@/components/ui/button";
-import { UnknownRouteScreen } from "@/components/ui/fallback-screens";
 import { IconButton } from "@/components/ui/icon-button";
 import { navigateBack } from "@/components/ui/navigate-back";
 import { Screen } from "@/components/ui/screen";
@@ -22,26 +22,37 @@ export function GoalDetailScreen(): ReactNode {
   const { t } = useTranslation("goals");
   const { id } = useLocalSearchParams<{ id: string }>();
   const openOverlay = useOpenOverlay();
-  const hasSynced = useAccountState((state) => state.hasSynced);
   const goal = useAccountState((state) => findUndeleted(state.goals, id));
 
-  if (hasSynced && !goal) return <UnknownRouteScreen />;
+  if (!goal) {
+    return (
+      <MissingRowScreen
+        screenTitle={t("page.title")}
+        icon="flag"
+        iconColor="muted"
+        title={t("page.missingTitle")}
+        message={t("page.missingMessage")}
+        action={{ label: t("page.missingAction"), onPress: () => router.dismissTo("/goals") }}
+      />
+    );
+  }
+
   return (
     <Screen
       hasBackButton
-      title={goal?.title ?? t("page.title")}
-      overline={goal && t(goal.archived ? "page.archivedTitle" : "page.title")}
+      title={goal.title}
+      overline={t(goal.archived ? "page.archivedTitle" : "page.title")}
       actions={
-        goal && (
-          <IconButton
-            icon="pencil"
-            label={t("editGoal")}
-            onPress={() => openOverlay(<GoalEditor goal={goal} />)}
-          />
-        )
+        <IconButton
+          icon="pencil"
+          label={t("editGoal")}
+          onPress={() => openOverlay(<GoalEditor goal={goal} />)}
+        />
       }
     >
-      <FirstSyncGate>{goal && <GoalBody goal={goal} />}</FirstSyncGate>
+      <FirstSyncGate>
+        <GoalBody goal={goal} />
+      </FirstSyncGate>
     </Screen>
   );
 }

@@ -54,6 +54,7 @@ export function GoalEditor({ goal, onCreated }: Props): ReactNode {
         {(field) => (
           <FormTextField
             field={field}
+            autoFocus={!goal}
             label={t("editor.title")}
             placeholder={t("editor.titlePlaceholder")}
             maxLength={TEXT_LIMITS.title}

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { FirstSyncGate } from "@/components/sync/first-sync-gate";
 import { SyncBanner } from "@/components/sync/sync-banner";
-import { IconButton } from "@/components/ui/icon-button";
+import { Button } from "@/components/ui/button";
 import { ListCard } from "@/components/ui/list";
 import { RecentRateHero } from "@/components/ui/recent-rate-hero";
 import { Screen } from "@/components/ui/screen";
@@ -38,28 +38,28 @@ export function GoalListScreen(): ReactNode {
   return (
     <Screen
       title={t("title")}
-      overline={hasActiveGoals ? t("activeCount", { count: activeGoals.length }) : undefined}
+      overline={hasActiveGoals ? t("activeCount", { count: activeGoals.length }) : t("overline")}
     >
       <FirstSyncGate>
-        <ScrollBody hasFloatingButton={hasActiveGoals} onRefresh={syncEngine.syncNow}>
+        <ScrollBody
+          onRefresh={syncEngine.syncNow}
+          footer={<Button icon="add" label={t("newGoal")} onPress={openEditor} />}
+        >
           <SyncBanner />
           {hasActiveGoals ? (
             <ActiveGoals goals={activeGoals} />
           ) : (
             <EmptyView
+              isCentered
               icon="flag"
               iconColor="success"
               sideIcons={["trophy", "footsteps"]}
               title={t(archivedGoals.length > 0 ? "empty.allArchivedTitle" : "empty.title")}
               message={t("empty.message")}
-              action={{ label: t("newGoal"), icon: "add", onPress: openEditor }}
             />
           )}
           {archivedGoals.length > 0 && <ArchivedGoals goals={archivedGoals} />}
         </ScrollBody>
-        {hasActiveGoals && (
-          <IconButton variant="floating" icon="add" label={t("newGoal")} onPress={openEditor} />
-        )}
       </FirstSyncGate>
     </Screen>
   );

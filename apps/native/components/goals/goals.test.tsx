@@ -188,8 +188,8 @@ describe("a goal's page", () => {
     const app = await openPage();
     await pressButton("Link tasks");
 
-    await pressControl("switch", "Jog");
-    await pressControl("switch", "Read");
+    await pressControl("checkbox", "Jog");
+    await pressControl("checkbox", "Read");
 
     expect(tasks.map(({ id }) => app.getState().tasks[id].goalId)).toEqual([goalId, null, goalId]);
   });
@@ -233,10 +233,11 @@ describe("a goal's page", () => {
     expect(app.getState().goals[goalId].archived).toBe(false);
   });
 
-  test("shows a message when no goal has the id", async () => {
+  test("shows a message and a back button when no goal has the id", async () => {
     await renderApp(await createSignedInDevice(), { path: "/goals/unknown" });
 
-    expect(screen.getByText("Nothing here")).toBeOnTheScreen();
+    expect(screen.getByText("This goal isn’t here")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Back" })).toBeOnTheScreen();
   });
 });
 
@@ -246,4 +247,10 @@ test.each(["/goals", "/goals/unsynced"])("%s waits for the first sync", async (p
   await renderApp(device, { path });
 
   expect(screen.getByLabelText("Loading")).toBeOnTheScreen();
+});
+
+test("the editor focuses the title of a new goal", async () => {
+  await openNewGoalEditor();
+
+  expect(screen.getByLabelText("Goal title")).toHaveProp("autoFocus", true);
 });

@@ -1,16 +1,16 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CheckboxRow } from "@/components/ui/checkbox-row";
 import { ListCard } from "@/components/ui/list";
 import { TitledSection } from "@/components/ui/section";
 import { Sheet } from "@/components/ui/sheet";
-import { SwitchRow } from "@/components/ui/switch-row";
 import { useAccount, useAccountState } from "@/contexts/account-context";
 import { listActiveRoutines, listRoutineTasks } from "@/domain/habits/habits";
 import type { Goal, Task } from "@/domain/rows";
 import { setTaskGoal } from "@/stores/goal-writes";
 
-/** Each switch writes at once. A task has one goal, so linking it replaces its previous link. */
+/** Each checkbox writes at once. A task has one goal, so linking it replaces its previous link. */
 export function TaskLinkSheet({ goal }: { goal: Goal }): ReactNode {
   const { t } = useTranslation("goals", { keyPrefix: "links" });
   const { store } = useAccount();
@@ -32,12 +32,12 @@ export function TaskLinkSheet({ goal }: { goal: Goal }): ReactNode {
         <TitledSection key={routine.id} title={routine.name}>
           <ListCard>
             {routineTasks.map((task) => (
-              <SwitchRow
+              <CheckboxRow
                 key={task.id}
                 title={task.title}
                 subtitle={describeOtherGoal(task)}
-                isOn={task.goalId === goal.id}
-                onChange={(isOn) => setTaskGoal(store, task.id, isOn ? goal.id : null)}
+                isChecked={task.goalId === goal.id}
+                onChange={(isChecked) => setTaskGoal(store, task.id, isChecked ? goal.id : null)}
               />
             ))}
           </ListCard>
