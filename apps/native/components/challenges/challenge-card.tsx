@@ -11,7 +11,7 @@ import { ListRow } from "@/components/ui/list";
 import { ProgressBar } from "@/components/ui/progress";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import type { Challenge } from "@/domain/social/challenges";
+import { getPaceStatus, type Challenge } from "@/domain/social/challenges";
 
 import { useChallengeFormatters } from "./use-challenge-formatters";
 
@@ -66,7 +66,7 @@ export function ChallengeCard({ challenge }: { challenge: Challenge }): ReactNod
                 weight="bold"
                 color={ownPace.status === "behind" ? "streak" : "success"}
               >
-                {t(`pace.${ownPace.status}`)}
+                {t(`pace.${getPaceStatus(ownPace, ownMember.progress)}`)}
               </Text>
             </View>
           </View>

@@ -1,6 +1,7 @@
 import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { getErrorCode } from "@/api/errors";
 import { SubmitButton } from "@/components/social/submit-button";
@@ -46,6 +47,8 @@ export function ChallengeEditor({ challenge }: { challenge?: Challenge }): React
   const dailyShare = useStore(form.store, (state) => calculateDailyShare(state.values));
   const hasStarted = challenge?.status === "active";
   const isEndDateRefused = getErrorCode(error) === "invalid_date";
+  const isEndDateValid = useStore(form.store, (state) => state.fieldMeta.endDate?.isValid ?? true);
+  const hasDateError = isEndDateRefused || !isEndDateValid;
 
   return (
     <FormSheet
@@ -120,34 +123,40 @@ export function ChallengeEditor({ challenge }: { challenge?: Challenge }): React
       <form.Field name="endDate">
         {(endField) => (
           <TitledSection title={t("dates")}>
-            <ListCard>
-              {!hasStarted && (
-                <form.Field name="startDate">
-                  {(field) => (
-                    <DateTimeRow
-                      mode="date"
-                      icon="play"
-                      title={t("startDate")}
-                      minDate={today}
-                      value={field.state.value}
-                      onChange={field.handleChange}
-                    />
-                  )}
-                </form.Field>
+            <View>
+              <ListCard>
+                {!hasStarted && (
+                  <form.Field name="startDate">
+                    {(field) => (
+                      <DateTimeRow
+                        mode="date"
+                        icon="play"
+                        title={t("startDate")}
+                        minDate={today}
+                        value={field.state.value}
+                        onChange={field.handleChange}
+                      />
+                    )}
+                  </form.Field>
+                )}
+                <DateTimeRow
+                  mode="date"
+                  icon="flag"
+                  iconColor="success"
+                  title={t("endDate")}
+                  minDate={today}
+                  value={endField.state.value}
+                  onChange={endField.handleChange}
+                />
+              </ListCard>
+              {hasDateError && (
+                <View
+                  className="absolute inset-0 rounded-card border-2 border-danger"
+                  style={{ pointerEvents: "none" }}
+                />
               )}
-              <DateTimeRow
-                mode="date"
-                icon="flag"
-                iconColor="success"
-                title={t("endDate")}
-                minDate={today}
-                value={endField.state.value}
-                onChange={endField.handleChange}
-              />
-            </ListCard>
-            {(isEndDateRefused || !endField.state.meta.isValid) && (
-              <FieldError message={t("invalidEndDate")} />
-            )}
+            </View>
+            {hasDateError && <FieldError message={t("invalidEndDate")} />}
           </TitledSection>
         )}
       </form.Field>

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { HeroCard } from "@/components/ui/hero-card";
 import { ProgressRing } from "@/components/ui/progress";
 import { Text } from "@/components/ui/text";
-import type { Challenge } from "@/domain/social/challenges";
+import { getPaceStatus, type Challenge } from "@/domain/social/challenges";
 import { useDayFormatters } from "@/hooks/use-day-formatters";
 import { useNumberFormatters } from "@/hooks/use-number-formatters";
 
@@ -24,7 +24,7 @@ export function ChallengeHero({ challenge }: { challenge: Challenge }): ReactNod
   const { progress, rank } = challenge.ownMember;
 
   function getHeadline(): string {
-    if (ownPace) return t(`challenge.pace.${ownPace.status}`);
+    if (ownPace) return t(`challenge.pace.${getPaceStatus(ownPace, progress)}`);
     if (status === "upcoming") return t("challenge.upcoming");
     if (progress === 0) return t("challenge.over");
     return rank === 1 ? t("challenge.won") : t("challenge.result", { count: rank, ordinal: true });

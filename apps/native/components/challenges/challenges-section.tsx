@@ -24,8 +24,6 @@ import { ChallengeCard } from "./challenge-card";
 import { ChallengeEditor } from "./challenge-editor";
 import { JoinSheet } from "./join-sheet";
 
-const STATUSES = ["active", "upcoming", "ended"] as const;
-
 export function ChallengesSection({ initialCode }: { initialCode: string }): ReactNode {
   const { api } = useAccount();
   const openOverlay = useOpenOverlay();
@@ -40,13 +38,16 @@ export function ChallengesSection({ initialCode }: { initialCode: string }): Rea
     },
   });
 
+  const challenges = query.data?.body.challenges ?? [];
+
   return (
     <ScrollBody onRefresh={query.refetch}>
-      <CreateChallengeCard />
       <CodeField kind="invite" initialCode={initialCode} mutation={previewMutation} />
       <QueryView query={query}>
-        {({ challenges }) => <ChallengeList challenges={challenges} />}
+        {(body) => <CurrentChallenges challenges={body.challenges} />}
       </QueryView>
+      <CreateChallengeCard />
+      <ChallengeGroup status="ended" challenges={challenges} />
     </ScrollBody>
   );
 }
@@ -77,7 +78,7 @@ function CreateChallengeCard(): ReactNode {
   );
 }
 
-function ChallengeList({ challenges }: { challenges: Challenge[] }): ReactNode {
+function CurrentChallenges({ challenges }: { challenges: Challenge[] }): ReactNode {
   const { t } = useTranslation("social", { keyPrefix: "challenges" });
   if (challenges.length === 0) {
     return (
@@ -90,16 +91,25 @@ function ChallengeList({ challenges }: { challenges: Challenge[] }): ReactNode {
     );
   }
 
-  return STATUSES.map((status) => {
-    const group = challenges.filter((challenge) => challenge.status === status);
-    return (
-      group.length > 0 && (
-        <TitledSection key={status} title={t(`statuses.${status}`)}>
-          {group.map((challenge) => (
-            <ChallengeCard key={challenge.id} challenge={challenge} />
-          ))}
-        </TitledSection>
-      )
-    );
-  });
+  return (
+    <>
+      <ChallengeGroup status="active" challenges={challenges} />
+      <ChallengeGroup status="upcoming" challenges={challenges} />
+    </>
+  );
+}
+
+type GroupProps = { status: Challenge["status"]; challenges: Challenge[] };
+
+function ChallengeGroup({ status, challenges }: GroupProps): ReactNode {
+  const { t } = useTranslation("social", { keyPrefix: "challenges" });
+  const group = challenges.filter((challenge) => challenge.status === status);
+  if (group.length === 0) return null;
+  return (
+    <TitledSection title={t(`statuses.${status}`)}>
+      {group.map((challenge) => (
+        <ChallengeCard key={challenge.id} challenge={challenge} />
+      ))}
+    </TitledSection>
+  );
 }

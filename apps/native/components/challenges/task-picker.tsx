@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { TaskEditor } from "@/components/tasks/task-editor";
 import { Banner } from "@/components/ui/banner";
+import { CheckboxRow } from "@/components/ui/checkbox-row";
 import { Icon } from "@/components/ui/icon";
 import { ListCard, ListRow } from "@/components/ui/list";
-import { Touchable } from "@/components/ui/touchable";
 import { useAccountState } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
 import { listActiveTasks } from "@/domain/habits/habits";
@@ -22,37 +22,20 @@ export function TaskPicker({ taskIds, onChange }: Props): ReactNode {
   return (
     <>
       <ListCard>
-        {tasks.map((task) => {
-          const isSelected = taskIds.includes(task.id);
-          return (
-            <Touchable
-              key={task.id}
-              role="checkbox"
-              aria-label={task.title}
-              aria-checked={isSelected}
-              onPress={() =>
-                onChange(
-                  isSelected ? taskIds.filter((id) => id !== task.id) : [...taskIds, task.id],
-                )
-              }
-            >
-              <ListRow
-                title={task.title}
-                subtitle={routines[task.routineId]?.name}
-                leading={
-                  <Icon
-                    name={isSelected ? "checkbox" : "square-outline"}
-                    color={isSelected ? "accent" : "muted"}
-                    size={26}
-                  />
-                }
-              />
-            </Touchable>
-          );
-        })}
+        {tasks.map((task) => (
+          <CheckboxRow
+            key={task.id}
+            title={task.title}
+            subtitle={routines[task.routineId]?.name}
+            isChecked={taskIds.includes(task.id)}
+            onChange={(isChecked) =>
+              onChange(isChecked ? [...taskIds, task.id] : taskIds.filter((id) => id !== task.id))
+            }
+          />
+        ))}
         <ListRow
           title={t("editors:task.newTitle")}
-          leading={<Icon name="add" color="accent" size={26} />}
+          leading={<Icon name="add" color="accent" size={28} />}
           hasChevron={false}
           onPress={() => openOverlay(<TaskEditor />)}
         />

@@ -16,8 +16,9 @@ export function useChallengeFormatters(): ChallengeFormatters {
   const timezone = useAccountState((state) => state.profile.timezone);
 
   function formatTiming({ status, startDate, endDate, endedEarlyAt, ownPace }: Challenge): string {
+    // `daysLeft` excludes today, but the text includes it, as `requiredPerDay` does.
     if (ownPace)
-      return ownPace.daysLeft === 0 ? t("lastDay") : t("daysLeft", { count: ownPace.daysLeft });
+      return ownPace.daysLeft === 0 ? t("lastDay") : t("daysLeft", { count: ownPace.daysLeft + 1 });
     if (status === "upcoming")
       return t("startsOn", { date: formatDay(startDate, "shortDayAndMonth") });
     if (endedEarlyAt)

@@ -48,7 +48,12 @@ function BlockedUserList({ blockedUsers }: Schemas["BlockedUserList"]): ReactNod
 
   if (blockedUsers.length === 0) {
     return (
-      <EmptyView icon="shield-checkmark" title={t("emptyTitle")} message={t("emptyMessage")} />
+      <EmptyView
+        isCentered
+        icon="shield-checkmark"
+        title={t("emptyTitle")}
+        message={t("emptyMessage")}
+      />
     );
   }
   return (

@@ -50,9 +50,13 @@ function SharedSchedule({ friend }: Props): ReactNode {
       {(schedule) => {
         if (schedule === null) return <ScheduleNotice kind="private" friend={friend} />;
         if (schedule.routines.length === 0) return <ScheduleNotice kind="empty" friend={friend} />;
-        return schedule.routines.map((routine, index) => (
-          <FriendRoutineCard key={index} routine={routine} />
-        ));
+        return (
+          <View className="gap-3.5">
+            {schedule.routines.map((routine, index) => (
+              <FriendRoutineCard key={index} routine={routine} />
+            ))}
+          </View>
+        );
       }}
     </QueryView>
   );

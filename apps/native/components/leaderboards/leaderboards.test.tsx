@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { Profile } from "@/domain/rows";
 import { pressButton, pressControl } from "@/tests/interactions";
@@ -23,6 +23,15 @@ async function renderLeaderboards(profile: Partial<Profile> = {}) {
   return app;
 }
 
+async function renderGlobalRanking(xpByName: Record<string, number>) {
+  const device = await createSignedInDevice();
+  device.backend.stubRoute("GET /leaderboards/global", () =>
+    buildLeaderboard(device.userId, xpByName),
+  );
+  await renderApp(device, { path: PATH });
+  await screen.findByText("You");
+}
+
 test("shows each person's rank and XP, with a tie sharing its rank", async () => {
   await renderLeaderboards();
 
@@ -35,6 +44,42 @@ test("shows the gap to the person ahead", async () => {
   await renderLeaderboards();
 
   expect(screen.getByText("15 XP behind Jun")).toBeOnTheScreen();
+});
+
+test("lists the user in rank order", async () => {
+  await renderGlobalRanking({ Imani: 60, Tomás: 50, Jun: 40, Priya: 30, Maya: 20, Lea: 10 });
+
+  const names = screen.getAllByText(/^(Priya|You|Lea)$/).map((text) => text.props.children);
+
+  expect(names).toEqual(["Priya", "You", "Lea"]);
+});
+
+test("shows a user on the podium once", async () => {
+  await renderGlobalRanking({ Imani: 60, Maya: 20 });
+
+  expect(screen.getAllByText("You", { includeHiddenElements: true })).toHaveLength(1);
+});
+
+test("shows no rank for a user without XP", async () => {
+  await renderGlobalRanking({ Imani: 60, Maya: 0 });
+
+  expect(screen.getByText("–")).toBeOnTheScreen();
+});
+
+test.each([
+  { scrollOffset: 0, cardCount: 2, state: "pinned while it is below the viewport" },
+  { scrollOffset: 500, cardCount: 1, state: "not pinned once it has scrolled into view" },
+])("the user's card is $state", async ({ scrollOffset, cardCount }) => {
+  await renderLeaderboards();
+  const listText = screen.getByText(/^Weekly XP/);
+  await fireEvent(listText, "layout", { nativeEvent: { layout: { height: 500 } } });
+  await fireEvent(screen.getByText("You"), "layout", {
+    nativeEvent: { layout: { y: 800, height: 60 } },
+  });
+
+  await fireEvent.scroll(listText, { nativeEvent: { contentOffset: { y: scrollOffset } } });
+
+  expect(screen.getAllByText("You", { includeHiddenElements: true })).toHaveLength(cardCount);
 });
 
 test("switches to the Friends leaderboard", async () => {

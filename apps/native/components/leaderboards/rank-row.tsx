@@ -5,12 +5,14 @@ import { UserAvatar, type RankedUser } from "@/components/social/ranked-user";
 import { Text } from "@/components/ui/text";
 import { useNumberFormatters } from "@/hooks/use-number-formatters";
 
-export function RankRow({ user, caption }: { user: RankedUser; caption: string }): ReactNode {
+export type LeaderboardUser = RankedUser & { weeklyXp: number; level: number };
+
+export function RankRow({ user, caption }: { user: LeaderboardUser; caption: string }): ReactNode {
   const { formatNumber } = useNumberFormatters();
   return (
     <View className="min-h-[60px] flex-row items-center gap-2.5 py-2.5">
       <Text weight="bold" color={user.isOwn ? "accent" : "muted"} className="min-w-7 text-center">
-        {formatNumber(user.rank)}
+        {user.weeklyXp > 0 ? formatNumber(user.rank) : "–"}
       </Text>
       <UserAvatar user={user} />
       <View className="flex-1">

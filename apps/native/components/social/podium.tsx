@@ -7,7 +7,6 @@ import { Text } from "@/components/ui/text";
 
 import { RankedUserFrame, UserAvatar, type RankedUser } from "./ranked-user";
 
-export const PODIUM_SIZE = 3;
 const COLUMN_INDEXES = [1, 0, 2];
 const STEP_HEIGHTS = [88, 62, 48];
 

@@ -28,7 +28,7 @@ type FallbackProps = { query: SocialQuery<unknown>; hasHero?: boolean };
 
 function QueryFallback({ query, hasHero }: FallbackProps): ReactNode {
   return query.error && !query.isFetching ? (
-    <ErrorView isOffline={isConnectionError(query.error)} onRetry={query.refetch} />
+    <ErrorView isCentered isOffline={isConnectionError(query.error)} onRetry={query.refetch} />
   ) : (
     <SkeletonView hasHero={hasHero} />
   );
@@ -67,7 +67,7 @@ export function MissingItemScreen({
     <Screen title={screenTitle} hasBackButton>
       <ScrollBody onRefresh={query.refetch}>
         {isListCurrent ? (
-          <EmptyView {...emptyViewProps} />
+          <EmptyView isCentered {...emptyViewProps} />
         ) : (
           <QueryFallback query={query} hasHero />
         )}

@@ -9,6 +9,7 @@ import {
 import { addDays, countDaysBetween, type IsoDate } from "@/domain/time/dates";
 
 export type Challenge = Schemas["ChallengeDetail"];
+type Pace = NonNullable<Challenge["ownPace"]>;
 
 /** `target` is the text of its input. */
 export type ChallengeValues = Pick<
@@ -76,4 +77,9 @@ export function calculateDailyShare({
   if (!isValidTarget(target) || endDate < startDate) return null;
   const share = Number(target) / (countDaysBetween(startDate, endDate) + 1);
   return share < 1 ? null : Math.round(share);
+}
+
+/** The server reports a `progress` of 0 as on pace while no share of the target is due yet. */
+export function getPaceStatus(pace: Pace, progress: number): Pace["status"] | "just_started" {
+  return pace.status === "on_pace" && progress === 0 ? "just_started" : pace.status;
 }

@@ -3,6 +3,8 @@ import type { Schemas } from "@/domain/rows";
 export type Leaderboard = Schemas["Leaderboard"];
 export type LeaderboardScope = "global" | "friends";
 
+const PODIUM_SIZE = 3;
+
 type Standing =
   | { kind: "noXp" | "leading" | "tied" }
   | { kind: "behind"; name: string; xp: number };
@@ -19,4 +21,13 @@ export function getOwnStanding({ entries, ownEntry }: Leaderboard): Standing {
     (entry) => entry.userId !== ownEntry.userId && entry.weeklyXp === ownEntry.weeklyXp,
   );
   return { kind: isTied ? "tied" : "leading" };
+}
+
+/** Returns the leading `entries`, without those that have no XP. */
+export function listPodiumEntries<Entry extends { weeklyXp: number }>(entries: Entry[]): Entry[] {
+  return entries.slice(0, PODIUM_SIZE).filter((entry) => entry.weeklyXp > 0);
+}
+
+export function isOwnEntryOnPodium({ entries, ownEntry }: Leaderboard): boolean {
+  return listPodiumEntries(entries).some((entry) => entry.userId === ownEntry.userId);
 }
