@@ -1,7 +1,6 @@
 import {
   useMutation,
   useQuery,
-  useQueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
@@ -17,6 +16,8 @@ import { flushPendingWrites } from "@/sync/account";
 
 /** `loadedAt` is on the app's corrected clock, unlike the query's own `dataUpdatedAt`. */
 export type SocialQuery<Body> = UseQueryResult<{ body: Body; loadedAt: number }>;
+
+import { useRefetchQueries } from "./use-refetch-queries";
 
 const ROOT_KEY = "social";
 
@@ -74,8 +75,7 @@ export function useBlockedUsers(): SocialQuery<Schemas["BlockedUserList"]> {
 }
 
 export function useReloadSocialData(): () => Promise<void> {
-  const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: [ROOT_KEY] });
+  return useRefetchQueries([ROOT_KEY]);
 }
 
 /** Sends a change, then reloads the social data and pulls any achievement that it unlocked. */

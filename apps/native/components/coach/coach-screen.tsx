@@ -16,6 +16,7 @@ import { MessageComposer } from "./message-composer";
 import { MessageList } from "./message-list";
 import { PersonalitySwitch } from "./personality-switch";
 import { CoachWelcome, PromptChips } from "./suggested-prompts";
+import { ThreadSkeleton } from "./thread-skeleton";
 import { useAllowance } from "./use-allowance";
 import { useMessageSender } from "./use-message-sender";
 
@@ -29,7 +30,7 @@ export function CoachScreen(): ReactNode {
       overline={allowance && t(isPro ? "remainingPro" : "remainingFree", allowance)}
       actions={<PersonalitySwitch />}
     >
-      <FirstSyncGate>
+      <FirstSyncGate skeleton={<ThreadSkeleton />}>
         {/* A direct child of the screen, so its frame ends at the tab bar and needs no offset. */}
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <CoachThread />

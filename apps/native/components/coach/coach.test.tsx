@@ -229,6 +229,15 @@ describe("limits", () => {
     expect(screen.getByRole("heading", { name: "Emberday Pro" })).toBeOnTheScreen();
   });
 
+  test("the free limit's banner reopens the Paywall", async () => {
+    await renderRefusedMessage({ isPro: false });
+    await pressButton("Close");
+
+    await pressButton("Get Pro");
+
+    expect(screen.getByRole("heading", { name: "Emberday Pro" })).toBeOnTheScreen();
+  });
+
   test("a purchase sends the refused message", async () => {
     const coach = await renderRefusedMessage({ isPro: false });
     coach.device.backend.stubRoute("POST /billing/purchases", () => ({

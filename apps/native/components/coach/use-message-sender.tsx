@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
@@ -8,6 +8,7 @@ import { PaywallModal } from "@/components/paywall/paywall-modal";
 import { useAccount } from "@/contexts/account-context";
 import { useOpenOverlay } from "@/contexts/overlay-context";
 import { useServices } from "@/contexts/services-context";
+import { useRefetchQueries } from "@/hooks/use-refetch-queries";
 import { sendCoachMessage, type CoachRequest } from "@/sync/coach-messages";
 
 import { ALLOWANCE_QUERY_KEY } from "./use-allowance";
@@ -24,7 +25,7 @@ export function useMessageSender(): MessageSender {
   const { t } = useTranslation("coach");
   const account = useAccount();
   const services = useServices();
-  const queryClient = useQueryClient();
+  const refetchAllowance = useRefetchQueries(ALLOWANCE_QUERY_KEY);
   const openOverlay = useOpenOverlay();
   const [replyText, setReplyText] = useState("");
   const mutation = useMutation({
@@ -36,7 +37,7 @@ export function useMessageSender(): MessageSender {
         onDelta: (delta) => setReplyText((text) => text + delta),
       }),
     onSuccess: () => AccessibilityInfo.announceForAccessibility(t("reply.arrived")),
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: ALLOWANCE_QUERY_KEY }),
+    onSettled: () => void refetchAllowance(),
   });
 
   // Only the server applies the limit, because it exempts messages about self-harm.

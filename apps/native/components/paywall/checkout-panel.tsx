@@ -1,4 +1,3 @@
-import { useQuery } from "@tanstack/react-query";
 import { Skeleton } from "heroui-native/skeleton";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,20 +7,20 @@ import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { ErrorBanner } from "@/components/ui/error-banner";
 import { useAccount } from "@/contexts/account-context";
-import { useServices } from "@/contexts/services-context";
+import { useCurrentOverlay } from "@/contexts/overlay-context";
 import { useSyncStatus } from "@/hooks/use-sync-status";
 
 import { PlanPicker } from "./plan-picker";
+import { useBillingPlans } from "./use-billing-plans";
 import type { Purchase } from "./use-purchase";
 
 /** The plans with their purchase button, or the reason why nothing can be bought. */
 export function CheckoutPanel({ purchase }: { purchase: Purchase }): ReactNode {
   const { t } = useTranslation(["paywall", "common"]);
-  const { billing } = useServices();
+  const { closeOverlay } = useCurrentOverlay();
   const { syncEngine } = useAccount();
   const isOffline = useSyncStatus("failure") === "offline";
-  // A cached price could differ from the one that the store charges.
-  const plans = useQuery({ queryKey: ["billingPlans"], queryFn: billing.getPlans, gcTime: 0 });
+  const plans = useBillingPlans();
   const { pendingReceipt, runningType, startRequest } = purchase;
 
   function reloadPlans(): void {
@@ -53,7 +52,14 @@ export function CheckoutPanel({ purchase }: { purchase: Purchase }): ReactNode {
   if (plans.isPending) return <CheckoutSkeleton />;
 
   const [defaultPlan] = plans.data;
-  if (!defaultPlan) return <Banner icon="storefront-outline" text={t("plans.unavailable")} />;
+  if (!defaultPlan) {
+    return (
+      <>
+        <Banner icon="storefront-outline" text={t("plans.unavailable")} />
+        <Button label={t("plans.continueFree")} onPress={closeOverlay} />
+      </>
+    );
+  }
   return <PlanPicker plans={plans.data} defaultPlan={defaultPlan} purchase={purchase} />;
 }
 

@@ -21,6 +21,7 @@ import { useShowToast } from "@/contexts/toast-context";
 import { CheckoutPanel } from "./checkout-panel";
 import { PRO_FEATURES, type ProFeature } from "./pro-features";
 import { PurchaseBanner } from "./purchase-banner";
+import { useBillingPlans } from "./use-billing-plans";
 import { useProEndDate } from "./use-pro-end-date";
 import { usePurchase, type Purchase } from "./use-purchase";
 
@@ -77,6 +78,7 @@ function useProActivation(onActivated: () => void): void {
 function PaywallHeader({ purchase }: { purchase: Purchase }): ReactNode {
   const { t } = useTranslation(["paywall", "common"]);
   const { closeOverlay } = useCurrentOverlay();
+  const isBillingUnavailable = useBillingPlans().data?.length === 0;
   return (
     <View className="min-h-[84px] flex-row items-start justify-between pt-3 pr-1 pl-5">
       <View className="absolute inset-x-0 bottom-0">
@@ -85,14 +87,16 @@ function PaywallHeader({ purchase }: { purchase: Purchase }): ReactNode {
         </Glow>
       </View>
       <IconButton icon="close" label={t("common:actions.close")} onPress={closeOverlay} />
-      <Button
-        variant="text"
-        size="small"
-        label={t("restore")}
-        isLoading={purchase.runningType === "restore"}
-        isDisabled={purchase.runningType !== null}
-        onPress={() => purchase.startRequest({ type: "restore" })}
-      />
+      {!isBillingUnavailable && (
+        <Button
+          variant="text"
+          size="small"
+          label={t("restore")}
+          isLoading={purchase.runningType === "restore"}
+          isDisabled={purchase.runningType !== null}
+          onPress={() => purchase.startRequest({ type: "restore" })}
+        />
+      )}
     </View>
   );
 }
@@ -121,7 +125,7 @@ function ProFeatureList({ firstFeature }: { firstFeature: ProFeature }): ReactNo
     ...PRO_FEATURES.filter(({ id }) => id !== firstFeature),
   ];
   return (
-    <View className="grow justify-evenly gap-2">
+    <View className="gap-3 pt-1.5">
       {features.map(({ id, icon, color }) => (
         <View key={id} accessible className="flex-row items-center gap-3">
           <IconTile name={icon} color={color} />

@@ -117,6 +117,20 @@ describe("Paywall", () => {
     expect(screen.getByText(/Purchases aren’t available/)).toBeOnTheScreen();
   });
 
+  test("does not offer Restore when purchases are unavailable", async () => {
+    await renderPaywall({ billing: createUnavailableBilling() });
+
+    expect(screen.queryByRole("button", { name: "Restore" })).toBeNull();
+  });
+
+  test("closes with Continue with Free when purchases are unavailable", async () => {
+    await renderPaywall({ billing: createUnavailableBilling() });
+
+    await pressButton("Continue with Free");
+
+    expect(screen.queryByText(/Purchases aren’t available/)).toBeNull();
+  });
+
   test("reloads plans that failed to load", async () => {
     const billing = createFakeBilling();
     jest.spyOn(billing, "getPlans").mockRejectedValueOnce(new Error("The store is unreachable."));

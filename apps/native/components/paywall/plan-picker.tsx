@@ -71,30 +71,30 @@ function PlanOption({ plan, savingPercent, isSelected, onSelect }: OptionProps):
   const { formatPrice } = useFormatters();
   const price = formatPrice(plan.price, plan.currencyCode);
   return (
-    <View className="flex-1">
-      <OptionCard
-        label={t(`${plan.id}.label`, { price })}
-        isSelected={isSelected}
-        onSelect={onSelect}
-        className={isSelected ? "grow py-3.5 pr-1" : "grow py-[15px] pr-1"}
-      >
-        <Text weight="bold">{t(`${plan.id}.name`)}</Text>
-        <Text variant="section" weight="extrabold">
-          {price}
+    <OptionCard
+      label={t(`${plan.id}.label`, { price })}
+      isSelected={isSelected}
+      onSelect={onSelect}
+      className={isSelected ? "flex-1 py-3 pr-2 pl-[15px]" : "flex-1 py-[13px] pr-[9px] pl-4"}
+    >
+      <View className="min-h-7 grow flex-row flex-wrap items-center justify-between gap-x-1">
+        <Text weight="bold" className="py-0.5">
+          {t(`${plan.id}.name`)}
         </Text>
-        <Text variant="caption" color="muted">
-          {plan.id === "monthly"
-            ? t("perMonth")
-            : t("monthlyEquivalent", {
-                price: formatPrice(calculateMonthlyPrice(plan), plan.currencyCode),
-              })}
-        </Text>
-      </OptionCard>
-      {savingPercent > 0 && (
-        <View className="absolute -top-2.5 right-3" style={{ pointerEvents: "none" }}>
+        {savingPercent > 0 && (
           <Badge color="success" text={t("saving", { percent: savingPercent })} />
-        </View>
-      )}
-    </View>
+        )}
+      </View>
+      <Text variant="section" weight="extrabold">
+        {price}
+      </Text>
+      <Text variant="caption" color="muted">
+        {plan.id === "monthly"
+          ? t("perMonth")
+          : t("monthlyEquivalent", {
+              price: formatPrice(calculateMonthlyPrice(plan), plan.currencyCode),
+            })}
+      </Text>
+    </OptionCard>
   );
 }

@@ -1,0 +1,23 @@
+import { Skeleton } from "heroui-native/skeleton";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+const EXCHANGE_COUNT = 2;
+
+export function ThreadSkeleton(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View accessible aria-busy aria-label={t("loading")} className="grow justify-end gap-3.5">
+      {Array.from({ length: EXCHANGE_COUNT }, (_, index) => (
+        <View key={index} className="gap-3.5">
+          <View className="w-1/2 self-end">
+            <Skeleton variant="pulse" className="h-11 rounded-button rounded-br-lg bg-border" />
+          </View>
+          <Skeleton variant="pulse" className="h-24 w-4/5 rounded-button rounded-bl-lg bg-border" />
+        </View>
+      ))}
+      <Skeleton variant="pulse" className="mt-2 h-14 rounded-full bg-border" />
+    </View>
+  );
+}
