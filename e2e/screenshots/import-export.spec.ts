@@ -57,6 +57,12 @@ async function captureState(page: Page, heading: string, state: string) {
   await captureScreen(page, `import-export/${state}`);
 }
 
+async function closeCelebration(page: Page) {
+  const button = getButton(page, "Keep going");
+  await button.click();
+  await button.waitFor({ state: "detached" });
+}
+
 /** Delays each zero timeout, so that work in batches lasts long enough to be captured. */
 async function setYieldDelay(page: Page, delay: number) {
   await page.evaluate(`
@@ -127,11 +133,13 @@ test("Import", async ({ page, createAccount, viewport }) => {
   await captureScreen(page, "import-export/preview-routines-small");
   await page.setViewportSize(viewport!);
 
+  await page.removeLocatorHandler(getButton(page, "Keep going"));
   await setYieldDelay(page, 900);
   await getButton(page, "Import").click();
   await expect(page.getByText(/^[3-9]\d%$/)).toBeVisible();
   await captureScreen(page, "import-export/import-progress");
   await setYieldDelay(page, 0);
+  await closeCelebration(page);
   await captureState(page, "Your history is here", "import-done");
 
   await getButton(page, "Import another file").click();

@@ -6,6 +6,7 @@ import {
   createLetterPreview,
   getSealedPeriod,
   groupCapsules,
+  measureLetterAge,
   restoreDraft,
   summarizeSealedPeriod,
   type TimeCapsule,
@@ -76,4 +77,13 @@ test("the summary counts the completions from the written date through openOn", 
     completionCount: 4,
     xp: 40,
   });
+});
+
+test.each([
+  ["2027-01-08", 1, "day"],
+  ["2026-12-01", 1, "month"],
+  ["2026-11-09", 2, "month"],
+  ["2026-01-10", 1, "year"],
+])("on 2027-01-08 a letter written on %s has an age of %d %s", (writtenOn, count, unit) => {
+  expect(measureLetterAge(writtenOn, "2027-01-08")).toEqual({ unit, count });
 });

@@ -1,6 +1,6 @@
 import { sumXp } from "@/domain/habits/completions";
 import { countDaysBetween, getLocalDate, type IsoDate } from "@/domain/time/dates";
-import { addInterval, type Interval } from "@/domain/time/durations";
+import { addInterval, measureInterval, type Interval } from "@/domain/time/durations";
 import { getMonth } from "@/domain/time/months";
 
 import { listUndeleted, type Completion, type MonthlyRows, type Row, type RowsByKey } from "./rows";
@@ -51,6 +51,15 @@ export function groupCapsules(capsules: RowsByKey<TimeCapsule>, today: IsoDate):
 
 export function getSealedPeriod(capsule: TimeCapsule, timezone: string): SealedPeriod {
   return { writtenOn: getLocalDate(capsule.createdAt, timezone), openOn: capsule.openOn };
+}
+
+/** Rounds the time since `writtenOn` to the nearest count of its largest whole unit. */
+export function measureLetterAge(writtenOn: IsoDate, today: IsoDate): Interval {
+  const { unit, count } = measureInterval(writtenOn, today);
+  const floorDate = addInterval(writtenOn, { unit, count });
+  const ceilingDate = addInterval(writtenOn, { unit, count: count + 1 });
+  const isCeilingNearer = countDaysBetween(today, ceilingDate) < countDaysBetween(floorDate, today);
+  return measureInterval(writtenOn, isCeilingNearer ? ceilingDate : floorDate);
 }
 
 /** A change of time zone can move `writtenOn` onto `openOn`, which still counts as one day. */

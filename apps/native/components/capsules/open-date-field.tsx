@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { ChipGroup } from "@/components/ui/chip-group";
 import { DateTimeRow } from "@/components/ui/date-time-row";
 import { FieldError } from "@/components/ui/field-error";
 import { ListCard } from "@/components/ui/list";
+import { PresetGrid } from "@/components/ui/preset-grid";
 import { useAccountState } from "@/contexts/account-context";
 import { PRESET_INTERVALS } from "@/domain/capsules";
 import { addDays, type IsoDate } from "@/domain/time/dates";
@@ -32,7 +32,8 @@ export function OpenDateField({ value, error, onChange }: Props): ReactNode {
         />
       </ListCard>
       <FieldError message={error} />
-      <ChipGroup
+      <PresetGrid
+        columnCount={3}
         label={t("editor.quickDates")}
         choices={choices}
         value={value}

@@ -1,9 +1,13 @@
 import { useTranslation } from "react-i18next";
 
 import { useAccountState } from "@/contexts/account-context";
-import { calculateElapsedFraction, getSealedPeriod, type TimeCapsule } from "@/domain/capsules";
+import {
+  calculateElapsedFraction,
+  getSealedPeriod,
+  measureLetterAge,
+  type TimeCapsule,
+} from "@/domain/capsules";
 import { countDaysBetween } from "@/domain/time/dates";
-import { measureInterval } from "@/domain/time/durations";
 import { useDayFormatters } from "@/hooks/use-day-formatters";
 
 type CapsuleDescription = {
@@ -20,7 +24,7 @@ export function useCapsuleDescription(capsule: TimeCapsule): CapsuleDescription 
   const today = useAccountState((state) => state.today);
   const timezone = useAccountState((state) => state.profile.timezone);
   const period = getSealedPeriod(capsule, timezone);
-  const age = measureInterval(period.writtenOn, today);
+  const age = measureLetterAge(period.writtenOn, today);
 
   return {
     senderText: t(`sender.${age.unit}`, { count: age.count }),

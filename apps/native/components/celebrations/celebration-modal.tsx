@@ -46,7 +46,7 @@ export function CelebrationModal({ milestone, otherMilestones }: Props): ReactNo
       <ModalScreen>
         <DawnBackdrop />
         <ScrollBody footer={<Button label={t("celebration.continue")} onPress={closeOverlay} />}>
-          <View className="grow items-center justify-center gap-5 pt-8">
+          <View className="grow items-center justify-center gap-5">
             <MedalEntrance medal={medal} />
             <View className="items-center gap-2">
               <Text variant="overline" className="text-center">
@@ -76,9 +76,10 @@ function MedalEntrance({ medal }: { medal: MedalDesign }): ReactNode {
   }));
   useEffect(() => progress.set(withSpring(1, MEDAL_SPRING)), [progress]);
 
+  // The top margin keeps the confetti inside the scroll view, which clips it.
   return (
-    <View style={{ marginBottom: size / 7 }}>
-      <Confetti radius={size * 1.15} />
+    <View style={{ marginTop: size / 2, marginBottom: size / 7 }}>
+      <Confetti radius={size} />
       <Glow size={size * 2.1}>
         <Animated.View style={animatedStyle}>
           <Medal {...medal} size={size} />

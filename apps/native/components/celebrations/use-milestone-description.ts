@@ -40,7 +40,9 @@ export function useMilestoneDescription(milestone: Milestone): MilestoneDescript
           nextLevel: level + 1,
           remainingXp: requiredXp - earnedXp,
         }),
-        medal: { gradient: "ember", emblem: milestone.value },
+        medal: milestone.achievement
+          ? getMedalDesign(milestone.achievement)
+          : { gradient: "ember", emblem: milestone.value },
       };
     }
     case "achievement": {

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { ProNotice } from "@/components/paywall/pro-notice";
 import { FirstSyncGate } from "@/components/sync/first-sync-gate";
@@ -64,7 +65,7 @@ function ExperimentSection({ title, experiments }: SectionProps): ReactNode {
 function ExperimentIntroduction(): ReactNode {
   const { t } = useTranslation("experiments");
   return (
-    <>
+    <View className="grow justify-center gap-5">
       <EmptyView
         icon="flask"
         sideIcons={["cafe", "moon"]}
@@ -82,6 +83,6 @@ function ExperimentIntroduction(): ReactNode {
           />
         ))}
       </ListCard>
-    </>
+    </View>
   );
 }

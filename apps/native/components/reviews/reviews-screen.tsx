@@ -109,12 +109,15 @@ function ReviewContent({
   if (review && hasActivity(review.stats))
     return <ReviewDetails review={review} request={request} />;
   if (!isPro)
-    return <EmptyView {...iconProps} title={t("intro.title")} message={t("intro.message")} />;
+    return (
+      <EmptyView isCentered {...iconProps} title={t("intro.title")} message={t("intro.message")} />
+    );
   if (request.hasFailed)
-    return <ErrorView isOffline={request.isOffline} onRetry={request.sendRequest} />;
+    return <ErrorView isCentered isOffline={request.isOffline} onRetry={request.sendRequest} />;
   if (!review) return <SkeletonView hasHero />;
   return (
     <EmptyView
+      isCentered
       {...iconProps}
       title={t("empty.title")}
       message={t("empty.message")}

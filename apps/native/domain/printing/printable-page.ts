@@ -11,6 +11,10 @@ const STYLES = html`<style>
     -webkit-print-color-adjust: exact;
     print-color-adjust: exact;
   }
+  html {
+    color-scheme: only light;
+    background: #fff;
+  }
   body {
     color: #0d1024;
     font:
