@@ -1,6 +1,6 @@
 """Updates the stored streak of each routine that a push touched."""
 
-from collections.abc import Mapping
+from collections.abc import Collection, Mapping
 from datetime import date
 from typing import NamedTuple
 from uuid import UUID
@@ -44,7 +44,7 @@ async def update_streaks(rows: UserRows, recent: RecentStatuses) -> None:
             rows.put(STREAKS, row)
 
     if any(_has_new_checkpoint_date(change) for change in rows.list_changes(STREAKS)):
-        await _advance_idle_checkpoints(rows)
+        await _advance_idle_checkpoints(rows, changed_dates.keys())
 
 
 def _has_new_checkpoint_date(change: RowChange[StreakRow]) -> bool:
@@ -52,18 +52,22 @@ def _has_new_checkpoint_date(change: RowChange[StreakRow]) -> bool:
     return current != previous
 
 
-async def _advance_idle_checkpoints(rows: UserRows) -> None:
+async def _advance_idle_checkpoints(rows: UserRows, changed_ids: Collection[UUID]) -> None:
     """Advance unused and deleted routines too, because readers load back to the oldest checkpoint.
 
     The checkpoint date moves once a week, so other pushes do not pay for these statements.
     """
+    streaks = await STREAKS.fetch_rows(rows.session, rows.user_id)
+    idle_streaks = [streak for streak in streaks if streak.id not in changed_ids]
+    if not idle_streaks:
+        return
     await rows.flush()
     history = (await fetch_habit_histories(rows.session, {rows.user_id: rows.today}))[rows.user_id]
     routines = {routine.id: routine for routine in history.routines}
-    for stored in await rows.load(STREAKS, routines):
-        _, checkpoint = history.walk_streak(routines[stored.id])
-        if checkpoint != stored.checkpoint:
-            rows.put(STREAKS, stored.model_copy(update={"checkpoint": checkpoint}))
+    for streak in idle_streaks:
+        _, checkpoint = history.walk_streak(routines[streak.id])
+        if checkpoint != streak.checkpoint:
+            rows.put(STREAKS, streak.model_copy(update={"checkpoint": checkpoint}))
 
 
 def _create_history(rows: UserRows, changed_dates: Mapping[UUID, date]) -> HabitHistory:
