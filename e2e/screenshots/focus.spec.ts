@@ -1,13 +1,15 @@
+import { seedRoutine } from "@/dev/seed-habits";
 import { AMBIENT_SOUNDS } from "@/domain/focus/focus-sessions";
 import { addDays } from "@/domain/time/dates";
 import { buildInsert } from "@/stores/row-writes";
 
 import type { TestAccount } from "../support/accounts";
-import { getButton, getRadio, resumeApp, signIn } from "../support/actions";
+import { getButton, getRadio, openDrawerItem, resumeApp, signIn } from "../support/actions";
 import { captureScreen, SMALL_VIEWPORT } from "../support/capture";
 import { test } from "../support/fixtures";
 
-async function seedSessions({ store, syncRows }: TestAccount) {
+async function seedAccount({ store, syncRows }: TestAccount) {
+  seedRoutine(store);
   const ages = [0, 1, 1, 2, 3, 4, 4, 6, 7, 8, 9, 14, 30, 45];
   store.writeRows(
     ages.map((age, index) =>
@@ -42,7 +44,7 @@ test("Focus", async ({ page, server, createAccount }) => {
   await resumeApp(page);
   await getButton(page, "Session history").click();
   await captureScreen(page, "focus/history-empty");
-  await seedSessions(account);
+  await seedAccount(account);
   await resumeApp(page);
   await getButton(page, "Keep going").click();
   await captureScreen(page, "focus/history");
@@ -55,6 +57,9 @@ test("Focus", async ({ page, server, createAccount }) => {
   await getButton(page, "Start").click();
   await advanceMinutes(7);
   await captureScreen(page, "focus/work");
+  await openDrawerItem(page, "Today");
+  await captureScreen(page, "focus/today-notice");
+  await getButton(page, /Focus · 18 min left/).click();
   await getButton(page, "Volume").click();
   await captureScreen(page, "focus/volume");
   await getButton(page, "Close").click();

@@ -61,3 +61,28 @@ test("acceptance 11: a 1/1 session plays rain and logs one cycle after two minut
     })
     .toMatchObject([{ workMin: 1, breakMin: 1, sound: "rain", completedCycles: 1 }]);
 });
+
+test("after a reload during a session, the sound waits for the first tap", async ({
+  page,
+  createAccount,
+}) => {
+  const account = await createAccount({ isPro: true });
+  await page.addInitScript(recordPlayedAudio);
+  await signIn(page, account.name);
+  await openDrawerItem(page, "Focus");
+  await getRadio(page, "Rain").click();
+  await getButton(page, "Start").click();
+  await expect.poll(() => readPlayback(page)).toMatchObject({ hasAdvanced: true });
+
+  // Playwright's own calls count as user gestures, so the state before a gesture is stubbed.
+  await page.addInitScript(() => {
+    Object.defineProperty(navigator, "userActivation", { value: { hasBeenActive: false } });
+  });
+  await page.reload();
+  await page.getByRole("timer").hover();
+  expect((await readPlayback(page)).source).toBeUndefined();
+
+  await page.getByRole("timer").click();
+
+  await expect.poll(() => readPlayback(page)).toMatchObject({ isPaused: false, hasAdvanced: true });
+});

@@ -1,8 +1,8 @@
-import { Skeleton } from "heroui-native/skeleton";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
+import { SkeletonBlock } from "@/components/ui/skeleton-block";
 import { SkeletonView } from "@/components/ui/state-views";
 import { ALL_WEEKDAYS } from "@/domain/time/dates";
 
@@ -16,7 +16,7 @@ export function MonthSkeleton(): ReactNode {
           <View key={weekIndex} className="flex-row gap-2">
             {ALL_WEEKDAYS.map((weekday) => (
               <View key={weekday} className="flex-1">
-                <Skeleton variant="pulse" className="h-10 rounded-tile bg-border" />
+                <SkeletonBlock className="h-10 rounded-tile" />
               </View>
             ))}
           </View>

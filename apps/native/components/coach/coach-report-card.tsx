@@ -1,4 +1,3 @@
-import { Skeleton } from "heroui-native/skeleton";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,6 +5,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { MarkdownText } from "@/components/ui/markdown-text";
 import { NoticeCard } from "@/components/ui/notice-card";
+import { SkeletonBlock } from "@/components/ui/skeleton-block";
 import { Text } from "@/components/ui/text";
 import { useAccountState } from "@/contexts/account-context";
 
@@ -35,9 +35,9 @@ function ReportContent({ markdown, request, prompt }: ContentProps): ReactNode {
   if (request.isLoading) {
     return (
       <View accessible aria-busy aria-label={t("reportLoading")} className="gap-2.5 py-1">
-        <Skeleton variant="pulse" className="h-3 rounded-full" />
-        <Skeleton variant="pulse" className="h-3 rounded-full" />
-        <Skeleton variant="pulse" className="h-3 w-3/5 rounded-full" />
+        <SkeletonBlock className="h-3 rounded-full" />
+        <SkeletonBlock className="h-3 rounded-full" />
+        <SkeletonBlock className="h-3 w-3/5 rounded-full" />
       </View>
     );
   }

@@ -1,7 +1,8 @@
-import { Skeleton } from "heroui-native/skeleton";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+
+import { SkeletonBlock } from "@/components/ui/skeleton-block";
 
 const EXCHANGE_COUNT = 2;
 
@@ -12,12 +13,12 @@ export function ThreadSkeleton(): ReactNode {
       {Array.from({ length: EXCHANGE_COUNT }, (_, index) => (
         <View key={index} className="gap-3.5">
           <View className="w-1/2 self-end">
-            <Skeleton variant="pulse" className="h-11 rounded-button rounded-br-lg bg-border" />
+            <SkeletonBlock className="h-11 rounded-button rounded-br-lg" />
           </View>
-          <Skeleton variant="pulse" className="h-24 w-4/5 rounded-button rounded-bl-lg bg-border" />
+          <SkeletonBlock className="h-24 w-4/5 rounded-button rounded-bl-lg" />
         </View>
       ))}
-      <Skeleton variant="pulse" className="mt-2 h-14 rounded-full bg-border" />
+      <SkeletonBlock className="mt-2 h-14 rounded-full" />
     </View>
   );
 }

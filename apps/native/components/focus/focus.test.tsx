@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { createFakePush } from "@/dev/fakes/fake-push";
+import { seedRoutine } from "@/dev/seed-habits";
 import { pressButton, pressControl } from "@/tests/interactions";
 import { advanceTimers, renderApp } from "@/tests/render-app";
 import { createSignedInDevice, TODAY } from "@/tests/test-device";
@@ -12,6 +13,7 @@ function getTimestamp(time: string) {
 
 async function renderFocus(options: Parameters<typeof renderApp>[1] = {}) {
   const device = await createSignedInDevice({ isPro: true, now: getTimestamp("10:00") });
+  seedRoutine(device.store);
   const app = await renderApp(device, { path: "/focus", ...options });
   return { ...app, device, listSessions: () => device.database.listRows("focusSessions") };
 }

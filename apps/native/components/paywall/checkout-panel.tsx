@@ -1,4 +1,3 @@
-import { Skeleton } from "heroui-native/skeleton";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,6 +5,7 @@ import { View } from "react-native";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { ErrorBanner } from "@/components/ui/error-banner";
+import { SkeletonBlock } from "@/components/ui/skeleton-block";
 import { useAccount } from "@/contexts/account-context";
 import { useCurrentOverlay } from "@/contexts/overlay-context";
 import { useSyncStatus } from "@/hooks/use-sync-status";
@@ -70,12 +70,12 @@ function CheckoutSkeleton(): ReactNode {
       <View className="flex-row gap-2">
         {["yearly", "monthly"].map((planId) => (
           <View key={planId} className="flex-1">
-            <Skeleton variant="pulse" className="h-[98px] rounded-card" />
+            <SkeletonBlock className="h-[98px] rounded-card" />
           </View>
         ))}
       </View>
-      <Skeleton variant="pulse" className="h-14 rounded-button" />
-      <Skeleton variant="pulse" className="my-[3px] h-3 w-3/5 self-center rounded-full" />
+      <SkeletonBlock className="h-14 rounded-button" />
+      <SkeletonBlock className="my-[3px] h-3 w-3/5 self-center rounded-full" />
     </View>
   );
 }

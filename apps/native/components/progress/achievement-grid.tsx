@@ -1,4 +1,3 @@
-import { Skeleton } from "heroui-native/skeleton";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,6 +5,7 @@ import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { getMedalDesign, Medal } from "@/components/ui/medal";
 import { ProgressBar } from "@/components/ui/progress";
+import { SkeletonBlock } from "@/components/ui/skeleton-block";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useOpenOverlay } from "@/contexts/overlay-context";
@@ -33,8 +33,8 @@ export function AchievementGridSkeleton(): ReactNode {
     <Card accessible aria-busy aria-label={t("loading")} className={GRID_CLASS_NAME}>
       {Array.from({ length: SKELETON_CELL_COUNT }, (_, index) => (
         <View key={index} className={CELL_CLASS_NAME}>
-          <Skeleton variant="pulse" className="size-16 rounded-full" />
-          <Skeleton variant="pulse" className="my-1 h-2.5 w-16 rounded-full" />
+          <SkeletonBlock className="size-16 rounded-full" />
+          <SkeletonBlock className="my-1 h-2.5 w-16 rounded-full" />
         </View>
       ))}
     </Card>
