@@ -2,7 +2,7 @@ import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components/ui/button";
+import { EditorFooter } from "@/components/ui/editor-footer";
 import { FormSheet } from "@/components/ui/form-sheet";
 import { FormTextField } from "@/components/ui/form-text-field";
 import { ListCard, ListRow } from "@/components/ui/list";
@@ -44,9 +44,11 @@ export function RoutineEditor({
   routine?: Routine;
   template?: RoutineForm;
 }): ReactNode {
-  const { t } = useTranslation(["editors", "common"]);
+  const { t } = useTranslation("editors");
   const { store } = useAccount();
   const { closeOverlay } = useCurrentOverlay();
+  const openOverlay = useOpenOverlay();
+  const showToast = useShowToast();
   const [tasks] = useState(() =>
     routine ? listRoutineTasks(store.getState().tasks, routine.id) : [],
   );
@@ -70,6 +72,12 @@ export function RoutineEditor({
   const values = useStore(form.store, (state) => state.values);
   const isEdited = useStore(form.store, (state) => !state.isDefaultValue);
 
+  function handleDelete({ id, name }: Routine): void {
+    deleteRoutine(store, id);
+    closeOverlay();
+    showToast({ message: t("deleted", { title: name }), onUndo: () => restoreRoutine(store, id) });
+  }
+
   function applyTemplate(selected: RoutineForm): void {
     for (const name of ["name", "kind", "weekly", "tasks"] as const)
       form.setFieldValue(name, selected[name]);
@@ -79,7 +87,13 @@ export function RoutineEditor({
     <FormSheet
       title={t(routine ? "routine.editTitle" : "routine.newTitle")}
       isEdited={isEdited}
-      footer={<Button label={t("common:actions.save")} onPress={form.handleSubmit} />}
+      footer={
+        <EditorFooter
+          onSave={form.handleSubmit}
+          deleteLabel={t("routine.delete")}
+          onDelete={routine && (() => handleDelete(routine))}
+        />
+      }
     >
       <form.Field name="name">
         {(field) => (
@@ -119,47 +133,19 @@ export function RoutineEditor({
           )}
         </form.Field>
       </TitledSection>
-      {routine && <ExistingRoutineActions routine={routine} />}
+      {routine && (
+        <ListCard>
+          <ListRow
+            icon="swap-vertical"
+            iconColor="daily"
+            title={t("routine.order")}
+            onPress={() => openOverlay(<RoutineOrderSheet />)}
+          />
+        </ListCard>
+      )}
       {!routine && values.name === "" && values.tasks.length === 0 && (
         <TemplateList onSelect={applyTemplate} />
       )}
     </FormSheet>
-  );
-}
-
-function ExistingRoutineActions({ routine }: { routine: Routine }): ReactNode {
-  const { t } = useTranslation("editors");
-  const { store } = useAccount();
-  const { closeOverlay } = useCurrentOverlay();
-  const openOverlay = useOpenOverlay();
-  const showToast = useShowToast();
-
-  function handleDelete(): void {
-    deleteRoutine(store, routine.id);
-    closeOverlay();
-    showToast({
-      message: t("deleted", { title: routine.name }),
-      onUndo: () => restoreRoutine(store, routine.id),
-    });
-  }
-
-  return (
-    <>
-      <ListCard>
-        <ListRow
-          icon="swap-vertical"
-          iconColor="daily"
-          title={t("routine.order")}
-          onPress={() => openOverlay(<RoutineOrderSheet />)}
-        />
-      </ListCard>
-      <Button
-        variant="dangerText"
-        size="small"
-        icon="trash-outline"
-        label={t("routine.delete")}
-        onPress={handleDelete}
-      />
-    </>
   );
 }

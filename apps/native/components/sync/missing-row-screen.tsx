@@ -14,7 +14,7 @@ export function MissingRowScreen({ screenTitle, overline, ...emptyViewProps }: P
     <Screen hasBackButton title={screenTitle} overline={overline}>
       <FirstSyncGate>
         <ScrollBody>
-          <EmptyView {...emptyViewProps} />
+          <EmptyView isCentered {...emptyViewProps} />
         </ScrollBody>
       </FirstSyncGate>
     </Screen>

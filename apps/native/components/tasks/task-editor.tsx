@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { Badge } from "@/components/ui/badge";
-import { Button } from "@/components/ui/button";
 import { ScrollingChipGroup } from "@/components/ui/chip-group";
+import { EditorFooter } from "@/components/ui/editor-footer";
 import { FormSheet } from "@/components/ui/form-sheet";
 import { FormTextField } from "@/components/ui/form-text-field";
 import { ListCard } from "@/components/ui/list";
@@ -96,7 +96,13 @@ export function TaskEditor({ task, routineId, goalId }: Props): ReactNode {
       title={t(task ? "task.editTitle" : "task.newTitle")}
       accessory={<Badge icon="flash" text={t("common:xp", { xp })} />}
       isEdited={isEdited}
-      footer={<Button label={t("common:actions.save")} onPress={form.handleSubmit} />}
+      footer={
+        <EditorFooter
+          onSave={form.handleSubmit}
+          deleteLabel={t("task.delete")}
+          onDelete={task && (() => handleDelete(task))}
+        />
+      }
     >
       <form.Field name="title">
         {(field) => (
@@ -145,15 +151,6 @@ export function TaskEditor({ task, routineId, goalId }: Props): ReactNode {
           {(field) => <GoalField value={field.state.value} onChange={field.handleChange} />}
         </form.Field>
       </ListCard>
-      {task && (
-        <Button
-          variant="dangerText"
-          size="small"
-          icon="trash-outline"
-          label={t("task.delete")}
-          onPress={() => handleDelete(task)}
-        />
-      )}
     </FormSheet>
   );
 }

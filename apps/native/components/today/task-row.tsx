@@ -95,6 +95,7 @@ export const TaskRow = memo(function TaskRow({
           <View className="flex-1">
             <Text
               variant="row"
+              numberOfLines={4}
               weight="semibold"
               color={status === "open" ? "foreground" : "muted"}
               className={clsx(isDone && "line-through")}

@@ -46,7 +46,12 @@ export function TodayHero(): ReactNode {
         </ProgressRing>
       </View>
       <View className="flex-1 gap-1.5">
-        <Text variant="section" color="white" numberOfLines={2}>
+        <Text
+          variant="section"
+          color="white"
+          numberOfLines={2}
+          className="text-[17px] leading-[24px] min-[360px]:text-[20px]"
+        >
           {getHeadline()}
         </Text>
         <View className="flex-row flex-wrap justify-between gap-x-2">

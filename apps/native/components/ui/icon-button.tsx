@@ -12,6 +12,7 @@ const getIconButtonClassName = tv({
       plain: "size-11",
       accent: "size-11 rounded-full bg-accent",
       onHero: "size-11 rounded-full bg-white/20",
+      danger: "size-14 rounded-button bg-default",
       floating: "absolute right-5 bottom-4 size-[58px] rounded-button bg-foreground shadow-lg",
     },
   },
@@ -22,6 +23,7 @@ const ICON_COLORS = {
   plain: "muted",
   accent: "onAccent",
   onHero: "white",
+  danger: "danger",
   floating: "background",
 } as const;
 

@@ -1,5 +1,4 @@
 import { clsx } from "clsx";
-import { Skeleton } from "heroui-native/skeleton";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -11,6 +10,7 @@ import { Button, type ButtonProps } from "./button";
 import { Icon, IconTile, type IconName } from "./icon";
 import { ListCard } from "./list";
 import { Logo } from "./logo";
+import { SkeletonBlock } from "./skeleton-block";
 import { Text } from "./text";
 
 const SKELETON_ROW_COUNT = 4;
@@ -102,14 +102,14 @@ export function SkeletonView({ hasHero }: { hasHero?: boolean }): ReactNode {
   const { t } = useTranslation();
   return (
     <View accessible aria-busy aria-label={t("loading")} className="gap-3.5">
-      {hasHero && <Skeleton variant="pulse" className="h-[124px] rounded-hero" />}
+      {hasHero && <SkeletonBlock className="h-[124px] rounded-hero" />}
       <ListCard>
         {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
           <View key={index} className="h-[60px] flex-row items-center gap-3">
-            <Skeleton variant="pulse" className="size-10 rounded-tile" />
+            <SkeletonBlock className="size-10 rounded-tile" />
             <View className="flex-1 gap-2">
-              <Skeleton variant="pulse" className="h-3.5 w-3/5 rounded-full" />
-              <Skeleton variant="pulse" className="h-2.5 w-2/5 rounded-full" />
+              <SkeletonBlock className="h-3.5 w-3/5 rounded-full" />
+              <SkeletonBlock className="h-2.5 w-2/5 rounded-full" />
             </View>
           </View>
         ))}
