@@ -46,13 +46,13 @@ export function completeTask(
   ]);
 }
 
-export function skipTasks(store: AccountStore, taskIds: readonly string[], date: IsoDate): void {
+export function buildSkip(store: AccountStore, taskId: string, date: IsoDate): RowWrite {
   const completedAt = formatTimestamp(store.clock.getNow());
-  store.writeRows(
-    taskIds.map((taskId) =>
-      buildCompletion({ taskId, date, status: "skipped", xp: 0, completedAt, source: "manual" }),
-    ),
-  );
+  return buildCompletion({ taskId, date, status: "skipped", xp: 0, completedAt, source: "manual" });
+}
+
+export function skipTasks(store: AccountStore, taskIds: readonly string[], date: IsoDate): void {
+  store.writeRows(taskIds.map((taskId) => buildSkip(store, taskId, date)));
 }
 
 /** Undoes the completion or the skip of each task. */

@@ -133,3 +133,19 @@ test("resuming keeps the past part of a pause", async () => {
     { startDate: "2027-01-18", endDate: "2027-01-21" },
   ]);
 });
+
+test("deleting the open task of last night's routine lets that night count", async () => {
+  const { store, clock } = await createSignedInDevice();
+  const { routine, tasks } = seedRoutine(store, {
+    kind: "night",
+    tasks: ["Read", "Journal"],
+    historyDayCount: 5,
+  });
+  completeTask(store, tasks[0].id, TODAY);
+  clock.setNow("2027-01-23T00:30:00Z");
+  store.refreshState();
+
+  deleteTask(store, tasks[1].id);
+
+  expect(store.getState().streaks[routine.id].current).toBe(6);
+});

@@ -1,12 +1,14 @@
 import { getTaskState } from "@/domain/habits/completions";
+import { listLastNightRoutines } from "@/domain/habits/day-plan";
 import { listRoutineTasks } from "@/domain/habits/habits";
-import { isCompleteToday } from "@/domain/habits/routine-days";
+import { getRoutineDay, isCompleteToday } from "@/domain/habits/routine-days";
 import { closeRoutineHistory } from "@/domain/habits/schedule";
 import { getNextSortOrder, requireRow, type Subtask, type Task } from "@/domain/rows";
 import { addDays, formatTimestamp, type IsoDate } from "@/domain/time/dates";
 
 import type { AccountState } from "./account-state";
 import type { AccountStore } from "./account-store";
+import { buildSkip } from "./completion-writes";
 import { buildDeletion, buildInsert, buildUpdate, type RowWrite } from "./row-writes";
 import { buildTitleListWrites, type TitledItem } from "./title-list-writes";
 
@@ -60,7 +62,7 @@ export function buildSubtaskWrites(
   return buildTitleListWrites(previousSubtasks, items, {
     buildCreation: (item) => buildInsert("subtasks", { ...item, taskId, doneOn: null }),
     buildChange: (subtask, item) => buildUpdate("subtasks", subtask, item),
-    buildRemoval: (subtask) => buildDeletion("subtasks", subtask, store.clock.getNow()),
+    buildRemoval: (subtask) => [buildDeletion("subtasks", subtask, store.clock.getNow())],
   });
 }
 
@@ -77,15 +79,22 @@ export function getDeletionFields(
   };
 }
 
-export function buildTaskDeletion(store: AccountStore, taskId: string): RowWrite {
-  const { tasks, completions, today } = store.getState();
-  const task = requireRow(tasks, taskId);
-  const isDoneToday = getTaskState(completions, taskId, today) === "done";
-  return buildUpdate("tasks", task, getDeletionFields(store, task, isDoneToday));
+export function buildTaskDeletion(store: AccountStore, taskId: string): RowWrite[] {
+  const state = store.getState();
+  const task = requireRow(state.tasks, taskId);
+  const isDoneToday = getTaskState(state.completions, taskId, state.today) === "done";
+  const deletion = buildUpdate("tasks", task, getDeletionFields(store, task, isDoneToday));
+
+  // The task stays due yesterday, where it would keep last night's routine unfinished.
+  const yesterday = addDays(state.today, -1);
+  const isOpenLastNight = listLastNightRoutines(state).some((routine) =>
+    getRoutineDay(state, routine, yesterday).undoneTasks.includes(task),
+  );
+  return isOpenLastNight ? [buildSkip(store, taskId, yesterday), deletion] : [deletion];
 }
 
 export function deleteTask(store: AccountStore, taskId: string): void {
-  store.writeRows([buildTaskDeletion(store, taskId)]);
+  store.writeRows(buildTaskDeletion(store, taskId));
 }
 
 export function restoreTask(store: AccountStore, taskId: string): void {

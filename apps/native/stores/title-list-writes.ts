@@ -19,7 +19,7 @@ export function buildTitleListWrites<Value extends TitledItem>(
   builders: {
     buildCreation: (item: OrderedItem) => RowWrite;
     buildChange: (row: Value, item: OrderedItem) => RowWrite;
-    buildRemoval: (row: Value) => RowWrite;
+    buildRemoval: (row: Value) => RowWrite[];
   },
 ): RowWrite[] {
   const keptItems = items
@@ -31,6 +31,6 @@ export function buildTitleListWrites<Value extends TitledItem>(
       const row = previousRows.find(({ id }) => id === item.id);
       return row ? builders.buildChange(row, item) : builders.buildCreation(item);
     }),
-    ...removedRows.map(builders.buildRemoval),
+    ...removedRows.flatMap(builders.buildRemoval),
   ];
 }
