@@ -2,6 +2,8 @@ import { getButton, openDrawerItem, signIn } from "../support/actions";
 import { chooseBackgroundPhoto } from "../support/background-photo";
 import { expect, test } from "../support/fixtures";
 
+test.beforeEach(({ server }) => server.setClock("2027-01-22T13:00:00Z"));
+
 test("signing in cancels a deletion request", async ({ page, createAccount }) => {
   const account = await createAccount();
   await signIn(page, account.name);

@@ -28,6 +28,8 @@ async function expectFriendListed(page: Page, name: string) {
   await expect(getButton(page, `Rank 1, ${name}, 0 XP`)).toBeVisible();
 }
 
+test.beforeEach(({ server }) => server.setClock("2027-01-22T13:00:00Z"));
+
 test("acceptance 7: after one enters the other's code, both are friends and share a leaderboard", async ({
   page,
   openDevice,

@@ -25,7 +25,8 @@ def start_dev_server(
         bool, typer.Option(help="Use a database dropped on exit.")
     ] = False,
 ) -> None:
-    logging.basicConfig(level=logging.INFO)
+    logging.basicConfig()
+    logging.getLogger("emberday").setLevel(logging.INFO)
     # uvicorn raises SIGTERM again after its shutdown, which would skip closing the database.
     signal.signal(signal.SIGTERM, signal.SIG_IGN)
     uvloop.run(_serve_api(host, port, temporary_database))

@@ -13,12 +13,8 @@ type Props = { name: string; size?: number; color?: ColorName };
 /** The initial of `name`, by default in a colour that follows from the name. */
 export function Avatar({ name, size = 40, color }: Props): ReactNode {
   const palette = usePalette();
-  const characters = Array.from(name);
-  const hash = characters.reduce(
-    (sum, character) => (sum * 31 + character.charCodeAt(0)) % 1_009,
-    0,
-  );
-  const tint = color ?? COLORS[hash % COLORS.length] ?? "accent";
+  const [initial = " "] = name;
+  const tint = color ?? COLORS[initial.charCodeAt(0) % COLORS.length] ?? "accent";
   return (
     <View
       aria-hidden
@@ -31,7 +27,7 @@ export function Avatar({ name, size = 40, color }: Props): ReactNode {
         allowFontScaling={false}
         style={{ fontSize: size * 0.4, lineHeight: size * 0.6 }}
       >
-        {characters[0]?.toUpperCase()}
+        {initial.toUpperCase()}
       </Text>
     </View>
   );
