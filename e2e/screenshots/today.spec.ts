@@ -99,6 +99,13 @@ test("Today's notices", async ({ page, server, createAccount }) => {
     await resumeApp(page);
     await captureScreen(page, `today/${name}`);
   }
+
+  await getButton(page, "Dismiss").click();
+  await getButton(page, "Options for Slow start").click();
+  await getButton(page, /^Pause/).click();
+  await page.getByRole("radio", { name: "All routines" }).click();
+  await getButton(page, "Pause").click();
+  await captureScreen(page, "today/notice-paused");
 });
 
 test("the first sync", async ({ page }) => {

@@ -7,15 +7,15 @@ import { Icon } from "@/components/ui/icon";
 import { ProgressBar, ProgressRing } from "@/components/ui/progress";
 import { Text } from "@/components/ui/text";
 import { useAccountState } from "@/contexts/account-context";
-import { getCurrentGroup, isStillLastNight, listActiveRoutineDays } from "@/domain/habits/day-plan";
+import { getCurrentGroup, listActiveRoutineDays } from "@/domain/habits/day-plan";
 import { countTasks } from "@/domain/habits/routine-days";
 import { calculateLevelProgress } from "@/domain/progress/xp";
 
 export function TodayHero(): ReactNode {
   const { t } = useTranslation(["today", "common"]);
   const name = useAccountState((state) => state.profile.displayName.split(" ")[0]);
-  const period = useAccountState(({ localTime }) =>
-    isStillLastNight(localTime) ? "late" : getCurrentGroup(localTime),
+  const period = useAccountState(({ isLastNightOpen, localTime }) =>
+    isLastNightOpen ? "late" : getCurrentGroup(localTime),
   );
   const { doneCount, dueCount } = useAccountState((state) =>
     countTasks(listActiveRoutineDays(state, state.today)),

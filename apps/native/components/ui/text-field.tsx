@@ -70,6 +70,7 @@ export function TextField({
           <PlainTextInput
             {...props}
             className={clsx(
+              // On a phone, the input's own `p-0` would override `px-4`.
               "pr-4 pb-2.5 pl-4",
               props.multiline ? "min-h-24 pt-0.5" : "-mt-[26px] pt-7",
               className,
